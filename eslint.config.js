@@ -1,0 +1,90 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+/** Each layer may import only the layers after it. */
+const LAYERS = [['app'], ['components'], ['hooks'], ['storage', 'services'], ['lib']];
+const APP_DIRECTORIES = [...LAYERS.flat(), 'content', 'locales', 'constants', 'modules'];
+const REACT_PACKAGES = ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo/*', 'zustand'];
+
+const toPaths = (directories) => directories.map((directory) => `./${directory}`);
+const createZone = (target, from) => ({ target: toPaths(target), from: toPaths(from) });
+
+const importZones = [
+  ...LAYERS.slice(1).map((layer, index) => createZone(layer, LAYERS.slice(0, index + 1).flat())),
+  createZone(['content', 'server'], LAYERS.slice(0, -1).flat()),
+  createZone(APP_DIRECTORIES, ['server']),
+  createZone([...APP_DIRECTORIES, 'server', 'index.ts'], ['dev', '__tests__', 'e2e', 'bench']),
+];
+
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'coverage/', 'test-results/', '**/expo-env.d.ts'] },
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
+  {
+    files: ['{lib,server}/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: REACT_PACKAGES }] },
+  },
+  {
+    files: ['content/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [{ group: REACT_PACKAGES }, { group: ['@/lib/**'], allowTypeImports: true }] },
+      ],
+    },
+  },
+  {
+    files: APP_DIRECTORIES.map((directory) => `${directory}/**`),
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'Buffer', 'Iterator'].map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          ...['toSorted', 'toBase64', 'fromBase64', 'formatToParts', 'groupBy', 'fromAsync'].map(
+            (property) => ({ property }),
+          ),
+          ...['isSubsetOf', 'isSupersetOf', 'isDisjointFrom', 'symmetricDifference'].map((property) => ({
+            property,
+          })),
+          ...['timeout', 'any'].map((property) => ({ object: 'AbortSignal', property })),
+          ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
+            object: 'Intl',
+            property,
+          })),
+        ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          // Named groups, Unicode property escapes and the v flag.
+          String.raw`Literal[regex.pattern=/\(\?<[A-Za-z]|\\[pP]\{/]`,
+          'Literal[regex.flags=/v/]',
+          // Iterator helpers.
+          'CallExpression[callee.property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/][callee.object.callee.property.name=/^(keys|values|entries)$/][callee.object.arguments.length=0]',
+          // Set methods.
+          "CallExpression[callee.property.name=/^(union|intersection|difference)$/][callee.object.name!='z']",
+        ].map((selector) => ({ selector, message: HERMES_MESSAGE })),
+      ],
+    },
+  },
+]);

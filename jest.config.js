@@ -1,0 +1,34 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+// Date tests assert local calendar dates; the workers inherit this time zone.
+process.env.TZ = 'America/Mexico_City';
+
+const ESM_PACKAGES = 'd3-.*|internmap|pako';
+const NODE_TEST_DIRECTORIES = 'lib|content|storage|server|locales|config';
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+module.exports = {
+  testTimeout: 30_000,
+  collectCoverageFrom: ['{lib,storage,server}/**/*.ts'],
+  coverageReporters: ['text-summary', 'json-summary'],
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      setupFiles: ['<rootDir>/__tests__/support/configure-fast-check.ts'],
+      testMatch: [`<rootDir>/__tests__/@(${NODE_TEST_DIRECTORIES})/**/*.test.ts`],
+      moduleNameMapper,
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES}|expo/virtual)/)`],
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo',
+      testMatch: [`<rootDir>/__tests__/!(${NODE_TEST_DIRECTORIES})/**/*.test.ts?(x)`],
+      moduleNameMapper,
+      setupFiles: ['<rootDir>/jest.setup.js'],
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|@gorhom|@shopify|`),
+      ),
+    },
+  ],
+};
