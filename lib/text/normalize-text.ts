@@ -1,0 +1,9 @@
+/** Returns `text` in lower case, without diacritics, trimmed, and with each whitespace run as one space. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}

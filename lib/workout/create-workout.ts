@@ -1,0 +1,43 @@
+import { getMainPart } from './main-part';
+import type { Workout, WorkoutDraft, WorkoutPart } from './schema';
+
+type WorkoutMetadata = Pick<Workout, 'source' | 'createdAt' | 'rawText' | 'imagePath' | 'sharedId'> & {
+  /** The id of the workout that the draft replaces; a new id is created when it is undefined. */
+  id?: string;
+};
+
+/** Assigns ids and order to `draft`, and derives the workout-level format and timing from its main part. */
+export function createWorkout(
+  draft: WorkoutDraft,
+  metadata: WorkoutMetadata,
+  createId: () => string,
+): Workout {
+  const { id = createId(), source, createdAt, rawText, imagePath, sharedId } = metadata;
+  const parts = draft.parts.map((part, order): WorkoutPart => {
+    const partId = createId();
+    const lines = part.lines.map((line, lineOrder) => ({
+      ...line,
+      id: createId(),
+      partId,
+      order: lineOrder,
+    }));
+    return { ...part, id: partId, workoutId: id, order, lines };
+  });
+  const { format, settings } = getMainPart(parts);
+  const { timeCapSec, rounds, workSec, restSec } = settings;
+  return {
+    ...draft,
+    id,
+    source,
+    createdAt,
+    rawText,
+    imagePath,
+    sharedId,
+    format,
+    timeCapSec,
+    rounds,
+    workSec,
+    restSec,
+    parts,
+  };
+}

@@ -1,0 +1,67 @@
+import { findMovement, getMovementName } from '@/lib/movements/catalog';
+import type { ProfileValues } from '@/lib/profile/schema';
+import type { Language, LocalizedText } from '@/lib/text/language';
+import { formatDuration } from '@/lib/units/duration';
+import { formatLoad, type LoadUnit } from '@/lib/units/load';
+
+import { getRxLoads, getScaledLoads } from './scaling';
+import type { LineDraft, PartDraft } from './schema';
+
+const REST_LABEL: LocalizedText = { es: 'Descanso', en: 'Rest' };
+const MAX_EFFORT_LABEL: LocalizedText = { es: 'Máx.', en: 'Max' };
+
+/** Returns the dictionary name of the line's movement, or the coach's words for an unknown movement. */
+export function formatLineName(line: LineDraft, language: Language): string {
+  if (line.lineType === 'rest') return REST_LABEL[language];
+  const movement = findMovement(line.movementId);
+  return movement ? getMovementName(movement, language) : line.rawName;
+}
+
+/** Formats the line's own quantity, such as `21`, `15/12 cal` or `400 m`; empty when it has none. */
+export function formatLineQuantity(line: LineDraft, language: Language): string {
+  const measures = [
+    { value: line.repScheme?.join('-') ?? line.reps, suffix: '' },
+    { value: line.calories, suffix: ' cal' },
+    { value: line.distanceM, suffix: ' m' },
+  ].filter(({ value }) => value !== undefined);
+  const quantities = measures.map(({ value, suffix }, index) =>
+    index === 0 && line.alternateQuantity
+      ? `${value}/${line.alternateQuantity}${suffix}`
+      : `${value}${suffix}`,
+  );
+  if (line.durationSec)
+    quantities.push(line.durationSec < 60 ? `${line.durationSec} s` : formatDuration(line.durationSec));
+  return [line.isMaxEffort && MAX_EFFORT_LABEL[language], quantities.join(' × ')].filter(Boolean).join(' ');
+}
+
+function formatImplementLoad(line: LineDraft, loadsKg: number[], unit: LoadUnit): string {
+  if (loadsKg.length === 0) return '';
+  return `${line.implementCount === 2 ? '2 × ' : ''}${formatLoad(loadsKg, unit)}`;
+}
+
+/** Formats the Rx load as written, such as `95/65 lb`, `2 × 22.5 kg` or `75%`; empty when it has none. */
+export function formatRxLoad(line: LineDraft): string {
+  const unit = line.loadUnit ?? 'kg';
+  const prescriptions = line.setPrescriptions?.length ? line.setPrescriptions : [line];
+  return prescriptions
+    .map((prescription) =>
+      [
+        formatImplementLoad(line, getRxLoads(prescription), unit),
+        prescription.loadPercent && `${prescription.loadPercent}%`,
+      ]
+        .filter(Boolean)
+        .join(' · '),
+    )
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** Formats the scaled load in the athlete's unit; empty when the athlete lifts the Rx load. */
+export function formatScaledLoad(line: LineDraft, part: PartDraft, profile: ProfileValues): string {
+  return formatImplementLoad(line, getScaledLoads(line, part, profile), profile.loadUnit);
+}
+
+/** Formats quantity and name, such as `21 Thruster`. */
+export function formatLine(line: LineDraft, language: Language): string {
+  return `${formatLineQuantity(line, language)} ${formatLineName(line, language)}`.trim();
+}

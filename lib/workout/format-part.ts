@@ -1,0 +1,92 @@
+import type { Language, LocalizedText } from '@/lib/text/language';
+import { formatDuration } from '@/lib/units/duration';
+
+import { formatLineName } from './format-line';
+import { getMainPart } from './main-part';
+import { WORKOUT_LIMITS, type PartDraft, type WorkoutFormat } from './schema';
+
+// Workout notation is localized here, not in locales/, because the API also writes titles with it.
+const FORMAT_NAMES: Record<WorkoutFormat, LocalizedText> = {
+  forTime: { es: 'Por tiempo', en: 'For Time' },
+  amrap: { es: 'AMRAP', en: 'AMRAP' },
+  emom: { es: 'EMOM', en: 'EMOM' },
+  tabata: { es: 'Tabata', en: 'Tabata' },
+  intervals: { es: 'Intervalos', en: 'Intervals' },
+  strength: { es: 'Fuerza', en: 'Strength' },
+  hyrox: { es: 'Hyrox', en: 'Hyrox' },
+  free: { es: 'Libre', en: 'Free' },
+};
+
+const TERMS = {
+  es: {
+    round: 'ronda',
+    set: 'serie',
+    every: 'cada',
+    work: 'trabajo',
+    rest: 'descanso',
+    perRound: 'por ronda',
+    blocks: 'bloques',
+    betweenBlocks: 'entre bloques',
+  },
+  en: {
+    round: 'round',
+    set: 'set',
+    every: 'every',
+    work: 'work',
+    rest: 'rest',
+    perRound: 'per round',
+    blocks: 'blocks',
+    betweenBlocks: 'between blocks',
+  },
+};
+
+const TITLE_MOVEMENT_COUNT = 3;
+
+export function getFormatName(format: WorkoutFormat, language: Language): string {
+  return FORMAT_NAMES[format][language];
+}
+
+/** Formats the part's settings without its format name, such as `3 rondas · cap 15:00`. */
+export function formatPartSettings(
+  { format, settings }: Pick<PartDraft, 'format' | 'settings'>,
+  language: Language,
+): string {
+  const terms = TERMS[language];
+  const {
+    timeCapSec,
+    rounds,
+    workSec,
+    restSec,
+    repScheme,
+    repIncrement,
+    repeatCount = 1,
+    repeatRestSec,
+  } = settings;
+  const roundTerm = format === 'strength' ? terms.set : terms.round;
+  return [
+    rounds && rounds !== repScheme?.length && `${rounds} ${roundTerm}${rounds === 1 ? '' : 's'}`,
+    repScheme?.join('-'),
+    repIncrement && `+${repIncrement} ${terms.perRound}`,
+    workSec && `${format === 'emom' ? terms.every : terms.work} ${formatDuration(workSec)}`,
+    restSec && `${terms.rest} ${formatDuration(restSec)}`,
+    timeCapSec && `${format === 'amrap' ? '' : 'cap '}${formatDuration(timeCapSec)}`,
+    repeatCount > 1 && `${repeatCount} ${terms.blocks}`,
+    repeatRestSec && `${formatDuration(repeatRestSec)} ${terms.betweenBlocks}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Returns the deterministic title of an unnamed workout: the main part's format and first movements. */
+export function deriveTitle(parts: readonly PartDraft[], language: Language): string {
+  const { format, lines } = getMainPart(parts);
+  const workLines = lines.filter((line) => line.lineType !== 'rest');
+  const names = [...new Set(workLines.map((line) => formatLineName(line, language)))];
+  const omittedCount = names.length - TITLE_MOVEMENT_COUNT;
+  const movementList =
+    names.slice(0, TITLE_MOVEMENT_COUNT).join(', ') + (omittedCount > 0 ? ` +${omittedCount}` : '');
+  return [getFormatName(format, language), movementList]
+    .filter(Boolean)
+    .join(': ')
+    .slice(0, WORKOUT_LIMITS.titleLength);
+}
