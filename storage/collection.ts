@@ -1,0 +1,123 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStorage } from '@/services/key-value-storage';
+
+import {
+  createEnvelope,
+  decodeEnvelope,
+  KEY_PREFIX,
+  type RecordDefinition,
+  type UnreadableReason,
+} from './record-format';
+import type { EnqueueTask } from './task-queue';
+import { UnreadableRecordError } from './write-error';
+
+/** Records decoded per event-loop task, so that a long history does not block input. */
+const READ_BATCH_SIZE = 250;
+
+export type CollectionState<Data> = {
+  records: ReadonlyMap<string, Data>;
+  unreadableIds: ReadonlyMap<string, UnreadableReason>;
+  /** Ids that were read or removed and have no stored record. */
+  absentIds: ReadonlySet<string>;
+  isLoaded: boolean;
+};
+
+/** Every write resolves after it is persisted; `store` changes only then, so a failure needs no rollback. */
+export type Collection<Data> = {
+  store: StoreApi<CollectionState<Data>>;
+  loadAll(): Promise<ReadonlyMap<string, Data>>;
+  load(id: string): Promise<Data | undefined>;
+  save(id: string, data: Data): Promise<void>;
+  /** Atomic read-modify-write. Returning `undefined` removes the record; returning `current` writes nothing. */
+  update(id: string, getNext: (current: Data | undefined) => Data | undefined): Promise<void>;
+  remove(id: string): Promise<void>;
+};
+
+export function isRecordLoaded(state: CollectionState<unknown>, id: string): boolean {
+  return state.isLoaded || state.records.has(id) || state.unreadableIds.has(id) || state.absentIds.has(id);
+}
+
+export function createCollection<Data>(
+  definition: RecordDefinition<Data>,
+  storage: KeyValueStorage,
+  enqueueTask: EnqueueTask,
+  onUnreadable: (key: string, reason: UnreadableReason) => void,
+): Collection<Data> {
+  const prefix = `${KEY_PREFIX}${definition.name}:`;
+  const store = createStore<CollectionState<Data>>(() => ({
+    records: new Map(),
+    unreadableIds: new Map(),
+    absentIds: new Set(),
+    isLoaded: false,
+  }));
+
+  async function readRecords(ids: readonly string[]) {
+    const state = store.getState();
+    const keys = ids.filter((id) => !isRecordLoaded(state, id)).map((id) => prefix + id);
+    if (keys.length === 0) return;
+    const records = new Map(state.records);
+    const unreadableIds = new Map(state.unreadableIds);
+    const absentIds = new Set(state.absentIds);
+    for (const [key, json] of await storage.multiGet(keys)) {
+      const id = key.slice(prefix.length);
+      const decoded = json === null ? undefined : decodeEnvelope(definition, () => JSON.parse(json));
+      if (!decoded) absentIds.add(id);
+      else if (decoded.status === 'valid') records.set(id, decoded.data);
+      else {
+        unreadableIds.set(id, decoded.status);
+        onUnreadable(key, decoded.status);
+      }
+    }
+    store.setState({ records, unreadableIds, absentIds });
+  }
+
+  async function readAllRecords() {
+    const keys = await enqueueTask(() => storage.getAllKeys());
+    const ids = keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+    for (let offset = 0; offset < ids.length; offset += READ_BATCH_SIZE) {
+      if (offset > 0) await new Promise((resolve) => setTimeout(resolve));
+      await enqueueTask(() => readRecords(ids.slice(offset, offset + READ_BATCH_SIZE)));
+    }
+    store.setState({ isLoaded: true });
+  }
+
+  let pendingRead: Promise<void> | undefined;
+
+  const update: Collection<Data>['update'] = (id, getNext) =>
+    enqueueTask(async () => {
+      await readRecords([id]);
+      const state = store.getState();
+      if (state.unreadableIds.has(id)) throw new UnreadableRecordError(prefix + id);
+      const next = getNext(state.records.get(id));
+      if (next === state.records.get(id)) return;
+      const records = new Map(state.records);
+      if (next === undefined) {
+        await storage.multiRemove([prefix + id]);
+        records.delete(id);
+        store.setState({ records, absentIds: new Set(state.absentIds).add(id) });
+      } else {
+        const envelope = createEnvelope(definition, next);
+        await storage.setItem(prefix + id, JSON.stringify(envelope));
+        store.setState({ records: records.set(id, envelope.data) });
+      }
+    });
+
+  return {
+    store,
+    update,
+    save: (id, data) => update(id, () => data),
+    remove: (id) => update(id, () => undefined),
+    async load(id) {
+      await enqueueTask(() => readRecords([id]));
+      return store.getState().records.get(id);
+    },
+    async loadAll() {
+      if (!store.getState().isLoaded) {
+        pendingRead ??= readAllRecords().finally(() => (pendingRead = undefined));
+        await pendingRead;
+      }
+      return store.getState().records;
+    },
+  };
+}

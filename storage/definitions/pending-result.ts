@@ -1,0 +1,7 @@
+import { pendingResultSchema, type PendingResult } from '@/lib/results/schema';
+import type { RecordDefinition } from '@/storage/record-format';
+
+export const pendingResultDefinition: RecordDefinition<PendingResult> = {
+  name: 'pendingResult',
+  schema: pendingResultSchema,
+};
