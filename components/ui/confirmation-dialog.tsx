@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+
+import { colors, radii, spacing } from '@/constants/theme';
+
+import { Button } from './button';
+import { Column } from './layout';
+import { Text } from './text';
+
+type ConfirmationOptions = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+};
+type ConfirmationRequest = ConfirmationOptions & { resolve: (isConfirmed: boolean) => void };
+
+const useConfirmationStore = create<{ request?: ConfirmationRequest }>(() => ({}));
+
+function settleRequest(isConfirmed: boolean): void {
+  useConfirmationStore.getState().request?.resolve(isConfirmed);
+  useConfirmationStore.setState({ request: undefined });
+}
+
+/** Opens the dialog and resolves to the answer. iOS presents one modal at a time: close any `Sheet` first. */
+export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
+  settleRequest(false);
+  return new Promise((resolve) => useConfirmationStore.setState({ request: { ...options, resolve } }));
+}
+
+export function ConfirmationDialog() {
+  const { t } = useTranslation();
+  const request = useConfirmationStore((state) => state.request);
+  if (!request) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={request.title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={() => settleRequest(false)}
+    >
+      <View style={styles.backdrop}>
+        <Column gap="lg" style={styles.dialog}>
+          <Column>
+            <Text role="heading" variant="header">
+              {request.title}
+            </Text>
+            {request.message ? <Text>{request.message}</Text> : null}
+          </Column>
+          <Column>
+            <Button
+              label={request.confirmLabel}
+              variant={request.isDestructive ? 'danger' : 'primary'}
+              onPress={() => settleRequest(true)}
+            />
+            <Button
+              label={request.cancelLabel ?? t('cancel')}
+              variant="secondary"
+              onPress={() => settleRequest(false)}
+            />
+          </Column>
+        </Column>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xl,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    padding: spacing.lg,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.screen,
+  },
+});

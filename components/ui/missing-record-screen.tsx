@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './button';
+import { EmptyMessage } from './empty-message';
+import { Screen } from './screen';
+
+/** Shown for an unknown route or id. */
+export function MissingRecordScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('appName')}>
+      <EmptyMessage icon="search-off" title={t('notFound.title')} message={t('notFound.message')}>
+        <Button label={t('goHome')} variant="secondary" onPress={() => router.dismissTo('/')} />
+      </EmptyMessage>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '@/constants/theme';
+
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+
+/** True below the tab navigator, whose bar already covers the bottom safe area. */
+export const TabBarContext = createContext(false);
+
+type Props = Partial<ScreenHeaderProps> & {
+  children: ReactNode;
+  /** Fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Set to false when `children` is a virtualised list; the content then has no padding. */
+  isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
+};
+
+/** The frame of every screen except the timer: safe areas, header, a phone-width column and a footer. */
+export function Screen({ title, children, footer, isScrollable = true, scrollRef, ...headerProps }: Props) {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useContext(TabBarContext) ? 0 : insets.bottom;
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.screen}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.screen },
+  column: { flex: 1, width: '100%', maxWidth: sizes.columnWidth, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

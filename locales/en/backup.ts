@@ -1,0 +1,3 @@
+import type { backup as source } from '../es/backup';
+
+export const backup: typeof source = {};

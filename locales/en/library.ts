@@ -1,0 +1,3 @@
+import type { library as source } from '../es/library';
+
+export const library: typeof source = {};

@@ -1,0 +1,3 @@
+import type { meals as source } from '../es/meals';
+
+export const meals: typeof source = {};

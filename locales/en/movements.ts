@@ -1,0 +1,3 @@
+import type { movements as source } from '../es/movements';
+
+export const movements: typeof source = {};

@@ -1,0 +1,3 @@
+import type { plans as source } from '../es/plans';
+
+export const plans: typeof source = {};

@@ -1,0 +1,3 @@
+import type { reading as source } from '../es/reading';
+
+export const reading: typeof source = {};

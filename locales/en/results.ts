@@ -1,0 +1,3 @@
+import type { results as source } from '../es/results';
+
+export const results: typeof source = {};

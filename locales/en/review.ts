@@ -1,0 +1,3 @@
+import type { review as source } from '../es/review';
+
+export const review: typeof source = {};

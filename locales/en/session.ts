@@ -1,0 +1,3 @@
+import type { session as source } from '../es/session';
+
+export const session: typeof source = {};

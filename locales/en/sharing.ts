@@ -1,0 +1,3 @@
+import type { sharing as source } from '../es/sharing';
+
+export const sharing: typeof source = {};
