@@ -1,0 +1,3 @@
+export function RecentWorkoutsSection() {
+  return null;
+}

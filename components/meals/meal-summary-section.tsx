@@ -1,0 +1,3 @@
+export function MealSummarySection() {
+  return null;
+}

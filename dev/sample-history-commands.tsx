@@ -1,0 +1,3 @@
+export function SampleHistoryCommands() {
+  return null;
+}
