@@ -4,8 +4,9 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { AppRoot } from '@/app-root';
+import { API_URL } from '@/constants/build-settings';
 import { createDeviceServices } from '@/services/services';
 
-const services = createDeviceServices(process.env.EXPO_PUBLIC_API_URL);
+const services = createDeviceServices(API_URL);
 
 registerRootComponent(() => createElement(AppRoot, { services }));
