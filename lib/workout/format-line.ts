@@ -10,6 +10,10 @@ import type { LineDraft, PartDraft } from './schema';
 const REST_LABEL: LocalizedText = { es: 'Descanso', en: 'Rest' };
 const MAX_EFFORT_LABEL: LocalizedText = { es: 'Máx.', en: 'Max' };
 
+export function isUnknownMovement(line: LineDraft): boolean {
+  return line.lineType !== 'rest' && !findMovement(line.movementId);
+}
+
 /** Returns the dictionary name of the line's movement, or the coach's words for an unknown movement. */
 export function formatLineName(line: LineDraft, language: Language): string {
   if (line.lineType === 'rest') return REST_LABEL[language];
@@ -34,6 +38,10 @@ export function formatLineQuantity(line: LineDraft, language: Language): string 
   return [line.isMaxEffort && MAX_EFFORT_LABEL[language], quantities.join(' × ')].filter(Boolean).join(' ');
 }
 
+function listPrescriptions(line: LineDraft) {
+  return line.setPrescriptions?.length ? line.setPrescriptions : [line];
+}
+
 function formatImplementLoad(line: LineDraft, loadsKg: number[], unit: LoadUnit): string {
   if (loadsKg.length === 0) return '';
   return `${line.implementCount === 2 ? '2 × ' : ''}${formatLoad(loadsKg, unit)}`;
@@ -42,8 +50,7 @@ function formatImplementLoad(line: LineDraft, loadsKg: number[], unit: LoadUnit)
 /** Formats the Rx load as written, such as `95/65 lb`, `2 × 22.5 kg` or `75%`; empty when it has none. */
 export function formatRxLoad(line: LineDraft): string {
   const unit = line.loadUnit ?? 'kg';
-  const prescriptions = line.setPrescriptions?.length ? line.setPrescriptions : [line];
-  return prescriptions
+  return listPrescriptions(line)
     .map((prescription) =>
       [
         formatImplementLoad(line, getRxLoads(prescription), unit),
@@ -58,7 +65,21 @@ export function formatRxLoad(line: LineDraft): string {
 
 /** Formats the scaled load in the athlete's unit; empty when the athlete lifts the Rx load. */
 export function formatScaledLoad(line: LineDraft, part: PartDraft, profile: ProfileValues): string {
-  return formatImplementLoad(line, getScaledLoads(line, part, profile), profile.loadUnit);
+  return (line.scaledLoadKg === undefined ? listPrescriptions(line) : [line])
+    .map((prescription) =>
+      formatImplementLoad(line, getScaledLoads(prescription, part, profile), profile.loadUnit),
+    )
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** Formats the Rx load in the athlete's unit; empty when it is written in that unit or is only a percentage. */
+export function formatConvertedLoad(line: LineDraft, { loadUnit, loadCategory }: ProfileValues): string {
+  if ((line.loadUnit ?? 'kg') === loadUnit) return '';
+  return listPrescriptions(line)
+    .map((prescription) => formatImplementLoad(line, getRxLoads(prescription, loadCategory), loadUnit))
+    .filter(Boolean)
+    .join(', ');
 }
 
 /** Formats quantity and name, such as `21 Thruster`. */

@@ -1,0 +1,14 @@
+import type { Language } from '@/lib/text/language';
+
+import { deriveTitle } from './format-part';
+import type { PartDraft, WorkoutDraft } from './schema';
+
+export function createEmptyPart(): PartDraft {
+  return { label: '', format: 'forTime', settings: {}, lines: [] };
+}
+
+/** Returns the starting point of manual entry: one part without lines, under a derived title. */
+export function createEmptyDraft(language: Language): WorkoutDraft {
+  const parts = [createEmptyPart()];
+  return { title: deriveTitle(parts, language), parts };
+}
