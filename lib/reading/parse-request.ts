@@ -7,6 +7,8 @@ import { WORKOUT_LIMITS } from '@/lib/workout/schema';
 
 export const TEXT_LENGTH_RANGE = { min: 10, max: WORKOUT_LIMITS.textLength };
 export const BUILD_MINUTES_RANGE = { min: 10, max: 90, step: 5 };
+/** The app abandons a request after this time. */
+export const READING_TIMEOUT_MS = 30_000;
 
 const commonFields = {
   profile: profileSchema.pick({ sport: true, level: true, goal: true }),
