@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/services/toast';
 import { classifyWriteError } from '@/storage/write-error';
+
+import { useExclusiveTask } from './use-exclusive-task';
 
 /** Returns a rejection handler that shows the cause of a failed write in a toast. */
 export function useWriteErrorHandler() {
@@ -10,30 +11,8 @@ export function useWriteErrorHandler() {
   return (error: unknown) => showToast('error', t(`storage.${classifyWriteError(error)}`));
 }
 
-/**
- * `runWrite` resolves to true when `write` succeeded and shows a toast when it failed. A call made while
- * another is in progress is ignored, so that a double tap writes once.
- */
+/** `runWrite` runs one write at a time, resolves to true on success and shows a toast on failure. */
 export function useStorageWrite() {
-  const handleError = useWriteErrorHandler();
-  const isWritingRef = useRef(false);
-  const [isWriting, setIsWriting] = useState(false);
-
-  async function runWrite(write: () => Promise<unknown>): Promise<boolean> {
-    if (isWritingRef.current) return false;
-    isWritingRef.current = true;
-    setIsWriting(true);
-    let isSuccessful = true;
-    try {
-      await write();
-    } catch (error) {
-      handleError(error);
-      isSuccessful = false;
-    }
-    isWritingRef.current = false;
-    setIsWriting(false);
-    return isSuccessful;
-  }
-
-  return { runWrite, isWriting };
+  const { runTask, isRunning } = useExclusiveTask(useWriteErrorHandler());
+  return { runWrite: runTask, isWriting: isRunning };
 }

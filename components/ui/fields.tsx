@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
 import { ChipGroup, type Option } from './chip';
 import { Input, type InputProps } from './input';
 import { Column } from './layout';
+import { RevealViewContext } from './screen-scroll-view';
 import { SegmentedControl } from './segmented-control';
 import { Text } from './text';
 
@@ -28,8 +30,13 @@ export function LabeledField({
   children,
 }: LabeledFieldProps) {
   const { t } = useTranslation();
+  const revealView = useContext(RevealViewContext);
+  const fieldRef = useRef<View>(null);
+  useEffect(() => {
+    if (errorKey && fieldRef.current) revealView?.(fieldRef.current);
+  }, [errorKey, revealView]);
   return (
-    <Column gap="xs" isFlexible={isFlexible}>
+    <Column ref={fieldRef} collapsable={false} gap="xs" isFlexible={isFlexible}>
       <Text variant="chip">{label}</Text>
       {children}
       {errorKey ? (
@@ -53,7 +60,6 @@ type ControlledProps<Values extends FieldValues, Output> = Omit<
   name: FieldPath<Values>;
 };
 
-/** After a failed submit, react-hook-form focuses the first invalid field, which scrolls it into view. */
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,

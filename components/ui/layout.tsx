@@ -1,8 +1,9 @@
+import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
-type Props = ViewProps & { gap?: keyof typeof spacing; isFlexible?: boolean };
+type Props = ViewProps & { gap?: keyof typeof spacing; isFlexible?: boolean; ref?: Ref<View> };
 
 export function Column({ gap = 'sm', isFlexible, style, ...props }: Props) {
   return <View style={[{ gap: spacing[gap] }, isFlexible && styles.flexible, style]} {...props} />;

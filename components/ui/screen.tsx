@@ -1,10 +1,11 @@
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/constants/theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { ScreenScrollView } from './screen-scroll-view';
 
 /** True below the tab navigator, whose bar already covers the bottom safe area. */
 export const TabBarContext = createContext(false);
@@ -27,14 +28,7 @@ export function Screen({ title, children, footer, isScrollable = true, scrollRef
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
         {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <ScreenScrollView ref={scrollRef}>{children}</ScreenScrollView>
         ) : (
           <View style={styles.screen}>{children}</View>
         )}
@@ -47,7 +41,6 @@ export function Screen({ title, children, footer, isScrollable = true, scrollRef
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.screen },
   column: { flex: 1, width: '100%', maxWidth: sizes.columnWidth, alignSelf: 'center' },
-  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
