@@ -1,3 +1,5 @@
-const config = require('../app.config');
+const { createAppConfig } = require('../config/create-app-config');
+
+const config = createAppConfig('..');
 
 module.exports = { ...config, experiments: { ...config.experiments, typedRoutes: false } };
