@@ -43,4 +43,5 @@ export const common: typeof source = {
     newerVersion_one: '{{count}} record comes from a newer version. Update the app to see it.',
     newerVersion_other: '{{count}} records come from a newer version. Update the app to see them.',
   },
+  discardChanges: { title: 'Discard your changes?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' },
 };

@@ -38,4 +38,6 @@ export const profile: typeof source = {
     hint: 'Only used to size your meals. It is never sent anywhere.',
     error: 'Enter a weight from 30 to 250 kg, or leave it empty.',
   },
+  title: 'Profile',
+  trainingTime: { label: 'Training time', hour: 'Hour', minute: 'Minutes', save: 'I train at {{time}}' },
 };

@@ -41,4 +41,9 @@ export const common = {
     newerVersion_one: '{{count}} registro es de una versión más nueva. Actualiza la app para verlo.',
     newerVersion_other: '{{count}} registros son de una versión más nueva. Actualiza la app para verlos.',
   },
+  discardChanges: {
+    title: '¿Descartar los cambios?',
+    confirmLabel: 'Descartar',
+    cancelLabel: 'Seguir editando',
+  },
 };

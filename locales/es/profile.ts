@@ -36,4 +36,11 @@ export const profile = {
     hint: 'Solo sirve para calcular tus comidas. No se envía a ningún lado.',
     error: 'Escribe un peso entre 30 y 250 kg, o déjalo vacío.',
   },
+  title: 'Perfil',
+  trainingTime: {
+    label: 'Hora de entrenar',
+    hour: 'Hora',
+    minute: 'Minutos',
+    save: 'Entreno a las {{time}}',
+  },
 };
