@@ -8,6 +8,8 @@ import { AppRoot } from '@/app-root';
 import { createDeviceServices, type Services } from '@/services/services';
 
 import { DEV_API_PORT } from './api-port';
+import { BillingCommands } from './billing-commands';
+import { createFakeBilling } from './fake-billing';
 import { SampleHistoryCommands } from './sample-history-commands';
 import { createDevSessionServices } from './session-services';
 
@@ -18,10 +20,12 @@ function getDevApiUrl(): string {
 }
 
 const deviceServices = createDeviceServices(getDevApiUrl());
-const services: Services = { ...deviceServices, ...createDevSessionServices(deviceServices) };
+const { billing, controls } = createFakeBilling(deviceServices.keyValueStorage);
+const services: Services = { ...deviceServices, ...createDevSessionServices(deviceServices), billing };
 
 registerRootComponent(() => (
   <AppRoot services={services}>
     <SampleHistoryCommands />
+    <BillingCommands controls={controls} />
   </AppRoot>
 ));

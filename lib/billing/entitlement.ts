@@ -12,6 +12,9 @@ export const entitlementSchema = z.object({
 
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
+/** The part of the entitlement that the store decides. */
+export type Subscription = Omit<Entitlement, 'freeReadingsUsed'>;
+
 export const DEFAULT_ENTITLEMENT: Entitlement = { isPro: false, freeReadingsUsed: 0 };
 
 export function getFreeReadingsLeft(entitlement: Entitlement): number {
@@ -27,4 +30,15 @@ export function countReading(entitlement: Entitlement): Entitlement {
   return entitlement.isPro
     ? entitlement
     : { ...entitlement, freeReadingsUsed: entitlement.freeReadingsUsed + 1 };
+}
+
+/** Applies the store's answer. An undated answer for the same product keeps the cached trial end estimate. */
+export function applySubscription(entitlement: Entitlement, subscription: Subscription): Entitlement {
+  const isUndatedRepeat =
+    subscription.isPro && !subscription.expiresAt && subscription.productId === entitlement.productId;
+  const trialEndsAt = subscription.trialEndsAt ?? (isUndatedRepeat ? entitlement.trialEndsAt : undefined);
+  const next = { ...subscription, trialEndsAt, freeReadingsUsed: entitlement.freeReadingsUsed };
+  return entitlementSchema.keyof().options.every((key) => next[key] === entitlement[key])
+    ? entitlement
+    : next;
 }

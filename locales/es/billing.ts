@@ -1,1 +1,45 @@
-export const billing = {};
+export const billing = {
+  title: 'Pizarrón Pro',
+  headline: 'Lecturas sin límite',
+  description: 'Escanea cada pizarrón, pega cada mensaje de tu coach y arma todas las sesiones que quieras.',
+  readingsLeft_one: 'Te queda {{count}} lectura gratis',
+  readingsLeft_other: 'Te quedan {{count}} lecturas gratis',
+  plans: 'Planes de suscripción',
+  yearly: {
+    name: 'Anual',
+    period: 'al año',
+  },
+  monthly: {
+    name: 'Mensual',
+    period: 'al mes',
+  },
+  saving: 'Ahorra {{percent}}%',
+  trial: '{{days}} días de prueba gratis',
+  cancelAnytime: 'Cancela cuando quieras',
+  trialSummary: '{{days}} días gratis, luego {{price}} {{period}}. Se renueva automáticamente.',
+  priceSummary: '{{price}} {{period}}. Se renueva automáticamente.',
+  startTrial: 'Empezar prueba gratis',
+  subscribe: 'Suscribirme',
+  alwaysFree: {
+    title: 'Gratis siempre',
+    description:
+      'Los timers, el WOD del día, escribir a mano, los enlaces compartidos, tu historial, los movimientos, los planes y las comidas funcionan sin suscripción.',
+  },
+  renewalTerms:
+    'El cobro se hace a tu cuenta de App Store o Google Play al confirmar, o al terminar la prueba. Para que no se renueve, cancela en las suscripciones de tu tienda al menos 24 horas antes de que acabe el periodo.',
+  unavailable:
+    'Las compras no están disponibles aquí. Suscríbete desde la app instalada de App Store o Google Play.',
+  productsError: 'No pudimos consultar los precios en la tienda. Revisa tu conexión.',
+  storeError: 'La tienda no pudo completar la operación. Inténtalo de nuevo.',
+  purchased: '¡Listo! Ya tienes Pizarrón Pro.',
+  pending: 'Tu pago está pendiente. Pro se activará en cuanto la tienda lo confirme.',
+  restore: 'Restaurar compras',
+  restoring: 'Restaurando…',
+  restored: 'Restauramos tu suscripción.',
+  nothingToRestore: 'No encontramos una suscripción activa en tu cuenta de la tienda.',
+  upgrade: 'Cámbiate a Pro',
+  proActive: 'Pro activo',
+  trialEndsAt: 'Tu prueba termina el {{date}}',
+  expiresAt: 'Tu periodo termina el {{date}}',
+  manage: 'Administrar o cancelar',
+};

@@ -1,1 +1,35 @@
-export const settings = {};
+export const settings = {
+  title: 'Ajustes',
+  editProfile: 'Editar perfil',
+  subscription: 'Suscripción',
+  language: {
+    title: 'Idioma',
+    device: 'Del teléfono',
+    es: 'Español',
+    en: 'English',
+  },
+  sound: {
+    title: 'Voz y sonido',
+    test: 'Probar sonido',
+    error: 'No se pudo reproducir el sonido.',
+  },
+  reminders: {
+    title: 'Recordatorios',
+    label: 'Recordarme anotar',
+    description: 'Si te falta un resultado: a las 2 horas y a la mañana siguiente.',
+    denied: 'Las notificaciones de Pizarrón están bloqueadas. Permítelas en los ajustes de tu teléfono.',
+    openSettings: 'Abrir ajustes del teléfono',
+    unsupported: 'En el navegador no hay notificaciones. Los resultados pendientes aparecen en Inicio.',
+  },
+  data: 'Tus datos',
+  deleteAll: {
+    label: 'Borrar todos los datos',
+    title: '¿Borrar todos tus datos?',
+    message:
+      'Se borran tu perfil, entrenamientos, resultados, fotos y recordatorios, y no se puede deshacer. Tu suscripción no se cancela: recupérala con Restaurar compras.',
+    confirm: 'Borrar todo',
+    error: 'El teléfono no pudo borrar todo. Inténtalo de nuevo.',
+  },
+  about: 'Acerca de',
+  version: 'Versión',
+};
