@@ -1,0 +1,65 @@
+import { normalizeText } from '@/lib/text/normalize-text';
+import type { PartDraft } from '@/lib/workout/schema';
+
+import { memoizeByIdentity } from './memoize-by-identity';
+import type { Result } from './schema';
+
+/** Returns `text` without case, accents or whitespace. */
+export function getTextKey(text: string): string {
+  return normalizeText(text).replaceAll(' ', '');
+}
+
+export const getResultTitleKey = memoizeByIdentity((result: Result) => getTextKey(result.workoutTitle));
+
+/** Reduces `[5, 5, 5]` to `5`, so that "5-5-5" and "3 x 5" are the same prescription. */
+function simplifyRepScheme(repScheme: number[] | undefined) {
+  return new Set(repScheme).size === 1 ? repScheme?.[0] : repScheme;
+}
+
+/**
+ * Identifies the work of a part: format, movements and quantities, and the durations that bound a score.
+ * Loads, labels, notes, rests and the cap of a timed part are excluded.
+ */
+const getPartSignature = memoizeByIdentity(({ format, settings, lines }: PartDraft) =>
+  JSON.stringify([
+    format,
+    settings.rounds ?? settings.repScheme?.length ?? 1,
+    settings.repIncrement,
+    settings.repeatCount ?? 1,
+    format === 'amrap' && settings.timeCapSec,
+    (format === 'emom' || format === 'intervals') && settings.workSec,
+    lines
+      .filter((line) => line.lineType !== 'rest')
+      .map((line) => [
+        line.movementId ?? getTextKey(line.rawName),
+        line.lineType ?? 'work',
+        simplifyRepScheme(line.repScheme) ?? line.reps ?? simplifyRepScheme(settings.repScheme),
+        line.distanceM,
+        line.calories,
+        line.durationSec,
+        line.groupRoundCount ?? 1,
+      ]),
+  ]),
+);
+
+/** Returns the results, Rx and scaled, whose title and prescription match `workoutTitle` and `part`. */
+export function findMatchingResults(results: Iterable<Result>, workoutTitle: string, part: PartDraft) {
+  const titleKey = getTextKey(workoutTitle);
+  const signature = getPartSignature(part);
+  return [...results].filter(
+    (result) => getResultTitleKey(result) === titleKey && getPartSignature(result.partSnapshot) === signature,
+  );
+}
+
+type Dated = Pick<Result, 'id' | 'date' | 'localDate'>;
+
+const compareStrings = (first: string, second: string) => (first < second ? -1 : first > second ? 1 : 0);
+
+/** A total order, oldest first, that does not depend on the order of entry. */
+export function compareByDate(first: Dated, second: Dated): number {
+  return (
+    compareStrings(first.localDate, second.localDate) ||
+    compareStrings(first.date, second.date) ||
+    compareStrings(first.id, second.id)
+  );
+}
