@@ -1,0 +1,64 @@
+import { SECONDS_PER_METER, SECONDS_PER_REP, SECONDS_PER_REP_BY_CATEGORY } from '@/content/movements/paces';
+import { findMovement } from '@/lib/movements/catalog';
+
+import type { LineDraft, PartDraft } from './schema';
+
+const DEFAULT_SECONDS_PER_METER = 0.8;
+const SECONDS_PER_CALORIE = 4;
+const TRANSITION_SEC = 5;
+const UNQUANTIFIED_LINE_SEC = 45;
+const OPEN_ENDED_PART_SEC = 900;
+const DEFAULT_SET_REST_SEC = 120;
+/** A time cap counts in full unless it exceeds the estimated work by more than this factor. */
+const MAX_CAP_TO_WORK_RATIO = 1.5;
+
+/** Estimates one pass through `line`; `reps` replaces the line's own count. */
+export function estimateLineSec(line: Omit<LineDraft, 'rawName'>, reps = line.reps): number {
+  const { movementId = '', durationSec, distanceM, calories } = line;
+  if (durationSec) return durationSec;
+  if (distanceM)
+    return (line.reps ?? 1) * distanceM * (SECONDS_PER_METER[movementId] ?? DEFAULT_SECONDS_PER_METER);
+  if (calories) return calories * SECONDS_PER_CALORIE;
+  if (!reps) return UNQUANTIFIED_LINE_SEC;
+  const category = findMovement(movementId)?.category ?? 'bodyweight';
+  return reps * (SECONDS_PER_REP[movementId] ?? SECONDS_PER_REP_BY_CATEGORY[category]);
+}
+
+/** Estimates the time to complete every round of a task-based part, with its rests and without its cap. */
+export function estimateTaskSec({ format, settings, lines }: Omit<PartDraft, 'label'>): number {
+  const { rounds = 1, repScheme, restSec = format === 'strength' ? DEFAULT_SET_REST_SEC : 0 } = settings;
+  const passDurations = lines.flatMap((line) => {
+    if (line.lineType === 'buyIn' || line.lineType === 'cashOut')
+      return estimateLineSec(line) + TRANSITION_SEC;
+    const roundReps =
+      line.repScheme ??
+      repScheme?.map((reps) => line.reps ?? reps) ??
+      Array.from({ length: rounds }, () => line.reps);
+    return roundReps.map(
+      (reps) => (estimateLineSec(line, reps) + TRANSITION_SEC) * (line.groupRoundCount ?? 1),
+    );
+  });
+  const totalRestSec = ((repScheme?.length ?? rounds) - 1) * restSec;
+  return passDurations.reduce((total, durationSec) => total + durationSec, totalRestSec);
+}
+
+function estimateRepeatSec(part: PartDraft): number {
+  const { timeCapSec, rounds, workSec, restSec } = part.settings;
+  if (part.format === 'amrap') return timeCapSec ?? OPEN_ENDED_PART_SEC;
+  if (part.format === 'emom') return rounds ? rounds * (workSec ?? 60) : (timeCapSec ?? OPEN_ENDED_PART_SEC);
+  if (part.format === 'tabata') return (rounds ?? 8) * ((workSec ?? 20) + (restSec ?? 10));
+  if (part.format === 'intervals' && workSec) return (rounds ?? 1) * (workSec + (restSec ?? 0));
+  const taskSec = estimateTaskSec(part);
+  if (!timeCapSec) return taskSec;
+  // A strength part without sets, such as building to a heavy single, uses its whole window.
+  if (part.format === 'strength' && !rounds) return timeCapSec;
+  return Math.min(timeCapSec, taskSec * MAX_CAP_TO_WORK_RATIO);
+}
+
+/** Estimates the time that an athlete sets aside for `parts`, without the warm-up. */
+export function estimateDurationSec(parts: readonly PartDraft[]): number {
+  return parts.reduce((totalSec, part) => {
+    const { repeatCount = 1, repeatRestSec = 0 } = part.settings;
+    return totalSec + repeatCount * estimateRepeatSec(part) + (repeatCount - 1) * repeatRestSec;
+  }, 0);
+}
