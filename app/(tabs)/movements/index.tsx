@@ -1,1 +1,1 @@
-export { MissingRecordScreen as default } from '@/components/ui/missing-record-screen';
+export { MovementsScreen as default } from '@/components/movements/movements-screen';
