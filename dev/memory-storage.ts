@@ -6,6 +6,7 @@ export function createMemoryStorage(entries = new Map<string, string>()): KeyVal
     getAllKeys: async () => [...entries.keys()],
     multiGet: async (keys) => keys.map((key) => [key, entries.get(key) ?? null]),
     setItem: async (key, value) => void entries.set(key, value),
+    multiSet: async (pairs) => pairs.forEach(([key, value]) => entries.set(key, value)),
     multiRemove: async (keys) => keys.forEach((key) => entries.delete(key)),
   };
 }

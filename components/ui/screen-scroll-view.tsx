@@ -10,7 +10,7 @@ export function ScreenScrollView({ ref, children }: { ref?: Ref<ScrollView | nul
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const frameIdRef = useRef<number>(undefined);
-  useImperativeHandle(ref, () => scrollRef.current, []);
+  useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollRef.current, []);
 
   const revealView = useCallback((view: View) => {
     if (frameIdRef.current !== undefined) return;
