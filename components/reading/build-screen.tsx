@@ -42,7 +42,7 @@ export function BuildScreen() {
 type FormProps = { defaultValues: BuildInput; saveInput: (input: BuildInput) => Promise<void> };
 
 function BuildForm({ defaultValues, saveInput }: FormProps) {
-  const { t } = useTranslation(['reading', 'profile']);
+  const { t } = useTranslation(['reading', 'profile', 'movements']);
   const { sport, level, goal } = useProfile().profile;
   const { control, handleSubmit } = useForm({ resolver: zodResolver(buildInputSchema), defaultValues });
   const reading = useReading();
@@ -99,7 +99,7 @@ function BuildForm({ defaultValues, saveInput }: FormProps) {
             <Chip
               key={choice}
               role="checkbox"
-              label={t(`equipment.${choice}`)}
+              label={t(`movements:equipment.${choice}`)}
               isSelected={equipmentField.value.includes(choice)}
               onPress={() => equipmentField.onChange(toggleEquipment(equipmentField.value, choice))}
             />

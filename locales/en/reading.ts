@@ -74,7 +74,6 @@ export const reading: typeof source = {
       },
     },
     settingsUnavailable: 'Allow the camera in your browser or phone settings, then come back here.',
-    captureFailed: "We couldn't take the photo. Try again.",
     preview: 'Photo of the board',
     cropHint: 'Drag the corners to keep only the workout.',
     corners: {
@@ -99,19 +98,5 @@ export const reading: typeof source = {
     includesWarmup: 'Warm-up included',
     equipment: 'Your equipment',
     profile: 'For your profile: {{sport}} · {{level}} · {{goal}}',
-  },
-  equipment: {
-    barbell: 'Barbell',
-    dumbbells: 'Dumbbells',
-    kettlebell: 'Kettlebell',
-    pullUpBar: 'Pull-up bar',
-    rower: 'Rower',
-    bike: 'Bike',
-    skiErg: 'Ski erg',
-    sled: 'Sled',
-    wallBall: 'Wall ball',
-    jumpRope: 'Jump rope',
-    box: 'Box',
-    none: 'None',
   },
 };

@@ -72,7 +72,6 @@ export const reading = {
       },
     },
     settingsUnavailable: 'Permite la cámara en los ajustes de tu navegador o teléfono y regresa aquí.',
-    captureFailed: 'No pudimos tomar la foto. Inténtalo de nuevo.',
     preview: 'Foto del pizarrón',
     cropHint: 'Arrastra las esquinas y deja solo el entrenamiento.',
     corners: {
@@ -97,19 +96,5 @@ export const reading = {
     includesWarmup: 'Con calentamiento',
     equipment: 'Tu equipo',
     profile: 'Para tu perfil: {{sport}} · {{level}} · {{goal}}',
-  },
-  equipment: {
-    barbell: 'Barra',
-    dumbbells: 'Mancuernas',
-    kettlebell: 'Kettlebell',
-    pullUpBar: 'Barra de dominadas',
-    rower: 'Remadora',
-    bike: 'Bici',
-    skiErg: 'Ski erg',
-    sled: 'Trineo',
-    wallBall: 'Wall ball',
-    jumpRope: 'Cuerda',
-    box: 'Cajón',
-    none: 'Sin equipo',
   },
 };
