@@ -3,6 +3,9 @@ import { findMovement } from '@/lib/movements/catalog';
 
 import type { LineDraft, PartDraft } from './schema';
 
+type TimedLine = Omit<LineDraft, 'rawName' | 'note'>;
+type TimedPart = Pick<PartDraft, 'format' | 'settings'> & { lines: readonly TimedLine[] };
+
 const DEFAULT_SECONDS_PER_METER = 0.8;
 const SECONDS_PER_CALORIE = 4;
 const TRANSITION_SEC = 5;
@@ -13,7 +16,7 @@ const DEFAULT_SET_REST_SEC = 120;
 const MAX_CAP_TO_WORK_RATIO = 1.5;
 
 /** Estimates one pass through `line`; `reps` replaces the line's own count. */
-export function estimateLineSec(line: Omit<LineDraft, 'rawName'>, reps = line.reps): number {
+export function estimateLineSec(line: TimedLine, reps = line.reps): number {
   const { movementId = '', durationSec, distanceM, calories } = line;
   if (durationSec) return durationSec;
   if (distanceM)
@@ -25,7 +28,7 @@ export function estimateLineSec(line: Omit<LineDraft, 'rawName'>, reps = line.re
 }
 
 /** Estimates the time to complete every round of a task-based part, with its rests and without its cap. */
-export function estimateTaskSec({ format, settings, lines }: Omit<PartDraft, 'label'>): number {
+export function estimateTaskSec({ format, settings, lines }: TimedPart): number {
   const { rounds = 1, repScheme, restSec = format === 'strength' ? DEFAULT_SET_REST_SEC : 0 } = settings;
   const passDurations = lines.flatMap((line) => {
     if (line.lineType === 'buyIn' || line.lineType === 'cashOut')
@@ -42,7 +45,7 @@ export function estimateTaskSec({ format, settings, lines }: Omit<PartDraft, 'la
   return passDurations.reduce((total, durationSec) => total + durationSec, totalRestSec);
 }
 
-function estimateRepeatSec(part: PartDraft): number {
+function estimateRepeatSec(part: TimedPart): number {
   const { timeCapSec, rounds, workSec, restSec } = part.settings;
   if (part.format === 'amrap') return timeCapSec ?? OPEN_ENDED_PART_SEC;
   if (part.format === 'emom') return rounds ? rounds * (workSec ?? 60) : (timeCapSec ?? OPEN_ENDED_PART_SEC);
@@ -56,7 +59,7 @@ function estimateRepeatSec(part: PartDraft): number {
 }
 
 /** Estimates the time that an athlete sets aside for `parts`, without the warm-up. */
-export function estimateDurationSec(parts: readonly PartDraft[]): number {
+export function estimateDurationSec(parts: readonly TimedPart[]): number {
   return parts.reduce((totalSec, part) => {
     const { repeatCount = 1, repeatRestSec = 0 } = part.settings;
     return totalSec + repeatCount * estimateRepeatSec(part) + (repeatCount - 1) * repeatRestSec;

@@ -1,0 +1,13 @@
+import type { LocalizedText } from '@/lib/text/language';
+
+export const PART_LABELS = {
+  skill: { es: 'Técnica', en: 'Skill' },
+  strength: { es: 'Bloque de fuerza', en: 'Strength block' },
+  secondStrength: { es: 'Segundo bloque de fuerza', en: 'Second strength block' },
+  accessory: { es: 'Accesorios', en: 'Accessories' },
+  metcon: { es: 'WOD', en: 'WOD' },
+  secondMetcon: { es: 'Segundo WOD', en: 'Second WOD' },
+  cardio: { es: 'Cardio', en: 'Cardio' },
+  core: { es: 'Core', en: 'Core' },
+  cooldown: { es: 'Vuelta a la calma', en: 'Cool-down' },
+} satisfies Record<string, LocalizedText>;

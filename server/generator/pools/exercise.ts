@@ -1,0 +1,53 @@
+import assert from 'node:assert';
+
+import type { reps } from '@/content/workouts/notation';
+import { findMovement } from '@/lib/movements/catalog';
+import type { Movement } from '@/lib/movements/types';
+import { LEVELS, type Level } from '@/lib/profile/schema';
+import type { LineTemplate } from '@/lib/workout/template';
+
+export type Exercise = {
+  movement: Movement;
+  /** The customary prescriptions, from the smallest to the largest that one set should have. */
+  doses: LineTemplate[];
+  /** The load and the note, without a quantity. */
+  fields: LineTemplate;
+  levels: readonly Level[];
+  /** `crossfit` is never given to a Hyrox athlete; `hyrox` is preferred for one and open to everyone. */
+  sport?: 'crossfit' | 'hyrox';
+};
+
+type ExerciseOptions = LineTemplate & Partial<Pick<Exercise, 'levels' | 'sport'>>;
+
+export const BEGINNER: ExerciseOptions = { levels: ['beginner'] };
+export const NOT_ADVANCED: ExerciseOptions = { levels: ['beginner', 'intermediate'] };
+export const INTERMEDIATE: ExerciseOptions = { levels: ['intermediate'] };
+export const TRAINED: ExerciseOptions = { levels: ['intermediate', 'advanced'] };
+export const ADVANCED: ExerciseOptions = { levels: ['advanced'] };
+export const CROSSFIT: ExerciseOptions = { sport: 'crossfit' };
+export const HYROX: ExerciseOptions = { sport: 'hyrox' };
+export const KNEES_ALLOWED: ExerciseOptions = {
+  note: { es: 'Con rodillas si hace falta', en: 'From the knees if needed' },
+};
+
+export function defineExercise(
+  movementId: string,
+  createLine: typeof reps,
+  quantities: readonly Parameters<typeof reps>[0][],
+  ...options: ExerciseOptions[]
+): Exercise {
+  const movement = findMovement(movementId);
+  assert(movement, `movementId ${movementId} is not in the catalog.`);
+  const {
+    levels = LEVELS,
+    sport,
+    ...fields
+  } = options.reduce((merged, option) => ({ ...merged, ...option }), {});
+  return {
+    movement,
+    fields,
+    levels,
+    sport,
+    doses: quantities.map((quantity) => createLine(quantity, movementId, fields)),
+  };
+}
