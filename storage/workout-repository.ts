@@ -1,3 +1,4 @@
+import { areDraftsEqual } from '@/lib/workout/edit-draft';
 import type { Workout } from '@/lib/workout/schema';
 import { createWorkingCopy } from '@/lib/workout/working-copy';
 
@@ -16,7 +17,7 @@ async function findStoredWorkout(database: Database, sharedId: string | undefine
 }
 
 /**
- * Returns the id under which Review shows `workout`: that of a stored or edited workout with the same
+ * Returns the id under which Review shows `workout`: that of a workout or working copy with the same
  * `sharedId`, else that of a new working copy. Removes the earlier copies that are not dirty.
  */
 export function openWorkingCopy(database: Database, workout: Workout): Promise<string> {
@@ -24,9 +25,13 @@ export function openWorkingCopy(database: Database, workout: Workout): Promise<s
     const { sharedId } = workout;
     const collection = database.getCollection(workingCopyDefinition);
     const copies = [...(await collection.loadAll()).values()];
-    const existingWorkout =
-      (await findStoredWorkout(database, sharedId)) ??
-      copies.find((copy) => copy.isDirty && sharedId && copy.workout.sharedId === sharedId)?.workout;
+    const reusableCopy = copies.find(
+      (copy) =>
+        sharedId &&
+        copy.workout.sharedId === sharedId &&
+        (copy.isDirty || areDraftsEqual(copy.workout, workout)),
+    );
+    const existingWorkout = (await findStoredWorkout(database, sharedId)) ?? reusableCopy?.workout;
     if (existingWorkout) return existingWorkout.id;
     for (const copy of copies) if (!copy.isDirty) await collection.remove(copy.workout.id);
     await collection.save(workout.id, createWorkingCopy(workout));

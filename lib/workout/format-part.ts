@@ -3,7 +3,7 @@ import { formatDuration } from '@/lib/units/duration';
 
 import { formatLineName } from './format-line';
 import { getMainPart } from './main-part';
-import { WORKOUT_LIMITS, type PartDraft, type WorkoutFormat } from './schema';
+import { WORKOUT_LIMITS, type PartDraft, type WorkoutFormat, type WorkoutPart } from './schema';
 
 // Workout notation is localized here, not in locales/, because the API also writes titles with it.
 const FORMAT_NAMES: Record<WorkoutFormat, LocalizedText> = {
@@ -25,6 +25,7 @@ const TERMS = {
     work: 'trabajo',
     rest: 'descanso',
     perRound: 'por ronda',
+    untilFailure: 'hasta fallar',
     blocks: 'bloques',
     betweenBlocks: 'entre bloques',
   },
@@ -35,6 +36,7 @@ const TERMS = {
     work: 'work',
     rest: 'rest',
     perRound: 'per round',
+    untilFailure: 'until failure',
     blocks: 'blocks',
     betweenBlocks: 'between blocks',
   },
@@ -44,6 +46,11 @@ const TITLE_MOVEMENT_COUNT = 3;
 
 export function getFormatName(format: WorkoutFormat, language: Language): string {
   return FORMAT_NAMES[format][language];
+}
+
+/** Formats a name that is unique within the workout, such as `2. Metcon` or `2. AMRAP`. */
+export function formatPartName({ order, label, format }: WorkoutPart, language: Language): string {
+  return `${order + 1}. ${label || getFormatName(format, language)}`;
 }
 
 /** Formats the part's settings without its format name, such as `3 rondas · cap 15:00`. */
@@ -63,11 +70,14 @@ export function formatPartSettings(
     repeatRestSec,
   } = settings;
   const roundTerm = format === 'strength' ? terms.set : terms.round;
+  const roundsText = rounds !== repScheme?.length && `${rounds} ${roundTerm}${rounds === 1 ? '' : 's'}`;
   return [
-    rounds && rounds !== repScheme?.length && `${rounds} ${roundTerm}${rounds === 1 ? '' : 's'}`,
+    // The `rounds` of an EMOM are intervals, not passes through its lines, so its total duration is shown.
+    rounds && (format === 'emom' && workSec ? formatDuration(rounds * workSec) : roundsText),
     repScheme?.join('-'),
     repIncrement && `+${repIncrement} ${terms.perRound}`,
     workSec && `${format === 'emom' ? terms.every : terms.work} ${formatDuration(workSec)}`,
+    format === 'emom' && !(rounds ?? timeCapSec ?? repScheme) && terms.untilFailure,
     restSec && `${terms.rest} ${formatDuration(restSec)}`,
     timeCapSec && `${format === 'amrap' ? '' : 'cap '}${formatDuration(timeCapSec)}`,
     repeatCount > 1 && `${repeatCount} ${terms.blocks}`,

@@ -3,8 +3,20 @@ import type { Language } from '@/lib/text/language';
 import type { LineDraft, PartDraft } from './schema';
 
 const TERMS = {
-  es: { minute: 'Minuto', interval: 'Intervalo', rounds: 'rondas de', then: 'Después' },
-  en: { minute: 'Minute', interval: 'Interval', rounds: 'rounds of', then: 'Then' },
+  es: {
+    minute: 'Minuto',
+    interval: 'Intervalo',
+    everyInterval: 'Cada intervalo',
+    rounds: 'rondas de',
+    then: 'Después',
+  },
+  en: {
+    minute: 'Minute',
+    interval: 'Interval',
+    everyInterval: 'Every interval',
+    rounds: 'rounds of',
+    then: 'Then',
+  },
 };
 
 type LineSection = {
@@ -15,16 +27,25 @@ type LineSection = {
   lines: LineDraft[];
 };
 
-function formatHeading(line: LineDraft, { settings }: PartDraft, language: Language): string {
-  if (line.lineType === 'buyIn') return 'Buy-in';
-  if (line.lineType === 'cashOut') return 'Cash-out';
-  const terms = TERMS[language];
-  const { intervalIndex, groupRoundCount = 1 } = line;
-  const { workSec = 60, restSec = 0 } = settings;
+export function formatSlotName(
+  intervalIndex: number,
+  { format, settings }: PartDraft,
+  language: Language,
+): string {
+  const isMinute = format === 'emom' && (settings.workSec ?? 60) === 60;
+  return `${TERMS[language][isMinute ? 'minute' : 'interval']} ${intervalIndex + 1}`;
+}
+
+function formatHeading(line: LineDraft, part: PartDraft, language: Language): string {
+  const { lineType, intervalIndex, groupRoundCount = 1 } = line;
+  if (lineType === 'buyIn') return 'Buy-in';
+  if (lineType === 'cashOut') return 'Cash-out';
+  const hasSlots = part.lines.some((other) => other.intervalIndex !== undefined);
   return [
-    intervalIndex !== undefined &&
-      `${workSec + restSec === 60 ? terms.minute : terms.interval} ${intervalIndex + 1}`,
-    groupRoundCount > 1 && `${groupRoundCount} ${terms.rounds}`,
+    intervalIndex !== undefined
+      ? formatSlotName(intervalIndex, part, language)
+      : hasSlots && lineType !== 'rest' && TERMS[language].everyInterval,
+    groupRoundCount > 1 && `${groupRoundCount} ${TERMS[language].rounds}`,
   ]
     .filter(Boolean)
     .join(' · ');

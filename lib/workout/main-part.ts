@@ -1,11 +1,11 @@
+import { getPrescribedDuration } from './part-settings';
 import type { PartDraft } from './schema';
 
 const UNCAPPED_PART_ESTIMATE_SEC = 600;
 
 function getPartPriority({ format, settings }: PartDraft): number {
   if (format === 'strength' || format === 'free') return 0;
-  const { timeCapSec, workSec, restSec = 0, rounds = 1, repeatCount = 1 } = settings;
-  return repeatCount * (timeCapSec ?? (workSec ? rounds * (workSec + restSec) : UNCAPPED_PART_ESTIMATE_SEC));
+  return (settings.repeatCount ?? 1) * (getPrescribedDuration(settings) ?? UNCAPPED_PART_ESTIMATE_SEC);
 }
 
 /** Returns the longest conditioning part, or the first part when there is none. `parts` must not be empty. */
