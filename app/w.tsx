@@ -1,0 +1,1 @@
+export { SharedLinkScreen as default } from '@/components/sharing/shared-link-screen';
