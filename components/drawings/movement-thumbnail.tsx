@@ -1,24 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { sizes } from '@/constants/theme';
+import { findThumbnail } from '@/lib/drawings/movement-drawings';
 
-import { Icon } from '@/components/ui/icon';
-import { colors, radii, sizes } from '@/constants/theme';
-import { findMovement } from '@/lib/movements/catalog';
+import { PictureView } from './picture-view';
 
 type Props = { movementId: string | undefined; size?: number };
 
 export function MovementThumbnail({ movementId, size = sizes.thumbnail }: Props) {
-  return (
-    <View style={[styles.frame, { width: size, height: size }]}>
-      <Icon name={findMovement(movementId) ? 'fitness-center' : 'help-outline'} />
-    </View>
-  );
+  const picture = movementId === undefined ? undefined : findThumbnail(movementId);
+  return <PictureView testID="movement-thumbnail" picture={picture} size={size} />;
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-    backgroundColor: colors.inset,
-  },
-});
