@@ -12,8 +12,8 @@ import {
 import type { EnqueueTask } from './task-queue';
 import { UnreadableRecordError } from './write-error';
 
-/** Records decoded per event-loop task, so that a long history does not block input. */
-const READ_BATCH_SIZE = 250;
+/** The number of records per storage call of a bulk read or write. */
+const BATCH_SIZE = 250;
 
 export type CollectionState<Data> = {
   records: ReadonlyMap<string, Data>;
@@ -27,6 +27,8 @@ export type CollectionState<Data> = {
 export type Collection<Data> = {
   store: StoreApi<CollectionState<Data>>;
   loadAll(): Promise<ReadonlyMap<string, Data>>;
+  /** Loads the stored records whose id satisfies `isSelected`, without reading the others. */
+  loadMatching(isSelected: (id: string) => boolean): Promise<void>;
   load(id: string): Promise<Data | undefined>;
   save(id: string, data: Data): Promise<void>;
   /** Atomic read-modify-write. Returning `undefined` removes the record; returning `current` writes nothing. */
@@ -72,13 +74,23 @@ export function createCollection<Data>(
     store.setState({ records, unreadableIds, absentIds });
   }
 
-  async function readAllRecords() {
+  /** Runs `task` on each batch of `items` in its own event-loop task, so that input and other writes proceed. */
+  async function runInBatches<Item>(items: readonly Item[], task: (batch: Item[]) => Promise<void>) {
+    for (let offset = 0; offset < items.length; offset += BATCH_SIZE) {
+      if (offset > 0) await new Promise((resolve) => setTimeout(resolve));
+      await enqueueTask(() => task(items.slice(offset, offset + BATCH_SIZE)));
+    }
+  }
+
+  async function loadMatching(isSelected: (id: string) => boolean) {
+    if (store.getState().isLoaded) return;
     const keys = await enqueueTask(() => storage.getAllKeys());
     const ids = keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
-    for (let offset = 0; offset < ids.length; offset += READ_BATCH_SIZE) {
-      if (offset > 0) await new Promise((resolve) => setTimeout(resolve));
-      await enqueueTask(() => readRecords(ids.slice(offset, offset + READ_BATCH_SIZE)));
-    }
+    await runInBatches(ids.filter(isSelected), readRecords);
+  }
+
+  async function readAllRecords() {
+    await loadMatching(() => true);
     store.setState({ isLoaded: true });
   }
 
@@ -106,6 +118,7 @@ export function createCollection<Data>(
   return {
     store,
     update,
+    loadMatching,
     save: (id, data) => update(id, () => data),
     remove: (id) => update(id, () => undefined),
     async load(id) {

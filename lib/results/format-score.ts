@@ -1,6 +1,8 @@
 import type { Language } from '@/lib/text/language';
 import { formatDuration } from '@/lib/units/duration';
 import { convertFromKg, formatLoad, type LoadUnit } from '@/lib/units/load';
+import { formatPartSettings, getFormatName } from '@/lib/workout/format-part';
+import type { PartDraft } from '@/lib/workout/schema';
 
 import { compareScores, getScore, splitAmrapScore, type Score, type ScoredValues } from './score';
 
@@ -54,6 +56,23 @@ export function formatResult(attempt: ScoredValues, options: ScoreDisplayOptions
   return partSnapshot.format === 'free' && timeSec ? formatDuration(timeSec) : TERMS[options.language].done;
 }
 
+/** Formats a strength set, such as `5 reps · 100 kg`. */
+export function formatSet({ reps, loadKg }: { reps?: number; loadKg?: number }, loadUnit: LoadUnit): string {
+  return [reps !== undefined && formatCount(reps, 'rep'), loadKg && formatLoad(loadKg, loadUnit)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Formats the label, format and settings of a part, such as `Metcon · AMRAP · 12:00`. */
+export function describePart(part: PartDraft, language: Language): string {
+  const terms = new Set([
+    part.label,
+    getFormatName(part.format, language),
+    formatPartSettings(part, language),
+  ]);
+  return [...terms].filter(Boolean).join(' · ');
+}
+
 function formatSigned(difference: number, formatMagnitude: (magnitude: number) => string): string {
   return (difference < 0 ? '−' : '+') + formatMagnitude(Math.abs(difference));
 }
@@ -63,7 +82,6 @@ export function formatScoreChange(
   score: Score,
   previousScore: Score,
   { language, loadUnit }: ScoreDisplayOptions,
-  repsPerRound?: number,
 ): string {
   const terms = TERMS[language];
   const formatRepChange = (difference: number) =>
@@ -82,8 +100,7 @@ export function formatScoreChange(
       const previous = splitAmrapScore(previousScore.value);
       const roundChange = current.rounds - previous.rounds;
       const repChange = current.reps - previous.reps;
-      if (roundChange === 0 || repsPerRound)
-        return formatRepChange(roundChange * (repsPerRound ?? 0) + repChange);
+      if (roundChange === 0) return formatRepChange(repChange);
       const roundText = formatSigned(roundChange, (count) => formatCount(count, terms.round));
       return repChange === 0 ? roundText : `${roundText}, ${formatRepChange(repChange)}`;
     }

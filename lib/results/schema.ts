@@ -14,7 +14,7 @@ const resultValuesSchema = z.object({
   reps: countSchema.optional(),
   loadKg: loadSchema.optional(),
   isCapped: z.boolean().optional(),
-  /** Duration in seconds of each run and station, in the order performed. */
+  /** Duration in seconds of each run and station, in the order performed; 0 when it was not recorded. */
   hyroxSplits: z.array(countSchema).optional(),
   /** Duration in seconds of each round or lap. */
   roundSplits: z.array(countSchema).optional(),

@@ -1,1 +1,1 @@
-export { MissingRecordScreen as default } from '@/components/ui/missing-record-screen';
+export { HistoryScreen as default } from '@/components/history/history-screen';

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { Tag } from '@/components/ui/tag';
+import type { Attempt } from '@/lib/results/records';
+
+/** The Rx status and, for a personal record, the amber badge. A free session has neither. */
+export function ResultBadges({ attempt: { result, isPR } }: { attempt: Attempt }) {
+  const { t } = useTranslation('results');
+  if (result.partSnapshot.format === 'free') return null;
+  return (
+    <>
+      <Tag tone={result.rx ? 'accent' : 'neutral'} label={t(result.rx ? 'rx' : 'scaled')} />
+      {isPR && <Tag tone="amber" icon="star" label={t('pr')} />}
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useLanguage } from '@/hooks/use-language';
+import { describePart } from '@/lib/results/format-score';
+import type { Result } from '@/lib/results/schema';
+
+export function ResultHeading({ result, align }: { result: Result; align?: 'center' }) {
+  const language = useLanguage();
+  return (
+    <Column gap="xs">
+      <Text variant="header" align={align}>
+        {result.workoutTitle}
+      </Text>
+      <Text variant="footnote" color="secondary" align={align}>
+        {describePart(result.partSnapshot, language)}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,36 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { listHistoryEntries } from '@/lib/history/entries';
+import { getHistoryIndex } from '@/lib/history/history-index';
+import { resultDefinition } from '@/storage/definitions/result';
+import { workoutDefinition } from '@/storage/definitions/workout';
+
+import { useServices } from './use-services';
+import { useCollection } from './use-storage';
+
+/** Loads every result. `index` is empty until `isLoaded`. */
+export function useHistoryIndex() {
+  const { records, isLoaded } = useCollection(resultDefinition);
+  return { index: getHistoryIndex(records), isLoaded };
+}
+
+/** Loads every result, then only the workouts that have no result. */
+export function useHistoryEntries() {
+  const { index, isLoaded: areResultsLoaded } = useHistoryIndex();
+  const workoutCollection = useServices().database.getCollection(workoutDefinition);
+  const workouts = useStore(workoutCollection.store, (state) => state.records);
+  const [error, handleError] = useState<unknown>();
+  if (error) throw error;
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  useEffect(() => {
+    if (!areResultsLoaded) return;
+    workoutCollection
+      .loadMatching((id) => !index.workoutIds.has(id))
+      .then(() => setIsLoaded(true), handleError);
+  }, [areResultsLoaded, index, workoutCollection, handleError]);
+
+  const entries = useMemo(() => listHistoryEntries(index, workouts.values()), [index, workouts]);
+  return { index, entries, isLoaded };
+}

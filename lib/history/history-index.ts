@@ -1,0 +1,48 @@
+import { compareByDate, findMatchingResults, getResultTitleKey } from '@/lib/results/attempt-group';
+import { memoizeByIdentity } from '@/lib/results/memoize-by-identity';
+import { rankAttempts, type Attempt } from '@/lib/results/records';
+import type { Result } from '@/lib/results/schema';
+
+export type HistoryIndex = {
+  /** Newest first. */
+  results: readonly Result[];
+  /** The ids of the workouts that have a result. */
+  workoutIds: ReadonlySet<string>;
+  /** Returns every attempt at the prescription of `result`, oldest first. */
+  listAttempts(result: Result): readonly Attempt[];
+  getAttempt(result: Result): Attempt;
+};
+
+function createHistoryIndex(records: ReadonlyMap<string, Result>): HistoryIndex {
+  const results = [...records.values()].sort((first, second) => compareByDate(second, first));
+  const resultsByTitleKey = new Map<string, Result[]>();
+  for (const result of results) {
+    const titleKey = getResultTitleKey(result);
+    const group = resultsByTitleKey.get(titleKey);
+    if (group) group.push(result);
+    else resultsByTitleKey.set(titleKey, [result]);
+  }
+  const rankingsById = new Map<string, { attempt: Attempt; attempts: Attempt[] }>();
+
+  /** Ranks a prescription on first use. Free sessions are unrelated to each other and are not ranked. */
+  function getRanking(result: Result) {
+    const { id, workoutTitle, partSnapshot } = result;
+    if (!rankingsById.has(id) && partSnapshot.format !== 'free') {
+      const candidates = resultsByTitleKey.get(getResultTitleKey(result)) ?? [];
+      const attempts = rankAttempts(findMatchingResults(candidates, workoutTitle, partSnapshot));
+      for (const attempt of attempts) rankingsById.set(attempt.result.id, { attempt, attempts });
+    }
+    const unrankedAttempt = { result, isPR: false, isBest: false };
+    return rankingsById.get(id) ?? { attempt: unrankedAttempt, attempts: [unrankedAttempt] };
+  }
+
+  return {
+    results,
+    workoutIds: new Set(results.map((result) => result.workoutId)),
+    listAttempts: (result) => getRanking(result).attempts,
+    getAttempt: (result) => getRanking(result).attempt,
+  };
+}
+
+/** Returns the index of one state of the result collection. Every screen shares the same instance. */
+export const getHistoryIndex = memoizeByIdentity(createHistoryIndex);

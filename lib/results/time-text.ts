@@ -1,0 +1,25 @@
+import { formatDuration } from '@/lib/units/duration';
+
+/**
+ * Parses a typed time to seconds, or returns NaN. Accepts `8:30`, `1:15:30`, `8.30`, `8,30`, `8'30"`, the bare
+ * digits of a number pad (`830`, `11530`), and one or two digits as whole minutes.
+ */
+export function parseTimeText(text: string): number {
+  const compactText = text.replace(/\s|['’′"”″]+\s*$/g, '').replace(/[.,'’′]/g, ':');
+  if (/^\d{1,2}$/.test(compactText)) return Number(compactText) * 60;
+  const match =
+    /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/.exec(compactText) ??
+    /^(\d{1,2})([0-5]\d)([0-5]\d)?$/.exec(compactText);
+  // A mix of separators, as in the stopwatch reading `8:30.45`, is not hours, minutes and seconds.
+  if (!match || new Set(text.match(/[:.,]/g)).size > 1) return NaN;
+  return match
+    .slice(1)
+    .filter(Boolean)
+    .reduce((totalSec, component) => totalSec * 60 + Number(component), 0);
+}
+
+/** Returns valid `text` as `m:ss` or `h:mm:ss`, and any other text unchanged. */
+export function normalizeTimeText(text: string): string {
+  const timeSec = parseTimeText(text);
+  return Number.isNaN(timeSec) ? text : formatDuration(timeSec);
+}
