@@ -1,0 +1,239 @@
+import type { Drawing, DrawingTable, Point, Pose, Shape } from '@/lib/drawings/types';
+
+import {
+  aimArm,
+  aimLeg,
+  createGait,
+  createPose,
+  getCosine,
+  getSine,
+  mapPoses,
+  offsetHand,
+  pinHand,
+  plantFoot,
+  plantToe,
+  setArms,
+  shiftKeyframes,
+  swapSides,
+  type Limbs,
+} from '../builders';
+import { createProp } from '../props/equipment';
+import { AIR_BIKE, BIKE_CRANK, ROWER, SKI_ERG } from '../props/machines';
+import { createPolygon, createPolyline, createRectangle } from '../shapes';
+import { createRunningDrill, createWalk, RUN_STEP, RUN_STEP_LENGTH, RUN_TOE_OFF } from '../shared/gaits';
+import { createFrontJump, FLAT_FOOT } from '../shared/standing';
+
+const ROPE_ARMS = offsetHand(20, -46, { depth: 22, swivel: -40 });
+const ROPE_LAGS = [0, 28, 42];
+
+/** One jump in which the rope passes `turnCount` times; each extra turn adds a trail to the rope. */
+function createRopeJump(turnCount: number): Drawing {
+  const height = 11 * turnCount - 2;
+  const createTurn = (spin: number, toeHeight: number) => ({
+    ...createFrontJump(toeHeight, ROPE_ARMS),
+    spin,
+  });
+  const createLanding = (spin: number): Pose => ({ ...createTurn(spin, 0), hip: [0, 89] });
+  const fullSpin = 360 * turnCount;
+  const airSec = 0.15 * (turnCount - 1);
+  return {
+    view: 'front',
+    props: ROPE_LAGS.slice(0, turnCount).map((lag) => ({
+      kind: 'jumpRope',
+      layer: lag === 0 ? 'back' : 'far',
+      lag,
+    })),
+    still: createTurn(0, height),
+    keyframes: [
+      [createLanding(0), 0],
+      [createTurn(80, 0), 0.15],
+      [createTurn(180, Math.min(height, 14)), 0.14],
+      [createTurn(fullSpin / 2, height), airSec],
+      [createTurn(fullSpin - 180, Math.min(height, 14)), airSec],
+      [createTurn(fullSpin - 80, 0), 0.14],
+      [createLanding(fullSpin), 0.15],
+    ],
+  };
+}
+
+function createPedalPose(crankAngle: number): Pose {
+  const createFoot = (angle: number) => ({
+    ...plantToe(
+      BIKE_CRANK[0] + 16 * getSine(angle),
+      16 - 12 * getSine(angle),
+      BIKE_CRANK[1] + 16 * getCosine(angle),
+    ),
+    isPlanted: false,
+  });
+  const createHand = (angle: number) => pinHand(38 - 13 * getSine(angle), 122);
+  return createPose(
+    [-25, 99],
+    22,
+    [createHand(crankAngle), createHand(crankAngle + 180)],
+    [createFoot(crankAngle), createFoot(crankAngle + 180)],
+    { nod: -14, curve: 8 },
+  );
+}
+
+const WATER_HEIGHT = 200;
+
+function createWave(height: number, left: number, pointCount: number): Shape[] {
+  return createPolyline(
+    2,
+    ...Array.from({ length: pointCount }, (_, index): Point => [
+      left + index * 5,
+      height + 2.5 * getSine(index * 45),
+    ]),
+  );
+}
+
+/** Freestyle arm positions at each sixth of a stroke: entry, catch, pull, exit, recovery, reach. */
+const STROKE_ANGLES: readonly Point[] = [
+  [90, 0],
+  [62, 30],
+  [-25, 55],
+  [-88, 8],
+  [-150, 80],
+  [-228, 60],
+];
+
+function createStrokePose(index: number): Pose {
+  const createArm = (phase: number) => {
+    const [angle, flexion] = STROKE_ANGLES[phase % STROKE_ANGLES.length] ?? [0, 0];
+    return aimArm(angle - 360 * Math.floor(phase / STROKE_ANGLES.length) - flexion, flexion, { swivel: 150 });
+  };
+  const kick = index % 2 === 0 ? 9 : -9;
+  return createPose(
+    [0, WATER_HEIGHT - 8],
+    84,
+    [createArm(index), createArm(index + 3)],
+    [aimLeg(-82 + kick, 12 + kick, 70), aimLeg(-82 - kick, 12 - kick, 70)],
+    { nod: -10 },
+  );
+}
+
+export const CARDIO_DRAWINGS: DrawingTable = {
+  run: () => ({ still: RUN_TOE_OFF, ...createGait(RUN_STEP, RUN_STEP_LENGTH) }),
+  'shuttle-run': () => {
+    const touch = createPose(
+      [186, 46],
+      68,
+      [pinHand(250, 6), aimArm(-100, 30)],
+      [plantFoot(218), plantFoot(126, 60)],
+      { curve: 16, nod: -35 },
+    );
+    const brake = createPose(
+      [176, 80],
+      16,
+      [aimArm(10, 60), aimArm(-30, 70)],
+      [plantFoot(218), plantFoot(126, 45)],
+    );
+    return {
+      props: [
+        createProp(
+          'back',
+          'world',
+          createPolygon(
+            [
+              [260, 0],
+              [284, 0],
+              [272, 34],
+            ],
+            3,
+          ),
+        ),
+      ],
+      still: touch,
+      isOneWay: true,
+      keyframes: [
+        [RUN_TOE_OFF, 0.5],
+        ...RUN_STEP.slice(3),
+        ...shiftKeyframes(mapPoses(RUN_STEP.slice(0, 2), swapSides), RUN_STEP_LENGTH),
+        [brake, 0.22],
+        [touch, 0.35, 0.2],
+        [{ ...brake, hip: [166, 78], lean: -4 }, 0.4, 0],
+      ],
+    };
+  },
+  ruck: () => ({
+    props: [
+      createProp(
+        'held',
+        'chest',
+        createRectangle([-31, -38], [-9, 6], 8),
+        ...createPolyline(1.8, [-12, 4], [0, 8], [10, 0], [8, -18], [-10, -30]),
+      ),
+    ],
+    ...createWalk((pose) => ({ ...pose, lean: 9, nod: -6 })),
+  }),
+  'high-knee': () => createRunningDrill(aimLeg(100, 100, 20), 0.17),
+  'jumping-jack': () => {
+    const closed = { ...createFrontJump(0, aimArm(8)), hip: [0, 91] as const };
+    const airborne = createFrontJump(7, aimArm(85, 8), 28);
+    const open = { ...createFrontJump(0, aimArm(152, 22), 46), hip: [0, 86] as const };
+    return {
+      view: 'front',
+      still: setArms(open, aimArm(135, 12), { hip: [0, 90] }),
+      keyframes: [
+        [closed, 0.22, 0.03],
+        [airborne, 0.22],
+        [open, 0.22, 0.03],
+        [airborne, 0.22],
+      ],
+    };
+  },
+
+  'single-under': () => createRopeJump(1),
+  'double-under': () => createRopeJump(2),
+  'triple-under': () => createRopeJump(3),
+
+  row: () => {
+    const createStroke = (hipX: number, lean: number, arms: Limbs) =>
+      createPose([hipX, 48], lean, arms, plantToe(44, -42, 36), { curve: 8, nod: -lean / 2 });
+    const legDrive = createStroke(-42, 18, aimArm(68));
+    const layback = createStroke(-52, -18, aimArm(68));
+    return {
+      props: ROWER,
+      still: createStroke(-32, 14, aimArm(68)),
+      keyframes: [
+        [createStroke(-10, 26, aimArm(70)), 0.7, 0.05],
+        [legDrive, 0.4],
+        [layback, 0.18],
+        [createStroke(-52, -24, offsetHand(17, -20, { swivel: 20 })), 0.25, 0.05],
+        [layback, 0.3],
+        [createStroke(-51, 22, aimArm(68)), 0.3],
+      ],
+    };
+  },
+  bike: () => ({
+    props: AIR_BIKE,
+    still: createPedalPose(70),
+    keyframes: Array.from({ length: 12 }, (_, index) => [createPedalPose(index * 30), 0.09]),
+  }),
+  'ski-erg': () => {
+    const reach = createPose([6, 97], 8, aimArm(118, 42), plantFoot(0, 18), { nod: -10 });
+    const pull = createPose([-14, 82], 42, aimArm(35, 70), FLAT_FOOT, { curve: 18, nod: -20 });
+    const finish = createPose([-23, 74], 60, aimArm(-22, 10), FLAT_FOOT, { curve: 18, nod: -25 });
+    return {
+      props: SKI_ERG,
+      still: pull,
+      keyframes: [
+        [reach, 0.45, 0.05],
+        [pull, 0.32],
+        [finish, 0.26, 0],
+        [createPose([-8, 88], 26, aimArm(50, 35), FLAT_FOOT), 0.45],
+      ],
+    };
+  },
+  swim: () => ({
+    props: [
+      createProp('back', 'world', ...createWave(WATER_HEIGHT, -102, 44)),
+      createProp('far', 'world', ...createWave(WATER_HEIGHT - 42, -82, 36)),
+    ],
+    still: createStrokePose(4),
+    keyframes: Array.from({ length: STROKE_ANGLES.length + 1 }, (_, index) => [
+      createStrokePose(index),
+      index === 0 ? 0 : 0.3,
+    ]),
+  }),
+};

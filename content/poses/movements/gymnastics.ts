@@ -1,0 +1,187 @@
+import type { Drawing, DrawingTable, Keyframe, Pose } from '@/lib/drawings/types';
+
+import {
+  aimArm,
+  aimLeg,
+  createPose,
+  createRepetition,
+  createShoulderPose,
+  lockLimb,
+  pinHand,
+  plantFoot,
+  setArms,
+  setLegs,
+  shiftPose,
+  type Limbs,
+} from '../builders';
+import { createProp, DUMBBELL_SHAPES } from '../props/equipment';
+import { BAR_HEIGHT, createDipBars, createPullUpBar, PULL_UP_BAR, WIDE_PULL_UP_BAR } from '../props/rig';
+import { createBurpeePhases } from '../shared/floor';
+import {
+  BAR_MUSCLE_UP,
+  BAR_SUPPORT,
+  BAR_TRANSITION,
+  BENT_GRIP,
+  createDipPoses,
+  createFrontPull,
+  createHang,
+  FRONT_HANG,
+  HANG,
+  KIP_ARCH,
+  KIP_HOLLOW,
+  KIP_RISE,
+  PULL_UP_TOP,
+  PUSH_AWAY,
+} from '../shared/hanging';
+import { createJump, LANDING, STAND, TIPTOE } from '../shared/standing';
+import { HANDSTAND_DRAWINGS } from './handstands';
+import { RING_DRAWINGS } from './rings';
+import { ROPE_CLIMB_DRAWINGS } from './rope-climbs';
+
+function createKippingPullUp(top: Pose): Drawing {
+  return {
+    props: PULL_UP_BAR,
+    still: top,
+    keyframes: [
+      [KIP_ARCH, 0.35, 0],
+      [KIP_HOLLOW, 0.35],
+      [KIP_RISE, 0.16],
+      [top, 0.26, 0.1],
+      [PUSH_AWAY, 0.3],
+      [KIP_HOLLOW, 0.15],
+    ],
+  };
+}
+
+function createKippingLegRaise(midpoint: Pose, top: Pose): Drawing {
+  return {
+    props: PULL_UP_BAR,
+    still: top,
+    keyframes: [
+      [KIP_ARCH, 0.42, 0],
+      [midpoint, 0.42],
+      [top, 0.32, 0.08],
+      [midpoint, 0.35],
+    ],
+  };
+}
+
+/** A burpee under the bar, a jump to it, `keyframes`, and a drop to the ground. */
+function createBurpeeToBar(still: Pose, keyframes: readonly Keyframe[]): Drawing {
+  const takeoff = setArms(TIPTOE, aimArm(170, 10));
+  return {
+    props: PULL_UP_BAR,
+    still,
+    keyframes: [
+      [STAND, 0.35, 0.2],
+      ...createBurpeePhases().keyframes,
+      [LANDING, 0.22],
+      [takeoff, 0.18],
+      [HANG, 0.14],
+      ...keyframes,
+      [HANG, 0.45],
+      [takeoff, 0.14],
+      [LANDING, 0.25, 0],
+    ],
+  };
+}
+
+export const GYMNASTICS_DRAWINGS: DrawingTable = {
+  ...HANDSTAND_DRAWINGS,
+  ...RING_DRAWINGS,
+  ...ROPE_CLIMB_DRAWINGS,
+
+  'pull-up': () => createKippingPullUp(PULL_UP_TOP),
+  'chest-to-bar-pull-up': () =>
+    createKippingPullUp(createShoulderPose([-19, 231], -24, BENT_GRIP, aimLeg(8, 14), { curve: -24 })),
+  'strict-pull-up': () => ({
+    view: 'front',
+    props: WIDE_PULL_UP_BAR,
+    ...createRepetition(FRONT_HANG, createFrontPull(219), 1),
+    still: createFrontPull(212),
+  }),
+  'weighted-pull-up': () => {
+    const legs = aimLeg(6, 62, 10);
+    return {
+      props: [...PULL_UP_BAR, createProp('front', 'nearAnkle', ...DUMBBELL_SHAPES)],
+      ...createRepetition(setLegs(HANG, legs), setLegs(PULL_UP_TOP, legs), 1.15),
+    };
+  },
+  'chin-up': () => {
+    const legs: Limbs = [aimLeg(10, 70), aimLeg(4, 82)];
+    return {
+      props: PULL_UP_BAR,
+      ...createRepetition(
+        setLegs(HANG, legs),
+        createShoulderPose([-16, 219], -6, pinHand(0, BAR_HEIGHT), legs, { nod: -10 }),
+        0.95,
+      ),
+    };
+  },
+  'l-pull-up': () => ({
+    props: PULL_UP_BAR,
+    ...createRepetition(
+      createHang(-10, -2, aimLeg(90), { curve: 14 }),
+      setLegs(PULL_UP_TOP, aimLeg(92), { lean: -2 }),
+      1,
+    ),
+  }),
+  'jumping-pull-up': () => {
+    const offsetY = -42;
+    const top = shiftPose(setLegs(PULL_UP_TOP, aimLeg(4, 16)), 0, offsetY);
+    const foot = plantFoot(-10);
+    const drive = createPose([-10, 100], -6, top.nearArm, { ...foot, pitch: 35 });
+    return {
+      props: createPullUpBar(BAR_HEIGHT + offsetY),
+      still: drive,
+      keyframes: [
+        [setLegs(shiftPose(createHang(-8, 8, foot), 0, offsetY), foot), 0.3, 0.2],
+        [drive, 0.25],
+        [top, 0.25, 0.1],
+        [drive, 0.3],
+      ],
+    };
+  },
+  'dead-hang': () => ({
+    view: 'front',
+    props: WIDE_PULL_UP_BAR,
+    ...createRepetition({ ...FRONT_HANG, shrug: 4 }, { ...FRONT_HANG, shrug: 6 }, 1.5),
+  }),
+  'kip-swing': () => ({
+    props: PULL_UP_BAR,
+    still: KIP_ARCH,
+    keyframes: [
+      [KIP_HOLLOW, 0.6, 0],
+      [KIP_ARCH, 0.6, 0],
+    ],
+  }),
+
+  'toes-to-bar': () =>
+    createKippingLegRaise(
+      createHang(-28, -32, aimLeg(95, 14), { curve: 32 }),
+      createHang(-42, -72, aimLeg(186, 14, 15), { curve: 46, nod: 0 }),
+    ),
+  'knees-to-elbow': () =>
+    createKippingLegRaise(
+      createHang(-24, -28, aimLeg(95, 80), { curve: 32 }),
+      createHang(-30, -78, aimLeg(212, 125), { curve: 52, nod: -6 }),
+    ),
+  'hanging-knee-raise': () => ({
+    props: PULL_UP_BAR,
+    ...createRepetition(HANG, createHang(-10, -12, aimLeg(122, 118), { curve: 26 }), 0.7),
+  }),
+
+  'bar-muscle-up': () => ({ props: PULL_UP_BAR, still: BAR_TRANSITION, keyframes: BAR_MUSCLE_UP }),
+  'burpee-pull-up': () => createBurpeeToBar(createJump(6, aimArm(160, 10)), [[PULL_UP_TOP, 0.45, 0.2]]),
+  'burpee-muscle-up': () => createBurpeeToBar(BAR_SUPPORT, BAR_MUSCLE_UP),
+
+  dip: () => {
+    const { support, bottom } = createDipPoses(112, [aimLeg(4, 70), aimLeg(-2, 84)]);
+    return { props: createDipBars(112, 42), ...createRepetition(support, bottom, 0.8, 0.1) };
+  },
+  'l-sit': () => {
+    const createSit = (legAngle: number) =>
+      createShoulderPose([-2, 95], 10, lockLimb(pinHand(0, 34)), aimLeg(legAngle), { curve: 20, nod: -16 });
+    return { props: createDipBars(34, 24), ...createRepetition(createSit(89), createSit(94), 1.2) };
+  },
+};

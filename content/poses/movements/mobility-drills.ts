@@ -1,0 +1,241 @@
+import type { DrawingTable, Keyframe, LimbTarget, Point, Pose } from '@/lib/drawings/types';
+
+import { ARM_LENGTH, BODY } from '../body';
+import {
+  aimArm,
+  aimLeg,
+  alternateSides,
+  createGait,
+  createPose,
+  createRepetition,
+  getCosine,
+  getSine,
+  liftFoot,
+  lockLimb,
+  offsetHand,
+  pinHand,
+  plantFoot,
+  plantPalm,
+  plantToe,
+  setArms,
+  type Limbs,
+} from '../builders';
+import { BARBELL, createLink, createProp } from '../props/equipment';
+import { createCapsule, createRing } from '../shapes';
+import { createPlank, HIGH_PLANK, KNEELING_LEG, PLANK_TOE_X, QUADRUPED } from '../shared/floor';
+import { createRunningDrill, LUNGE_START } from '../shared/gaits';
+import { PRESS_RACK, PRESS_START } from '../shared/lifting';
+import { createJump, FLAT_FOOT, FRONT_STAND, HAND_ON_HIP, STAND } from '../shared/standing';
+
+/** Straight arms turn once, in `durationSec`. */
+function createArmCircle(durationSec: number): Keyframe[] {
+  return [
+    [setArms(STAND, [aimArm(0), aimArm(-40)]), 0],
+    [setArms(STAND, [aimArm(360), aimArm(320)]), durationSec],
+  ];
+}
+
+/** Feet at x = 0 and straight legs, with the hands walked out to `nearX` and `farX`. */
+function createWalkout(nearX: number, farX: number, hip: Point, lean: number, pitch: number): Pose {
+  return createPose(hip, lean, [plantPalm(nearX), plantPalm(farX)], lockLimb(plantFoot(0, pitch)), {
+    curve: Math.max(0, (lean - 90) * 0.7),
+    nod: -15,
+  });
+}
+
+const LOW_LUNGE_LEGS: Limbs = [plantFoot(42), plantToe(-74, 158)];
+
+export const MOBILITY_DRAWINGS: DrawingTable = {
+  inchworm: () => {
+    const pike = createWalkout(92, 66, [30, 92], 126, 18);
+    const walk = [
+      createWalkout(38, 38, [-8, 92], 128, 0),
+      createWalkout(38, 66, [8, 93], 130, 5),
+      pike,
+      createWalkout(92, 118, [58, 82], 112, 42),
+      createWalkout(138, 118, [82, 62], 88, 65),
+    ].map((pose, index): Keyframe => [pose, index === 0 ? 0.7 : 0.35, 0]);
+    return {
+      still: pike,
+      keyframes: [
+        [STAND, 0.8, 0.25],
+        ...walk,
+        [createPlank(BODY.foot, 64.5, plantPalm(138)), 0.35, 0.4],
+        ...[...walk].reverse(),
+      ],
+    };
+  },
+  'down-dog': () =>
+    createRepetition(
+      HIGH_PLANK,
+      createPose([-40, 82], 132, HIGH_PLANK.nearArm, lockLimb(plantToe(PLANK_TOE_X, 14)), {
+        curve: -8,
+        nod: 12,
+      }),
+      1.1,
+      1.2,
+    ),
+  'scapular-push-up': () =>
+    createRepetition(
+      { ...HIGH_PLANK, protraction: -5, curve: -6 },
+      { ...HIGH_PLANK, protraction: 6, curve: 18 },
+      0.6,
+    ),
+  'cat-cow': () =>
+    createRepetition({ ...QUADRUPED, curve: -48, nod: -18 }, { ...QUADRUPED, curve: 70, nod: 28 }, 1.2, 0.4),
+  'bird-dog': () => {
+    const reach = { ...QUADRUPED, nearArm: aimArm(96), farLeg: aimLeg(-92, 0, 30) };
+    return {
+      still: reach,
+      keyframes: alternateSides([
+        [QUADRUPED, 0.7, 0.1],
+        [reach, 0.8, 0.7],
+      ]),
+    };
+  },
+  'wrist-rock': () => {
+    const arm = lockLimb(plantPalm(44, 0, { fingerLength: -10 }));
+    return createRepetition(
+      setArms(QUADRUPED, arm, { hip: [5, 48.7] }),
+      setArms(QUADRUPED, arm, { hip: [-20, 44] }),
+      0.9,
+      0.4,
+    );
+  },
+  'lat-stretch': () => {
+    const palm = lockLimb(plantPalm(88));
+    return createRepetition(
+      createPose([4, 49], 84, palm, KNEELING_LEG),
+      createPose([-16, 46], 114, palm, KNEELING_LEG, { curve: -22, nod: -8 }),
+      1.2,
+      1.4,
+    );
+  },
+  'ankle-rock': () => {
+    const legs: Limbs = [plantFoot(44), KNEELING_LEG];
+    return createRepetition(
+      createPose([0, 49], 6, pinHand(36, 60), legs),
+      createPose([23, 42.5], 16, pinHand(59, 53), legs),
+      0.75,
+      0.4,
+    );
+  },
+  'samson-stretch': () =>
+    createRepetition(
+      createPose([-8, 48], 2, aimArm(80), LOW_LUNGE_LEGS),
+      createPose([10, 40], -6, aimArm(190), LOW_LUNGE_LEGS, { curve: -26, shrug: 3, nod: 22 }),
+      1.1,
+      1.3,
+    ),
+  'lunge-with-rotation': () => {
+    const createRotation = (arm: LimbTarget, nod: number) =>
+      createPose([0, 44], 66, [arm, lockLimb(plantPalm(48))], [plantFoot(40), plantToe(-78, 70)], { nod });
+    const open = createRotation(aimArm(180), -35);
+    const turning = createRotation(aimArm(90, 0, { depth: 52 }), -20);
+    return {
+      still: open,
+      keyframes: [
+        [createRotation(aimArm(4), 0), 0.55, 0.3],
+        [turning, 0.55],
+        [open, 0.55, 0.8],
+        [turning, 0.55],
+      ],
+    };
+  },
+
+  'arm-circle': () => ({
+    props: [createProp('far', 'chest', createRing([0, 0], ARM_LENGTH + 1, 1.6))],
+    still: setArms(STAND, [aimArm(125), aimArm(85)]),
+    keyframes: createArmCircle(1.5),
+  }),
+  'pvc-pass-through': () => {
+    // The hands keep their distance apart while they travel around the shoulders.
+    const createPass = (angle: number) =>
+      setArms(FRONT_STAND, offsetHand(32, -52 * getCosine(angle), { depth: 52 * getSine(angle) }));
+    const arc = [45, 70, 90, 110, 135, 158].map((angle): Keyframe => [createPass(angle), 0.14]);
+    return {
+      view: 'front',
+      props: [createProp('held', 'hands', createCapsule([-72, 0], [72, 0], 2.2))],
+      still: createPass(180),
+      keyframes: [[createPass(20), 0.25, 0.2], ...arc, [createPass(180), 0.14], ...[...arc].reverse()],
+    };
+  },
+  'band-pull-apart': () => {
+    const createPull = (angle: number) =>
+      setArms(FRONT_STAND, offsetHand(ARM_LENGTH * getSine(angle), -7, { depth: 60.5 * getCosine(angle) }));
+    return {
+      view: 'front',
+      props: [createLink('front', ['nearHand', [0, 0]], ['farHand', [0, 0]], 2)],
+      still: createPull(80),
+      keyframes: [
+        [createPull(8), 0.4, 0.2],
+        [createPull(32), 0.3],
+        [createPull(56), 0.18],
+        [createPull(80), 0.25, 0.4],
+        [createPull(56), 0.3],
+        [createPull(32), 0.22],
+      ],
+    };
+  },
+  'elbow-rotation': () => {
+    const lift = { ...PRESS_START, nearArm: { ...PRESS_RACK, swivel: -78 } };
+    return {
+      props: BARBELL,
+      still: lift,
+      keyframes: alternateSides([
+        [PRESS_START, 0.4, 0],
+        [lift, 0.4, 0.2],
+      ]),
+    };
+  },
+  'leg-swing': () => {
+    const createSwing = (leg: LimbTarget, lean: number) =>
+      createPose([1, 93], lean, [HAND_ON_HIP, aimArm(80, 10)], [leg, FLAT_FOOT]);
+    const forward = createSwing(aimLeg(82, 4, 15), -6);
+    const passing = createSwing(aimLeg(14, 26, -8), 2);
+    return {
+      still: forward,
+      keyframes: [
+        [createSwing(aimLeg(-36, 18, 30), 12), 0.28, 0],
+        [passing, 0.26],
+        [forward, 0.34, 0],
+        [passing, 0.34],
+      ],
+    };
+  },
+
+  'calf-raise': () =>
+    createRepetition(LUNGE_START, createPose([9, 103], 0, HAND_ON_HIP, plantFoot(0, 48)), 0.6, 0.5),
+  'pogo-jump': () => {
+    const arms = aimArm(-8, 90);
+    const apex = createJump(13, arms);
+    return {
+      still: apex,
+      keyframes: [
+        [createPose([3, 92], 2, arms, plantFoot(0, 12)), 0.09, 0],
+        [createJump(0, arms), 0.09],
+        [apex, 0.17, 0],
+        [createJump(0, arms), 0.17],
+      ],
+    };
+  },
+  'butt-kick': () => createRunningDrill(aimLeg(-4, 142, 40), 0.18),
+  'a-skip': () => {
+    const { still: drive } = createRunningDrill(aimLeg(88, 92, -5), 0.2);
+    const hop = { ...drive, hip: [22, 110] as const, farLeg: liftFoot(12, 40, 10) };
+    const landing = createPose([34, 95], 3, aimArm(-10, 90), [aimLeg(42, 55, 0), plantFoot(26, 18)]);
+    const exchange = createPose([48, 93], 3, aimArm(-10, 90), [plantFoot(56, 15), plantFoot(26, 35)]);
+    return {
+      still: hop,
+      ...createGait(
+        [
+          [drive, 0.17],
+          [hop, 0.16],
+          [landing, 0.16],
+          [exchange, 0.14],
+        ],
+        56,
+      ),
+    };
+  },
+};

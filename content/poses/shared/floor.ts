@@ -1,0 +1,86 @@
+import type { Keyframe, Point, Pose, WorldTarget } from '@/lib/drawings/types';
+
+import { BODY, LEG_LENGTH } from '../body';
+import {
+  aimArm,
+  aimLeg,
+  createPose,
+  getArcsine,
+  getCosine,
+  getSine,
+  liftFoot,
+  lockLimb,
+  plantFoot,
+  plantPalm,
+  plantToe,
+  setArms,
+  shiftKeyframes,
+  type Limbs,
+} from '../builders';
+import { STAND } from './standing';
+
+const PLANK_PITCH = 75;
+const PLANK_ANKLE_HEIGHT = 18.7;
+
+/** A straight prone body from toes at `toeX` to shoulders at `shoulderHeight`. */
+export function createPlank(
+  toeX: number,
+  shoulderHeight: number,
+  arms: Limbs,
+  changes?: Partial<Pose>,
+): Pose {
+  const incline = getArcsine((shoulderHeight - PLANK_ANKLE_HEIGHT) / (LEG_LENGTH + BODY.spine));
+  const hip: Point = [
+    toeX + LEG_LENGTH * getCosine(incline),
+    PLANK_ANKLE_HEIGHT + LEG_LENGTH * getSine(incline),
+  ];
+  return createPose(hip, 90 - incline, arms, lockLimb(plantToe(toeX, PLANK_PITCH)), { nod: -10, ...changes });
+}
+
+/** The contacts of a plank that an athlete standing at x = 0 drops into. */
+export const PLANK_TOE_X = -80;
+export const PLANK_HAND_X = 42;
+
+export const PLANK_PALM = plantPalm(PLANK_HAND_X);
+export const HIGH_PLANK = createPlank(PLANK_TOE_X, 64.5, lockLimb(PLANK_PALM));
+export const LOW_PLANK = createPlank(PLANK_TOE_X, 19, PLANK_PALM);
+export const PRONE = createPose([5, 12], 88, PLANK_PALM, plantToe(PLANK_TOE_X, PLANK_PITCH), { nod: -18 });
+
+/** Where the feet land after a burpee that continues forwards. */
+export const BURPEE_LANDING_X = 24;
+
+/** From standing at x = 0 to the floor, and back to a crouch with the feet at `landingX`. */
+export function createBurpeePhases(hand: WorldTarget = PLANK_PALM, landingX = 0) {
+  const createCrouch = (x: number) =>
+    createPose([x * 0.7 - 14, 50], 74, hand, plantFoot(x, 12), { curve: 25, nod: -35 });
+  const kick = createPose([-8, 74], 100, lockLimb(hand), liftFoot(-55, 70, 16), { curve: 15, nod: -30 });
+  const kickBack: Keyframe[] = [
+    [createCrouch(0), 0.45],
+    [kick, 0.18],
+    [setArms(HIGH_PLANK, lockLimb(hand)), 0.18],
+  ];
+  const jumpIn: Keyframe[] = [
+    [kick, 0.2],
+    [createCrouch(landingX), 0.2],
+  ];
+  const pressUp = createPose([1, 26], 52, hand, PRONE.nearLeg, { curve: -30 });
+  const keyframes: Keyframe[] = [...kickBack, [setArms(PRONE, hand), 0.3, 0.1], [pressUp, 0.3], ...jumpIn];
+  return { crouch: createCrouch(0), kick, kickBack, jumpIn, keyframes };
+}
+
+/** A burpee, then `keyframes` as if they started at x = 0. */
+export function prependBurpee(keyframes: readonly Keyframe[]): Keyframe[] {
+  return [
+    [STAND, 0.5, 0.2],
+    ...createBurpeePhases(PLANK_PALM, BURPEE_LANDING_X).keyframes,
+    ...shiftKeyframes(keyframes, BURPEE_LANDING_X),
+  ];
+}
+
+/** The shin of a knee that rests at x = 0. */
+export const KNEELING_LEG = plantToe(-57, 158);
+export const QUADRUPED_ARM = lockLimb(plantPalm(48));
+export const QUADRUPED = createPose([0, 49], 71, QUADRUPED_ARM, KNEELING_LEG);
+
+export const SUPINE = createPose([0, 11], -90, aimArm(84), aimLeg(87, 0, 25));
+export const HOLLOW = createPose([0, 13], -73, aimArm(238), aimLeg(107), { curve: 36, nod: 14 });
