@@ -2,8 +2,8 @@ import type { LocalizedText } from '@/lib/text/language';
 
 export const PART_LABELS = {
   skill: { es: 'Técnica', en: 'Skill' },
-  strength: { es: 'Bloque de fuerza', en: 'Strength block' },
-  secondStrength: { es: 'Segundo bloque de fuerza', en: 'Second strength block' },
+  strength: { es: 'Fuerza del día', en: "Today's strength" },
+  secondStrength: { es: 'Fuerza complementaria', en: 'Secondary strength' },
   accessory: { es: 'Accesorios', en: 'Accessories' },
   metcon: { es: 'WOD', en: 'WOD' },
   secondMetcon: { es: 'Segundo WOD', en: 'Second WOD' },

@@ -1,4 +1,3 @@
-import type { LocalizedText } from '@/lib/text/language';
 import { estimateTaskSec } from '@/lib/workout/estimate-duration';
 import { listMovements } from '@/lib/workout/list-movements';
 import type { PartTemplate } from '@/lib/workout/template';
@@ -9,25 +8,33 @@ import { HEAVY_BARBELL_POOL, MODERATE_BARBELL_POOL, SUPERSET_POOL } from './pool
 import { selectExercises, type BlockContext } from './select-exercises';
 
 const SET_COUNT_RANGE = { min: 3, max: 5 };
-const MINUTES_PER_SET = 3;
+const TARGET_REST_SEC = { lift: 150, superset: 75 };
 const REST_STEP_SEC = 15;
 const MAX_REST_SEC = 180;
 
 const { knee, hip, push, pull, stability } = SUPERSET_POOL;
 
 /** Spreads the sets evenly over `minutes`. The time of the last rest is left for setting up. */
-function buildSets(exercises: readonly Exercise[], minutes: number, note: LocalizedText): PartTemplate {
+function buildSets(
+  exercises: readonly Exercise[],
+  minutes: number,
+  kind: keyof typeof TARGET_REST_SEC,
+): PartTemplate {
   const lines = exercises.flatMap(({ doses }) => doses);
-  const rounds = Math.min(
-    SET_COUNT_RANGE.max,
-    Math.max(SET_COUNT_RANGE.min, Math.round(minutes / MINUTES_PER_SET)),
-  );
+
   const setSec = estimateTaskSec({ format: 'strength', settings: {}, lines });
+  const fittingSetCount = Math.round((minutes * 60) / (setSec + TARGET_REST_SEC[kind]));
+  const rounds = Math.min(SET_COUNT_RANGE.max, Math.max(SET_COUNT_RANGE.min, fittingSetCount));
   const restSec = Math.min(
     MAX_REST_SEC,
     Math.round(((minutes * 60) / rounds - setSec) / REST_STEP_SEC) * REST_STEP_SEC,
   );
-  return { format: 'strength', settings: { rounds, restSec, timeCapSec: minutes * 60 }, lines, note };
+  return {
+    format: 'strength',
+    settings: { rounds, restSec, timeCapSec: minutes * 60 },
+    lines,
+    note: COACH_NOTES[kind],
+  };
 }
 
 function isHeavyDay({ profile: { level, goal } }: BlockContext): boolean {
@@ -42,8 +49,8 @@ function buildLiftOrSuperset(
 ): PartTemplate {
   const selectedLifts = selectExercises([lifts], context);
   return selectedLifts.length > 0
-    ? buildSets(selectedLifts, context.minutes, COACH_NOTES.lift)
-    : buildSets(selectExercises(supersetSlots, context), context.minutes, COACH_NOTES.superset);
+    ? buildSets(selectedLifts, context.minutes, 'lift')
+    : buildSets(selectExercises(supersetSlots, context), context.minutes, 'superset');
 }
 
 export function buildStrength(context: BlockContext): PartTemplate {
@@ -65,5 +72,5 @@ export function buildSecondStrength(context: BlockContext): PartTemplate {
 
 export function buildAccessory(context: BlockContext): PartTemplate {
   const exercises = selectExercises([[...knee, ...hip], [...pull, ...push], stability], context);
-  return buildSets(exercises, context.minutes, COACH_NOTES.superset);
+  return buildSets(exercises, context.minutes, 'superset');
 }

@@ -9,6 +9,7 @@ import {
   rest,
   schemeReps,
 } from '@/content/workouts/notation';
+import { isBarbellLift } from '@/lib/movements/equipment';
 import type { Level } from '@/lib/profile/schema';
 import { estimateTaskSec } from '@/lib/workout/estimate-duration';
 import type { PartTemplate } from '@/lib/workout/template';
@@ -60,6 +61,11 @@ function fillsCap(part: PartTemplate, { minutes, profile }: BlockContext): boole
   return usage >= CAP_USAGE_RANGE.min && usage <= CAP_USAGE_RANGE.max;
 }
 
+/** Excludes the lifts and skills whose technique fails before the athlete's effort does. */
+function isSafeAtMaxEffort({ movement, sport }: Exercise): boolean {
+  return sport !== 'crossfit' && !isBarbellLift(movement) && movement.category !== 'gymnastics';
+}
+
 /** Returns each way to fill the block with whole cycles of one-minute slots. */
 function listMinuteCycles(context: BlockContext) {
   return [2, 3, 4, 5].flatMap((slotCount) => {
@@ -79,11 +85,7 @@ export function listAmraps(context: BlockContext): PartTemplate[] {
 }
 
 export function listRepeatedAmraps(context: BlockContext): PartTemplate[] {
-  const lines = selectRoundDoses(
-    selectStations(context.minutes < 18 ? 3 : 4, context),
-    30,
-    context.profile.level,
-  );
+  const lines = selectRoundDoses(selectStations(4, context), 30, context.profile.level);
   return [2, 3, 4].flatMap((repeatCount) =>
     [1, 2, 3].flatMap((restMinutes) => {
       const totalRestMinutes = (repeatCount - 1) * restMinutes;
@@ -91,7 +93,10 @@ export function listRepeatedAmraps(context: BlockContext): PartTemplate[] {
       const isBalanced = workMinutes >= Math.max(4, 2 * restMinutes) && workMinutes <= 5 * restMinutes;
       if (!isBalanced || !fillsBlock(repeatCount * workMinutes + totalRestMinutes, context)) return [];
       return addNote(
-        amrap(workMinutes, lines, { repeatCount, repeatRestSec: restMinutes * 60 }),
+        amrap(workMinutes, lines.slice(0, workMinutes < 7 ? 3 : 4), {
+          repeatCount,
+          repeatRestSec: restMinutes * 60,
+        }),
         COACH_NOTES.repeatedAmrap,
       );
     }),
@@ -140,7 +145,7 @@ export function listEmoms(context: BlockContext): PartTemplate[] {
 
 export function listStationIntervals(context: BlockContext): PartTemplate[] {
   return listMinuteCycles(context).map(({ slotCount, rounds }) => {
-    const slots = selectStations(slotCount, context).map(({ movement, fields }) =>
+    const slots = selectStations(slotCount, context, isSafeAtMaxEffort).map(({ movement, fields }) =>
       maxEffort(movement.id, fields),
     );
     return addNote(intervals(rounds, INTERVAL_TIMINGS[context.profile.level], slots), COACH_NOTES.intervals);

@@ -22,11 +22,12 @@ const SINGLE_USE_EQUIPMENT: readonly Equipment[] = ['barbell', 'pullUpBar', 'box
 /** Each factor multiplies the probability of an exercise once per occurrence. */
 const WEIGHT_FACTORS = {
   equipment: 4,
-  unusedEquipment: 2,
   patternInPart: 0.2,
-  patternInSession: 0.35,
+  patternInSession: 0.25,
   repeatedMovement: 0.0001,
 };
+/** Shared among the selected items, so that an athlete who selects one item almost always uses it. */
+const UNUSED_EQUIPMENT_BONUS = 16;
 const RACE_STATION_FACTORS: Record<Sport, number> = { crossfit: 0.6, both: 1.5, hyrox: 6 };
 
 function isEligible({ movement, levels, sport }: Exercise, { equipment, profile }: BlockContext): boolean {
@@ -48,13 +49,14 @@ function getMovementWeight(
   movement: Movement,
   partMovements: Movement[],
   earlierMovements: Movement[],
+  equipmentCount: number,
 ): number {
+  const unusedEquipmentFactor = 1 + UNUSED_EQUIPMENT_BONUS / Math.max(1, equipmentCount);
   const usedEquipment = [...partMovements, ...earlierMovements].flatMap(({ equipment }) => equipment);
   const partPatterns = partMovements.flatMap(({ patterns }) => patterns);
   return (
     WEIGHT_FACTORS.equipment ** movement.equipment.length *
-    WEIGHT_FACTORS.unusedEquipment **
-      movement.equipment.filter((item) => !usedEquipment.includes(item)).length *
+    unusedEquipmentFactor ** movement.equipment.filter((item) => !usedEquipment.includes(item)).length *
     WEIGHT_FACTORS.patternInPart **
       partPatterns.filter((pattern) => movement.patterns.includes(pattern)).length *
     WEIGHT_FACTORS.patternInSession **
@@ -74,8 +76,9 @@ export function selectExercises(slots: readonly (readonly Exercise[])[], context
     const candidates = slot.filter(
       (exercise) => isEligible(exercise, context) && selected.every((other) => isCompatible(exercise, other)),
     );
-    const getWeight = ({ movement, sport }: Exercise) =>
-      getMovementWeight(movement, partMovements, earlierMovements) *
+    const getWeight = ({ movement, sport, frequency }: Exercise) =>
+      frequency *
+      getMovementWeight(movement, partMovements, earlierMovements, context.equipment.length) *
       (sport === 'hyrox' ? RACE_STATION_FACTORS[context.profile.sport] : 1);
     return [...selected, ...shuffleItems(candidates, context.random, getWeight).slice(0, 1)];
   }, []);

@@ -17,7 +17,7 @@ const { run, machine, footwork, burpee, squat, lunge, jump, hinge, push, pull, c
 
 const CROSSFIT_LAYOUTS = [
   [[run, machine, footwork], [squat, hinge], [pull, push], [core], [lunge, jump]],
-  [[squat, lunge], [pull, core], [burpee], [hinge, carry, footwork], [run, machine]],
+  [[squat, lunge], [pull, core], [burpee, machine, footwork], [hinge, carry, push], [run]],
   [
     [hinge, lunge],
     [push, burpee],
@@ -28,16 +28,17 @@ const CROSSFIT_LAYOUTS = [
 ];
 
 const HYROX_LAYOUTS = [
-  [[run], [squat, carry], [burpee, pull], [machine, core], [lunge]],
+  [[run], [squat, carry], [burpee, pull, machine], [hinge, core], [lunge]],
   [[run, machine], [lunge, carry], [burpee, push], [pull, hinge, core], [squat]],
 ];
 
 /** The stations of a race in their order, each with its substitutes. */
 const RACE_LAYOUT = [
-  [machine, push],
-  [carry, pull, core],
+  [machine],
+  [carry, push],
+  [pull.filter(({ sport }) => sport === 'hyrox')],
   [burpee],
-  [machine, hinge, core],
+  [machine, hinge],
   [lunge],
   [squat],
 ];
@@ -64,7 +65,7 @@ export function selectStations(
 export function selectRaceStations(count: number, context: BlockContext): Exercise[] {
   const stations = selectExercises(
     RACE_LAYOUT.map((groups) => groups.flat()),
-    context,
+    { ...context, profile: { ...context.profile, sport: 'hyrox' } },
   );
   const getWeight = ({ sport, movement }: Exercise) =>
     (sport === 'hyrox' ? 5 : 1) * (1 + 2 * movement.equipment.length);

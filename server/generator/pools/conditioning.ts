@@ -18,6 +18,8 @@ import {
   INTERMEDIATE,
   KNEES_ALLOWED,
   NOT_ADVANCED,
+  OCCASIONAL,
+  STAPLE,
   TRAINED,
 } from './exercise';
 
@@ -42,15 +44,15 @@ export const CONDITIONING_POOL = {
   footwork: [
     defineExercise('double-under', reps, [30, 40, 50, 60], TRAINED),
     defineExercise('single-under', reps, [40, 50, 60, 80, 100], BEGINNER),
-    defineExercise('shuttle-run', meters, [60, 80, 100]),
-    defineExercise('jumping-jack', reps, [20, 30, 40, 50], BEGINNER),
+    defineExercise('shuttle-run', meters, [60, 80, 100], OCCASIONAL),
+    defineExercise('jumping-jack', reps, [20, 30, 40, 50], BEGINNER, OCCASIONAL),
   ],
   burpee: [
-    defineExercise('burpee', reps, [5, 6, 8, 10, 12, 15]),
+    defineExercise('burpee', reps, [5, 6, 8, 10, 12, 15], STAPLE),
     defineExercise('up-down', reps, [6, 8, 10, 12, 15], BEGINNER),
     defineExercise('burpee-broad-jump', meters, [10, 15, 20, 30, 40], HYROX),
     defineExercise('burpee-box-jump-over', reps, [5, 6, 8, 10, 12], BOX_HEIGHT, TRAINED, CROSSFIT),
-    defineExercise('devil-press', reps, [4, 5, 6, 8, 10], doubleKg(15, 10), TRAINED),
+    defineExercise('devil-press', reps, [4, 5, 6, 8, 10], doubleKg(15, 10), TRAINED, OCCASIONAL),
   ],
   squat: [
     defineExercise('air-squat', reps, [12, 15, 20, 25, 30, 40]),
@@ -91,7 +93,7 @@ export const CONDITIONING_POOL = {
     defineExercise('dumbbell-snatch', reps, [8, 10, 12, 16, 20], kg(22.5, 15), ALTERNATING),
     defineExercise('dumbbell-clean', reps, [6, 8, 10, 12, 15], doubleKg(22.5, 15), CROSSFIT),
     defineExercise('dumbbell-deadlift', reps, [10, 12, 15, 20], doubleKg(22.5, 15)),
-    defineExercise('deadlift', reps, [6, 8, 10, 12, 15, 20], kg(80, 55)),
+    defineExercise('deadlift', reps, [6, 8, 10, 12, 15], kg(80, 55)),
     defineExercise('power-clean', reps, [5, 6, 8, 10], kg(60, 42.5), TRAINED, CROSSFIT),
     defineExercise('hang-power-clean', reps, [6, 8, 10, 12, 15], kg(50, 35), CROSSFIT),
     defineExercise('power-snatch', reps, [5, 6, 8, 10], kg(42.5, 30), TRAINED, CROSSFIT),
@@ -109,12 +111,20 @@ export const CONDITIONING_POOL = {
   ],
   pull: [
     defineExercise('jumping-pull-up', reps, [6, 8, 10], BEGINNER),
-    defineExercise('pull-up', reps, [5, 6, 8, 10], INTERMEDIATE),
-    defineExercise('pull-up', reps, [8, 10, 12, 15, 20], ADVANCED),
+    defineExercise('pull-up', reps, [5, 6, 8, 10], INTERMEDIATE, STAPLE),
+    defineExercise('pull-up', reps, [8, 10, 12, 15, 20], ADVANCED, STAPLE),
     defineExercise('chest-to-bar-pull-up', reps, [6, 8, 10, 12, 15], ADVANCED, CROSSFIT),
     defineExercise('bar-muscle-up', reps, [3, 4, 5], ADVANCED, CROSSFIT),
-    defineExercise('dumbbell-row', reps, [10, 12, 16, 20], kg(22.5, 15), HALF_PER_SIDE),
-    defineExercise('sumo-deadlift-high-pull', reps, [8, 10, 12, 15], kg(35, 25), TRAINED, CROSSFIT),
+    defineExercise('dumbbell-row', reps, [12, 16], kg(22.5, 15), HALF_PER_SIDE, OCCASIONAL),
+    defineExercise(
+      'sumo-deadlift-high-pull',
+      reps,
+      [8, 10, 12, 15],
+      kg(35, 25),
+      TRAINED,
+      CROSSFIT,
+      OCCASIONAL,
+    ),
     defineExercise('sled-pull', meters, [10, 15, 25, 50], kg(100, 75), HYROX),
   ],
   carry: [

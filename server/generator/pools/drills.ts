@@ -46,7 +46,7 @@ export const CORE_POOL = {
     defineExercise('bird-dog', seconds, [30], BEGINNER),
     defineExercise('russian-twist', seconds, [30]),
     defineExercise('leg-raise', seconds, [30], TRAINED),
-    defineExercise('hollow-rock', seconds, [30], ADVANCED),
+    defineExercise('v-up', seconds, [30], ADVANCED),
   ],
   isometric: [
     defineExercise('plank', seconds, [30]),

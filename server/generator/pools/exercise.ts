@@ -15,9 +15,11 @@ export type Exercise = {
   levels: readonly Level[];
   /** `crossfit` is never given to a Hyrox athlete; `hyrox` is preferred for one and open to everyone. */
   sport?: 'crossfit' | 'hyrox';
+  /** The relative probability of being drawn. */
+  frequency: number;
 };
 
-type ExerciseOptions = LineTemplate & Partial<Pick<Exercise, 'levels' | 'sport'>>;
+type ExerciseOptions = LineTemplate & Partial<Pick<Exercise, 'levels' | 'sport' | 'frequency'>>;
 
 export const BEGINNER: ExerciseOptions = { levels: ['beginner'] };
 export const NOT_ADVANCED: ExerciseOptions = { levels: ['beginner', 'intermediate'] };
@@ -26,6 +28,8 @@ export const TRAINED: ExerciseOptions = { levels: ['intermediate', 'advanced'] }
 export const ADVANCED: ExerciseOptions = { levels: ['advanced'] };
 export const CROSSFIT: ExerciseOptions = { sport: 'crossfit' };
 export const HYROX: ExerciseOptions = { sport: 'hyrox' };
+export const STAPLE: ExerciseOptions = { frequency: 4 };
+export const OCCASIONAL: ExerciseOptions = { frequency: 0.25 };
 export const KNEES_ALLOWED: ExerciseOptions = {
   note: { es: 'Con rodillas si hace falta', en: 'From the knees if needed' },
 };
@@ -41,6 +45,7 @@ export function defineExercise(
   const {
     levels = LEVELS,
     sport,
+    frequency = 1,
     ...fields
   } = options.reduce((merged, option) => ({ ...merged, ...option }), {});
   return {
@@ -48,6 +53,7 @@ export function defineExercise(
     fields,
     levels,
     sport,
+    frequency,
     doses: quantities.map((quantity) => createLine(quantity, movementId, fields)),
   };
 }

@@ -8,10 +8,15 @@ import {
   HYROX,
   INTERMEDIATE,
   KNEES_ALLOWED,
+  OCCASIONAL,
+  STAPLE,
   TRAINED,
 } from './exercise';
 
 const SLOW_DESCENT = { note: { es: 'Baja en 3 segundos', en: 'Lower for 3 seconds' } };
+const SINGLE_LEG = {
+  note: { es: 'A una pierna, la mitad de cada lado', en: 'On one leg, half on each side' },
+};
 
 /** Low-rep lifts for a trained athlete whose goal is strength or competition. */
 export const HEAVY_BARBELL_POOL = {
@@ -52,21 +57,22 @@ export const MODERATE_BARBELL_POOL = {
 /** Strength work without a barbell. */
 export const SUPERSET_POOL = {
   knee: [
-    defineExercise('goblet-squat', reps, [12], kg(24, 16)),
-    defineExercise('dumbbell-squat', reps, [10], doubleKg(22.5, 15)),
-    defineExercise('dumbbell-lunge', reps, [12], doubleKg(22.5, 15), ALTERNATING),
+    defineExercise('goblet-squat', reps, [12], kg(24, 16), STAPLE),
+    defineExercise('dumbbell-squat', reps, [10], doubleKg(22.5, 15), STAPLE),
+    defineExercise('dumbbell-lunge', reps, [12], doubleKg(22.5, 15), ALTERNATING, STAPLE),
     defineExercise('bulgarian-split-squat', reps, [16], HALF_PER_SIDE, TRAINED),
     defineExercise('box-step-up', reps, [12], ALTERNATING, BEGINNER),
     defineExercise('pistol', reps, [10], ALTERNATING, ADVANCED, CROSSFIT),
     defineExercise('cossack-squat', reps, [12], ALTERNATING, TRAINED),
     defineExercise('air-squat', reps, [12], SLOW_DESCENT, BEGINNER),
     defineExercise('reverse-lunge', reps, [12], SLOW_DESCENT),
-    defineExercise('wall-sit', seconds, [40]),
+    defineExercise('wall-sit', seconds, [40], OCCASIONAL),
   ],
   hip: [
-    defineExercise('dumbbell-deadlift', reps, [12], doubleKg(22.5, 15), SLOW_DESCENT),
-    defineExercise('kettlebell-deadlift', reps, [12], kg(32, 24), SLOW_DESCENT),
-    defineExercise('glute-bridge', reps, [15]),
+    defineExercise('dumbbell-deadlift', reps, [12], doubleKg(22.5, 15), SLOW_DESCENT, STAPLE),
+    defineExercise('kettlebell-deadlift', reps, [12], kg(32, 24), SLOW_DESCENT, STAPLE),
+    defineExercise('glute-bridge', reps, [15], BEGINNER),
+    defineExercise('glute-bridge', reps, [20], SINGLE_LEG, TRAINED),
   ],
   push: [
     defineExercise('dumbbell-push-press', reps, [8], doubleKg(22.5, 15)),
@@ -74,7 +80,7 @@ export const SUPERSET_POOL = {
     defineExercise('push-up', reps, [10], SLOW_DESCENT, TRAINED),
     defineExercise('pike-push-up', reps, [8], TRAINED),
     defineExercise('strict-handstand-push-up', reps, [6], ADVANCED, CROSSFIT),
-    defineExercise('shoulder-tap', reps, [16], BEGINNER),
+    defineExercise('shoulder-tap', reps, [16], BEGINNER, OCCASIONAL),
   ],
   pull: [
     defineExercise('dumbbell-row', reps, [16], kg(22.5, 15), HALF_PER_SIDE),
@@ -82,13 +88,14 @@ export const SUPERSET_POOL = {
     defineExercise('strict-pull-up', reps, [4], INTERMEDIATE),
     defineExercise('strict-pull-up', reps, [8], ADVANCED),
     defineExercise('chin-up', reps, [5], TRAINED),
+    defineExercise('superman', reps, [12]),
   ],
   stability: [
     defineExercise('farmers-carry', meters, [40], doubleKg(32, 24), HYROX),
     defineExercise('overhead-carry', meters, [30], kg(22.5, 15), HALF_PER_SIDE, TRAINED),
     defineExercise('turkish-get-up', reps, [2], kg(16, 12), ALTERNATING, TRAINED),
     defineExercise('calf-raise', reps, [15], HYROX),
-    defineExercise('superman', reps, [12]),
+    defineExercise('bird-dog', reps, [12], ALTERNATING),
     defineExercise('bear-crawl', meters, [15]),
   ],
 };
