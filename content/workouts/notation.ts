@@ -1,6 +1,8 @@
 import type { LocalizedText } from '@/lib/text/language';
 import type { PartSettings } from '@/lib/workout/schema';
-import type { LineTemplate, PartTemplate } from '@/lib/workout/template';
+import type { LineTemplate, PartTemplate, WorkoutTemplate } from '@/lib/workout/template';
+
+import { PART_LABELS } from './part-labels';
 
 // Data constructors in whiteboard order, so that `amrap(12, [reps(10, 'wall-ball', kg(9, 6))])` reads as written.
 
@@ -47,6 +49,11 @@ export const doubleKg = (loadKg: number, alternateLoadKg: number): LineTemplate 
   implementCount: 2,
 });
 
+export const lb = (...loadsLb: [number, number]): LineTemplate => ({ loadsLb });
+export const percent = (loadPercent: number): LineTemplate => ({ loadPercent });
+
+export const BUY_IN: LineTemplate = { lineType: 'buyIn' };
+export const CASH_OUT: LineTemplate = { lineType: 'cashOut' };
 export const BOX_HEIGHT: LineTemplate = { note: { es: 'Cajón de 60/50 cm', en: '24/20 in box' } };
 export const ALTERNATING: LineTemplate = { note: { es: 'Alternando lados', en: 'Alternate sides' } };
 export const HALF_PER_SIDE: LineTemplate = { note: { es: 'La mitad de cada lado', en: 'Half on each side' } };
@@ -67,6 +74,10 @@ function createCappedConstructor(format: 'amrap' | 'forTime' | 'hyrox') {
 export const amrap = createCappedConstructor('amrap');
 export const forTime = createCappedConstructor('forTime');
 export const hyrox = createCappedConstructor('hyrox');
+
+export function uncappedForTime(lines: LineTemplate[], settings: PartSettings = {}): PartTemplate {
+  return { format: 'forTime', settings, lines };
+}
 
 /** `rounds` counts intervals, which rotate through `slots`. */
 export function emom(rounds: number, slots: readonly Slot[], workSec = 60): PartTemplate {
@@ -92,4 +103,24 @@ export function strength(rounds: number, restSec: number, lines: LineTemplate[])
 
 export function addNote(part: PartTemplate, note: LocalizedText): PartTemplate {
   return { ...part, note };
+}
+
+export function defineWorkout(title: string, part: PartTemplate, note?: LocalizedText): WorkoutTemplate {
+  return { title, parts: [{ ...part, note }] };
+}
+
+/** A class of two parts; `note` belongs to `metcon`. */
+export function defineClass(
+  title: string,
+  strengthPart: PartTemplate,
+  metcon: PartTemplate,
+  note: LocalizedText,
+): WorkoutTemplate {
+  return {
+    title,
+    parts: [
+      { ...strengthPart, label: PART_LABELS.strength },
+      { ...metcon, label: PART_LABELS.metcon, note },
+    ],
+  };
 }

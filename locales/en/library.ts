@@ -1,3 +1,26 @@
 import type { library as source } from '../es/library';
 
-export const library: typeof source = {};
+export const library: typeof source = {
+  dailyWorkout: 'Workout of the day',
+  estimatedMinutes: '≈ {{minutes}} min',
+  title: 'Benchmarks and simulations',
+  collection: 'Collection',
+  collections: { girls: 'Girls', heroes: 'Heroes', hyrox: 'Hyrox' },
+  introductions: {
+    girls: 'The classic tests. Repeat one every two or three months to measure your progress.',
+    heroes: 'Long or heavy tributes. If it is your first time, do half the reps.',
+  },
+  race: {
+    division: 'Your division',
+    divisions: {
+      'Women Open': 'Women Open',
+      'Men Open': 'Men Open',
+      'Women Pro': 'Women Pro',
+      'Men Pro': 'Men Pro',
+    },
+    full: 'Full simulation: 8 stations, each after a 1 km run.',
+    half: 'Half simulation: half of each station, after a 500 m run.',
+    stations: 'Race stations',
+    rulebook: "Before you race, confirm the loads in your event's rulebook.",
+  },
+};

@@ -1,0 +1,45 @@
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { useLanguage } from '@/hooks/use-language';
+import { formatPrescription } from '@/lib/library/format-prescription';
+import type { WorkoutTemplate } from '@/lib/workout/template';
+
+import { BundledWorkoutCard } from './bundled-workout-card';
+
+const INITIAL_CARD_COUNT = 6;
+
+export function BenchmarkList({
+  introduction,
+  templates,
+}: {
+  introduction: string;
+  templates: readonly WorkoutTemplate[];
+}) {
+  const language = useLanguage();
+  return (
+    <FlatList
+      data={templates}
+      keyExtractor={({ title }) => title}
+      initialNumToRender={INITIAL_CARD_COUNT}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <Text variant="footnote" color="secondary">
+          {introduction}
+        </Text>
+      }
+      renderItem={({ item }) => (
+        <BundledWorkoutCard
+          testID="library-workout"
+          template={item}
+          description={formatPrescription(item, language)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
+});
