@@ -8,7 +8,7 @@ import type { RecordDefinition } from '@/storage/record-format';
 import { useServices } from './use-services';
 
 /** Returns a callback that rethrows a failed read during render, where the error boundary offers a retry. */
-function useReadErrorHandler() {
+export function useReadErrorHandler() {
   const [error, setError] = useState<unknown>();
   if (error) throw error;
   return setError;
