@@ -4,8 +4,10 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { colors } from '@/constants/theme';
-import { createAnimation, findDrawing, findThumbnail } from '@/lib/drawings/movement-drawings';
+import { createFrameRenderer } from '@/lib/drawings/animation';
+import { findDrawing } from '@/lib/drawings/find-drawing';
 import type { Picture } from '@/lib/drawings/picture';
+import { findThumbnail } from '@/lib/drawings/still';
 import { compileTimeline } from '@/lib/drawings/timeline';
 import { MOVEMENTS } from '@/lib/movements/catalog';
 
@@ -43,7 +45,7 @@ function formatMovement(movementId: string): string {
   if (!drawing || !thumbnail) throw new Error(`content/poses has no drawing for movementId ${movementId}`);
   const figures = [formatFigure(thumbnail, movementId)];
   if (options.thumbnails) return figures.join('');
-  const { renderFrame } = createAnimation(drawing);
+  const renderFrame = createFrameRenderer(drawing);
   for (const { startSec, durationSec, isFade } of compileTimeline(drawing).segments) {
     if (durationSec === 0) continue;
     figures.push(formatFigure(renderFrame(startSec), ''));

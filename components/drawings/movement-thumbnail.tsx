@@ -1,5 +1,5 @@
 import { sizes } from '@/constants/theme';
-import { findThumbnail } from '@/lib/drawings/movement-drawings';
+import { findThumbnail } from '@/lib/drawings/still';
 
 import { PictureView } from './picture-view';
 

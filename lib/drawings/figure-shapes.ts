@@ -1,7 +1,7 @@
 import { HAND_HEIGHT, TOE_HEIGHT } from '@/content/poses/body';
 import { createCapsule, createPolygon } from '@/content/poses/shapes';
 
-import { LIMBS } from './limbs';
+import { LIMB_NAMES, LIMBS } from './limbs';
 import type { Skeleton } from './skeleton';
 import { getSpineTransform } from './spine';
 import type { LimbName, Point, Shape, View } from './types';
@@ -94,4 +94,8 @@ export function getLimbShapes(skeleton: Skeleton, name: LimbName, outline = 0): 
     createSegment(end, tip, 3.8, TOE_HEIGHT),
     createSegment(heel, tip, 3.8, TOE_HEIGHT),
   ];
+}
+
+export function getFigureShapes(skeleton: Skeleton): Shape[] {
+  return [getTorsoShape(skeleton), ...getHeadShapes(skeleton), ...LIMB_NAMES.flatMap((name) => getLimbShapes(skeleton, name))];
 }

@@ -38,30 +38,38 @@ function getContactCorrection(pose: Pose, limb: Limb, target: LimbTarget): Point
   return error > CONTACT_TOLERANCE ? scalePoint(subtractPoints(end, root), excess / distance) : undefined;
 }
 
-/** Displaces the end of the torso that `limb` is attached to; the other end trails it. */
-function displaceTorso(pose: Pose, limb: Limb, displacement: Point): Pose {
-  const previousShoulder = getSpineTransform(pose, 1).origin;
-  const shoulder = limb.isArm ? addPoints(previousShoulder, displacement) : previousShoulder;
-  const hip = limb.isArm
-    ? interpolatePoint(
-        shoulder,
-        pose.hip,
-        getDistance(previousShoulder, pose.hip) / getDistance(shoulder, pose.hip),
-      )
-    : addPoints(pose.hip, displacement);
+function setTorso(pose: Pose, hip: Point, shoulder: Point): Pose {
   return { ...pose, hip, lean: unwrapAngle(180 - getDirection(hip, shoulder), pose.lean) };
+}
+
+/** The hip trails the shoulder. */
+function displaceShoulder(pose: Pose, displacement: Point): Pose {
+  const previousShoulder = getSpineTransform(pose, 1).origin;
+  const shoulder = addPoints(previousShoulder, displacement);
+  const ratio = getDistance(previousShoulder, pose.hip) / getDistance(shoulder, pose.hip);
+  return setTorso(pose, interpolatePoint(shoulder, pose.hip, ratio), shoulder);
+}
+
+/** The shoulder trails the hip. */
+function displaceHip(pose: Pose, displacement: Point): Pose {
+  return setTorso(pose, addPoints(pose.hip, displacement), getSpineTransform(pose, 1).origin);
+}
+
+/** Averages both sides, so that a symmetric pose stays symmetric. */
+function getPairCorrection(pose: Pose, view: View, ...names: LimbName[]): Point | undefined {
+  const [near, far] = names.map((name) => getContactCorrection(pose, LIMBS[view][name], pose[name]));
+  return near && far ? interpolatePoint(near, far, 0.5) : (near ?? far);
 }
 
 /** Moves the torso by iterative relaxation, so a pose only needs an approximate hip and lean. */
 function satisfyContacts(initialPose: Pose, view: View): Pose {
   let pose = initialPose;
   for (let iteration = 0; iteration < MAXIMUM_ITERATIONS; iteration++) {
-    const previousPose = pose;
-    for (const name of LIMB_NAMES) {
-      const correction = getContactCorrection(pose, LIMBS[view][name], pose[name]);
-      if (correction) pose = displaceTorso(pose, LIMBS[view][name], correction);
-    }
-    if (pose === previousPose) break;
+    const armCorrection = getPairCorrection(pose, view, 'nearArm', 'farArm');
+    if (armCorrection) pose = displaceShoulder(pose, armCorrection);
+    const legCorrection = getPairCorrection(pose, view, 'nearLeg', 'farLeg');
+    if (legCorrection) pose = displaceHip(pose, legCorrection);
+    if (!armCorrection && !legCorrection) break;
   }
   return pose;
 }

@@ -102,11 +102,15 @@ export type Prop = {
   | { kind: 'jumpRope'; lag: number }
 );
 
-export type Drawing = {
-  view?: View;
-  props?: readonly Prop[];
-  /** The most characteristic pose: the thumbnail, and the still under reduced motion. */
+export type Scene = { view?: View; props?: readonly Prop[] };
+
+export type Drawing = Scene & {
+  /** The most characteristic pose: the thumbnail, and the picture under reduced motion. */
   still: Pose;
+  /** The scene of `still` where it differs, such as a front view of a lockout that is too thin from the side. */
+  stillScene?: Scene;
+  /** An earlier phase, drawn light behind `still`, for a movement that no single pose identifies. */
+  silhouette?: Pose;
   keyframes: readonly Keyframe[];
   /** Distance that the figure advances in one loop; the camera follows it. */
   travel?: number;

@@ -1,46 +1,13 @@
 import type { DrawingTable } from '@/lib/drawings/types';
 
-import {
-  createPose,
-  createRepetition,
-  createShoulderPose,
-  lockLimb,
-  mirrorLimb,
-  offsetHand,
-  pinHand,
-  plantFoot,
-  plantToe,
-  setArms,
-} from '../builders';
-import { BARBELL, createBench, createWideBarbell, PLATE_RADIUS } from '../props/equipment';
+import { aimArm, createPose, createRepetition, createShoulderPose, lockLimb, mirrorLimb, offsetHand, pinHand, plantFoot, plantToe, setArms } from '../builders';
+import { BARBELL, createBench, FRONT_BARBELL_SCENE, PLATE_RADIUS } from '../props/equipment';
 import { createWalkingLunge } from '../shared/gaits';
-import {
-  BACK_RACK,
-  BACK_RACK_STAND,
-  BACK_SQUAT,
-  CLEAN_PULL,
-  createBenchPress,
-  createPress,
-  DEADLIFT_SETUP,
-  FRONT_SQUAT,
-  hangArms,
-  LOWER_TO_RACK,
-  OVERHEAD_SQUAT,
-  OVERHEAD_STAND,
-  PRESS_DRIVE,
-  PRESS_MIDPOINT,
-  PUSH_JERK,
-  PUSH_PRESS,
-  RACK_STAND,
-  rackBar,
-  raiseArms,
-  THRUSTER_DRIVE,
-  WIDE_OVERHEAD_STAND,
-} from '../shared/lifting';
-import { HINGE } from '../shared/standing';
+import { BACK_RACK, BACK_RACK_STAND, BACK_SQUAT, CLEAN_PULL, createBenchPress, createPress, createSilhouette, DEADLIFT_SETUP, FRONT_SQUAT, hangArms, JERK_CATCH, LOWER_TO_RACK, OVERHEAD_SQUAT, OVERHEAD_STAND, PRESS_ARM_ANGLE, PRESS_MIDPOINT, PUSH_JERK, PUSH_PRESS, RACK_STAND, rackBar, raiseArms, setFrontStill, SNATCH_ARM_ANGLE, THRUSTER_DRIVE, WIDE_OVERHEAD_STAND } from '../shared/lifting';
+import { FRONT_STAND, HINGE } from '../shared/standing';
 
 const SUMO_FEET = mirrorLimb(plantToe(46, 0, 0, { swivel: 50 }));
-const SUMO_BARBELL = [createWideBarbell('held', 'hands', [0, 0])];
+
 
 function createSumoPoses(handX: number) {
   const createArms = (height: number) => mirrorLimb(lockLimb(pinHand(handX, height, { swivel: 180 })));
@@ -67,14 +34,13 @@ export const BARBELL_DRAWINGS: DrawingTable = {
   }),
   'sumo-deadlift': () => {
     const { floor, stand } = createSumoPoses(16);
-    return { view: 'front', props: SUMO_BARBELL, ...createRepetition(floor, stand, 0.95, 0.4), still: floor };
+    return { ...FRONT_BARBELL_SCENE, ...createRepetition(floor, stand, 0.95, 0.4), still: floor };
   },
   'sumo-deadlift-high-pull': () => {
-    const { floor, stand } = createSumoPoses(9);
-    const top = setArms(stand, mirrorLimb(pinHand(9, 129, { depth: 16, swivel: 118 })), { shrug: 3 });
+    const { floor, stand } = createSumoPoses(12);
+    const top = setArms(stand, mirrorLimb(pinHand(12, 126, { depth: 20, swivel: 135 })), { shrug: 3 });
     return {
-      view: 'front',
-      props: SUMO_BARBELL,
+      ...FRONT_BARBELL_SCENE,
       still: top,
       keyframes: [
         [floor, 0.55, 0.3],
@@ -104,23 +70,17 @@ export const BARBELL_DRAWINGS: DrawingTable = {
 
   'back-squat': () => ({ props: BARBELL, ...createRepetition(BACK_RACK_STAND, BACK_SQUAT, 1, 0.1) }),
   'front-squat': () => ({ props: BARBELL, ...createRepetition(RACK_STAND, FRONT_SQUAT, 1, 0.1) }),
-  'overhead-squat': () => ({
-    props: BARBELL,
-    ...createRepetition(WIDE_OVERHEAD_STAND, OVERHEAD_SQUAT, 1.1, 0.15),
-  }),
+  'overhead-squat': () => setFrontStill({ props: BARBELL, ...createRepetition(WIDE_OVERHEAD_STAND, OVERHEAD_SQUAT, 1.1, 0.15) }, SNATCH_ARM_ANGLE),
   thruster: () => ({
     props: BARBELL,
-    still: PRESS_DRIVE,
+    still: OVERHEAD_STAND, silhouette: createSilhouette(FRONT_SQUAT),
     keyframes: [[RACK_STAND, 0.2], [FRONT_SQUAT, 0.65, 0.05], ...THRUSTER_DRIVE, [PRESS_MIDPOINT, 0.35]],
   }),
 
   'strict-press': () =>
-    createPress(PRESS_MIDPOINT, [
-      [PRESS_MIDPOINT, 0.5],
-      [OVERHEAD_STAND, 0.55, 0.5],
-    ]),
-  'push-press': () => createPress(OVERHEAD_STAND, PUSH_PRESS),
-  'shoulder-to-overhead': () => createPress(OVERHEAD_STAND, PUSH_PRESS, LOWER_TO_RACK, PUSH_JERK),
+    ({ ...createPress(setArms(FRONT_STAND, aimArm(118, 70)), [[PRESS_MIDPOINT, 0.5], [OVERHEAD_STAND, 0.55, 0.5]]), stillScene: FRONT_BARBELL_SCENE }),
+  'push-press': () => setFrontStill(createPress(OVERHEAD_STAND, PUSH_PRESS), PRESS_ARM_ANGLE),
+  'shoulder-to-overhead': () => setFrontStill(createPress(JERK_CATCH, PUSH_PRESS, LOWER_TO_RACK, PUSH_JERK), PRESS_ARM_ANGLE),
   'bench-press': () => createBenchPress(BARBELL, offsetHand(17, -12, { depth: 18, swivel: 35 })),
 
   'overhead-lunge': () => ({ props: BARBELL, ...createWalkingLunge(raiseArms) }),

@@ -1,17 +1,6 @@
 import type { DrawingTable, Keyframe } from '@/lib/drawings/types';
 
-import {
-  aimArm,
-  alternateSides,
-  createPose,
-  createRepetition,
-  liftFoot,
-  plantFoot,
-  plantToe,
-  setArms,
-  shiftPose,
-  type Limbs,
-} from '../builders';
+import { aimArm, alternateSides, createPose, createRepetition, liftFoot, plantFoot, plantToe, setArms, shiftPose, type Limbs } from '../builders';
 import { BOX_HEIGHT, createBox } from '../props/equipment';
 import { createLeap, HAND_ON_HIP, LANDING, RELAXED_ARM, STAND, TIPTOE } from '../shared/standing';
 
@@ -25,9 +14,11 @@ const DISMOUNT_X = 138;
 export const BOX_STAND = shiftPose(STAND, BOX_FOOT_X, BOX_HEIGHT);
 export const BOX_LEAP = createLeap(BOX_FOOT_X, BOX_HEIGHT, BOX_HEIGHT + 14);
 
+export const BOX_DISMOUNT = createPose([80, 126], 34, aimArm(30, 50), { ...BOX_FOOT, pitch: 35 }, { nod: -15 });
+
 export const BOX_JUMP_OVER: Keyframe[] = [
   ...BOX_LEAP.keyframes,
-  [createPose([84, 128], 26, aimArm(20, 50), { ...BOX_FOOT, pitch: 35 }), 0.3],
+  [BOX_DISMOUNT, 0.3],
   [createPose([112, 126], 16, aimArm(40, 40), liftFoot(116, 30, 44)), 0.16],
   [shiftPose(setArms(TIPTOE, aimArm(40, 40), { hip: [-6, 96], lean: 14 }), DISMOUNT_X), 0.18],
   [shiftPose(LANDING, DISMOUNT_X), 0.18, 0],
@@ -63,7 +54,7 @@ export const BOX_DRAWINGS: DrawingTable = {
   }),
   'box-jump-over': () => ({
     props: BOX,
-    still: shiftPose(LANDING, BOX_FOOT_X, BOX_HEIGHT),
+    still: BOX_DISMOUNT,
     isOneWay: true,
     keyframes: [[STAND, 0.5, 0.2], ...BOX_JUMP_OVER],
   }),

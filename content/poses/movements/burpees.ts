@@ -1,34 +1,11 @@
 import type { Drawing, DrawingTable, Prop } from '@/lib/drawings/types';
 
-import {
-  aimArm,
-  aimLeg,
-  createPose,
-  createShoulderPose,
-  createTravelLoop,
-  liftFoot,
-  lockLimb,
-  plantFoot,
-  plantPalm,
-  setArms,
-  shiftPose,
-} from '../builders';
+import { aimArm, aimLeg, createPose, createShoulderPose, createTravelLoop, liftFoot, lockLimb, plantFoot, plantPalm, setArms, shiftPose } from '../builders';
 import { createBarbell, createBox, createProp, createWideBarbell, PLATE_RADIUS } from '../props/equipment';
 import { createRowerShapes } from '../props/machines';
-import { BURPEE_LANDING_X, createBurpeePhases, HIGH_PLANK, prependBurpee } from '../shared/floor';
-import {
-  createJump,
-  createLeap,
-  DIP,
-  FLAT_FOOT,
-  JUMP_CROUCH,
-  LANDING,
-  QUARTER_SQUAT,
-  SQUAT,
-  STAND,
-  TIPTOE,
-} from '../shared/standing';
-import { BOX_JUMP_OVER, BOX_LEAP, BOX_LEFT, BOX_STAND } from './box';
+import { BURPEE_LANDING_X, BURPEE_SILHOUETTE, createBurpeePhases, HIGH_PLANK, prependBurpee } from '../shared/floor';
+import { createJump, createLeap, DIP, FLAT_FOOT, JUMP_CROUCH, LANDING, QUARTER_SQUAT, SQUAT, STAND, TIPTOE } from '../shared/standing';
+import { BOX_DISMOUNT, BOX_JUMP_OVER, BOX_LEAP, BOX_LEFT, BOX_STAND } from './box';
 
 /** The obstacle lies alongside the athlete, who jumps over it sideways. */
 function createLateralBurpee(obstacle: Prop, clearance: number): Drawing {
@@ -51,16 +28,17 @@ function createLateralBurpee(obstacle: Prop, clearance: number): Drawing {
 
 export const BURPEE_DRAWINGS: DrawingTable = {
   burpee: () => {
-    const { kick, keyframes } = createBurpeePhases();
+    const { keyframes } = createBurpeePhases();
+ const apex = createJump(16, aimArm(155, 15));
     const takeoff = setArms(TIPTOE, aimArm(130, 30));
     return {
-      still: kick,
+      still: apex, silhouette: BURPEE_SILHOUETTE,
       keyframes: [
         [STAND, 0.25, 0.1],
         ...keyframes,
         [LANDING, 0.2],
         [takeoff, 0.15],
-        [createJump(16, aimArm(172, 10)), 0.2, 0],
+        [apex, 0.2, 0],
         [takeoff, 0.2],
         [setArms(DIP, aimArm(20, 40)), 0.18, 0],
       ],
@@ -76,24 +54,24 @@ export const BURPEE_DRAWINGS: DrawingTable = {
     const { flight, keyframes } = createLeap(116, 0, 48);
     return {
       props: createBarbell('world', [98, PLATE_RADIUS]),
-      still: shiftPose(flight, BURPEE_LANDING_X),
+      still: shiftPose(flight, BURPEE_LANDING_X), silhouette: HIGH_PLANK,
       isOneWay: true,
       keyframes: prependBurpee([...keyframes, [shiftPose(STAND, 116), 0.4, 0.2]]),
     };
   },
   'burpee-broad-jump': () => {
     const { takeoff, keyframes } = createLeap(130, 0, 30);
-    return { still: takeoff, ...createTravelLoop(prependBurpee(keyframes), BURPEE_LANDING_X + 130) };
+    return { still: takeoff, silhouette: HIGH_PLANK, ...createTravelLoop(prependBurpee(keyframes), BURPEE_LANDING_X + 130) };
   },
   'burpee-box-jump': () => ({
     props: [createBox(BOX_LEFT + BURPEE_LANDING_X)],
-    still: createBurpeePhases().kick,
+    still: shiftPose(BOX_LEAP.flight, BURPEE_LANDING_X), silhouette: shiftPose(HIGH_PLANK, -14),
     isOneWay: true,
     keyframes: prependBurpee([...BOX_LEAP.keyframes, [BOX_STAND, 0.5, 0.5]]),
   }),
   'burpee-box-jump-over': () => ({
     props: [createBox(BOX_LEFT + BURPEE_LANDING_X)],
-    still: shiftPose(BOX_LEAP.takeoff, BURPEE_LANDING_X),
+    still: shiftPose(BOX_DISMOUNT, BURPEE_LANDING_X), silhouette: shiftPose(HIGH_PLANK, -14),
     isOneWay: true,
     keyframes: prependBurpee(BOX_JUMP_OVER),
   }),

@@ -1,22 +1,6 @@
 import type { Drawing, DrawingTable, Point, Pose, Shape } from '@/lib/drawings/types';
 
-import {
-  aimArm,
-  aimLeg,
-  createGait,
-  createPose,
-  getCosine,
-  getSine,
-  mapPoses,
-  offsetHand,
-  pinHand,
-  plantFoot,
-  plantToe,
-  setArms,
-  shiftKeyframes,
-  swapSides,
-  type Limbs,
-} from '../builders';
+import { aimArm, aimLeg, createGait, createPose, getCosine, getSine, mapPoses, offsetHand, pinHand, plantFoot, plantToe, setArms, shiftKeyframes, swapSides, type Limbs } from '../builders';
 import { createProp } from '../props/equipment';
 import { AIR_BIKE, BIKE_CRANK, ROWER, SKI_ERG } from '../props/machines';
 import { createPolygon, createPolyline, createRectangle } from '../shapes';

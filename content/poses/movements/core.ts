@@ -1,25 +1,7 @@
 import type { DrawingTable, Point } from '@/lib/drawings/types';
 
 import { HAND_HEIGHT } from '../body';
-import {
-  aimArm,
-  aimLeg,
-  alternateSides,
-  createPose,
-  createRepetition,
-  createShoulderPose,
-  liftFoot,
-  lockLimb,
-  offsetHand,
-  pinHand,
-  plantFoot,
-  plantPalm,
-  plantToe,
-  setArms,
-  setLegs,
-  swapSides,
-  type Limbs,
-} from '../builders';
+import { aimArm, aimLeg, alternateSides, createPose, createRepetition, createShoulderPose, liftFoot, lockLimb, offsetHand, pinHand, plantFoot, plantPalm, plantToe, setArms, setLegs, swapSides, type Limbs } from '../builders';
 import { createGhd } from '../props/machines';
 import { createPlank, HIGH_PLANK, HOLLOW, PLANK_TOE_X, SUPINE } from '../shared/floor';
 

@@ -1,39 +1,11 @@
 import type { Drawing, DrawingTable, Keyframe, Pose } from '@/lib/drawings/types';
 
-import {
-  aimArm,
-  aimLeg,
-  createPose,
-  createRepetition,
-  createShoulderPose,
-  lockLimb,
-  pinHand,
-  plantFoot,
-  setArms,
-  setLegs,
-  shiftPose,
-  type Limbs,
-} from '../builders';
+import { aimArm, aimLeg, createPose, createRepetition, createShoulderPose, lockLimb, pinHand, plantFoot, setArms, setLegs, shiftPose, type Limbs } from '../builders';
 import { createProp, DUMBBELL_SHAPES } from '../props/equipment';
 import { BAR_HEIGHT, createDipBars, createPullUpBar, PULL_UP_BAR, WIDE_PULL_UP_BAR } from '../props/rig';
-import { createBurpeePhases } from '../shared/floor';
-import {
-  BAR_MUSCLE_UP,
-  BAR_SUPPORT,
-  BAR_TRANSITION,
-  BENT_GRIP,
-  createDipPoses,
-  createFrontPull,
-  createHang,
-  FRONT_HANG,
-  HANG,
-  KIP_ARCH,
-  KIP_HOLLOW,
-  KIP_RISE,
-  PULL_UP_TOP,
-  PUSH_AWAY,
-} from '../shared/hanging';
-import { createJump, LANDING, STAND, TIPTOE } from '../shared/standing';
+import { createBurpeePhases, HIGH_PLANK } from '../shared/floor';
+import { BAR_MUSCLE_UP, BAR_TRANSITION, BENT_GRIP, createDipPoses, createFrontPull, createHang, FRONT_HANG, HANG, KIP_ARCH, KIP_HOLLOW, KIP_RISE, PULL_UP_TOP, PUSH_AWAY } from '../shared/hanging';
+import { LANDING, STAND, TIPTOE } from '../shared/standing';
 import { HANDSTAND_DRAWINGS } from './handstands';
 import { RING_DRAWINGS } from './rings';
 import { ROPE_CLIMB_DRAWINGS } from './rope-climbs';
@@ -70,9 +42,7 @@ function createKippingLegRaise(midpoint: Pose, top: Pose): Drawing {
 function createBurpeeToBar(still: Pose, keyframes: readonly Keyframe[]): Drawing {
   const takeoff = setArms(TIPTOE, aimArm(170, 10));
   return {
-    props: PULL_UP_BAR,
-    still,
-    keyframes: [
+    props: PULL_UP_BAR, still, silhouette: shiftPose(HIGH_PLANK, -24), keyframes: [
       [STAND, 0.35, 0.2],
       ...createBurpeePhases().keyframes,
       [LANDING, 0.22],
@@ -158,13 +128,13 @@ export const GYMNASTICS_DRAWINGS: DrawingTable = {
 
   'toes-to-bar': () =>
     createKippingLegRaise(
-      createHang(-28, -32, aimLeg(95, 14), { curve: 32 }),
-      createHang(-42, -72, aimLeg(186, 14, 15), { curve: 46, nod: 0 }),
+      createHang(-24, -26, aimLeg(95, 14), { curve: 32 }),
+      createHang(-22, -46, aimLeg(188, 8, 38), { curve: 50, nod: -18 }),
     ),
   'knees-to-elbow': () =>
     createKippingLegRaise(
       createHang(-24, -28, aimLeg(95, 80), { curve: 32 }),
-      createHang(-30, -78, aimLeg(212, 125), { curve: 52, nod: -6 }),
+      createHang(-22, -72, aimLeg(218, 112), { curve: 60, nod: -14 }),
     ),
   'hanging-knee-raise': () => ({
     props: PULL_UP_BAR,
@@ -172,8 +142,8 @@ export const GYMNASTICS_DRAWINGS: DrawingTable = {
   }),
 
   'bar-muscle-up': () => ({ props: PULL_UP_BAR, still: BAR_TRANSITION, keyframes: BAR_MUSCLE_UP }),
-  'burpee-pull-up': () => createBurpeeToBar(createJump(6, aimArm(160, 10)), [[PULL_UP_TOP, 0.45, 0.2]]),
-  'burpee-muscle-up': () => createBurpeeToBar(BAR_SUPPORT, BAR_MUSCLE_UP),
+  'burpee-pull-up': () => createBurpeeToBar(PULL_UP_TOP, [[PULL_UP_TOP, 0.45, 0.2]]),
+  'burpee-muscle-up': () => createBurpeeToBar(BAR_TRANSITION, BAR_MUSCLE_UP),
 
   dip: () => {
     const { support, bottom } = createDipPoses(112, [aimLeg(4, 70), aimLeg(-2, 84)]);

@@ -1,16 +1,6 @@
 import type { DrawingTable, Keyframe, Point, Pose } from '@/lib/drawings/types';
 
-import {
-  aimLeg,
-  createGait,
-  createRepetition,
-  createShoulderPose,
-  lockLimb,
-  plantPalm,
-  plantToe,
-  setLegs,
-  shiftPose,
-} from '../builders';
+import { aimLeg, createGait, createRepetition, createShoulderPose, lockLimb, plantPalm, plantToe, setLegs, shiftPose } from '../builders';
 import { createWall } from '../props/equipment';
 import { HIGH_PLANK, PLANK_HAND_X, PLANK_TOE_X, PRONE } from '../shared/floor';
 

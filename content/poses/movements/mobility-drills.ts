@@ -1,25 +1,7 @@
 import type { DrawingTable, Keyframe, LimbTarget, Point, Pose } from '@/lib/drawings/types';
 
 import { ARM_LENGTH, BODY } from '../body';
-import {
-  aimArm,
-  aimLeg,
-  alternateSides,
-  createGait,
-  createPose,
-  createRepetition,
-  getCosine,
-  getSine,
-  liftFoot,
-  lockLimb,
-  offsetHand,
-  pinHand,
-  plantFoot,
-  plantPalm,
-  plantToe,
-  setArms,
-  type Limbs,
-} from '../builders';
+import { aimArm, aimLeg, alternateSides, createGait, createPose, createRepetition, getCosine, getSine, liftFoot, lockLimb, offsetHand, pinHand, plantFoot, plantPalm, plantToe, setArms, type Limbs } from '../builders';
 import { BARBELL, createLink, createProp } from '../props/equipment';
 import { createCapsule, createRing } from '../shapes';
 import { createPlank, HIGH_PLANK, KNEELING_LEG, PLANK_TOE_X, QUADRUPED } from '../shared/floor';

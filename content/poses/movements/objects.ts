@@ -1,34 +1,12 @@
 import type { DrawingTable, Point, Pose } from '@/lib/drawings/types';
 
-import {
-  aimArm,
-  createGait,
-  createPose,
-  getCosine,
-  getSine,
-  liftFoot,
-  lockLimb,
-  offsetHand,
-  pinHand,
-  plantFoot,
-  setArms,
-  type Limbs,
-} from '../builders';
+import { aimArm, createGait, createPose, getCosine, getSine, liftFoot, lockLimb, offsetHand, pinHand, plantFoot, setArms, type Limbs } from '../builders';
 import { createLink, createProp, createWall } from '../props/equipment';
 import { createSled } from '../props/machines';
 import { createDisc, createRectangle } from '../shapes';
 import { createWalk, createWalkingLunge } from '../shared/gaits';
 import { hangArms, TRIPLE_EXTENSION } from '../shared/lifting';
-import {
-  FLAT_FOOT,
-  JUMP_CROUCH,
-  PARALLEL_SQUAT,
-  QUARTER_SQUAT,
-  RELAXED_ARM,
-  STAND,
-  TIPTOE,
-  UPRIGHT_SQUAT,
-} from '../shared/standing';
+import { FLAT_FOOT, JUMP_CROUCH, PARALLEL_SQUAT, QUARTER_SQUAT, RELAXED_ARM, STAND, TIPTOE, UPRIGHT_SQUAT } from '../shared/standing';
 
 const BALL_RADIUS = 17;
 const SLAM_BALL_RADIUS = 13;

@@ -1,40 +1,9 @@
 import type { Drawing, DrawingTable, Keyframe, Pose } from '@/lib/drawings/types';
 
-import { createPose, mapPoses, offsetHand, plantFoot, setArms, setLegs, swapLegs } from '../builders';
+import { createPose, mapPoses, offsetHand, plantFoot, setArms, setLegs, shiftPose, swapLegs } from '../builders';
 import { BARBELL } from '../props/equipment';
-import {
-  BACK_RACK,
-  BACK_RACK_STAND,
-  BACK_SQUAT,
-  CLEAN_PULL,
-  createPress,
-  FRONT_SQUAT,
-  JERK_CATCH,
-  LOWER_TO_RACK,
-  OVERHEAD_SQUAT,
-  OVERHEAD_STAND,
-  PRESS_DIP,
-  PRESS_DRIVE,
-  PUSH_JERK,
-  PUSH_PRESS,
-  RACK_STAND,
-  rackBar,
-  raiseArms,
-  raiseWideArms,
-  SNATCH_PULL,
-  THRUSTER_DRIVE,
-  WIDE_OVERHEAD_STAND,
-  type PullPoses,
-} from '../shared/lifting';
-import {
-  DIP,
-  FLAT_FOOT,
-  PARALLEL_SQUAT,
-  QUARTER_SQUAT,
-  RELAXED_ARM,
-  STAND,
-  TIPTOE,
-} from '../shared/standing';
+import { BACK_RACK, BACK_RACK_STAND, BACK_SQUAT, CLEAN_PULL, createPress, createSilhouette, FRONT_SQUAT, JERK_CATCH, LOWER_TO_RACK, OVERHEAD_SQUAT, OVERHEAD_STAND, PRESS_DIP, PRESS_DRIVE, PUSH_JERK, PUSH_PRESS, RACK_STAND, rackBar, raiseArms, raiseWideArms, setFrontStill, SNATCH_ARM_ANGLE, SNATCH_PULL, THRUSTER_DRIVE, WIDE_OVERHEAD_STAND, type PullPoses } from '../shared/lifting';
+import { DIP, FLAT_FOOT, PARALLEL_SQUAT, QUARTER_SQUAT, RELAXED_ARM, STAND, TIPTOE } from '../shared/standing';
 
 const CLEAN_TURNOVER = createPose(
   [-7, 84],
@@ -141,11 +110,9 @@ function createHangLift(pull: PullPoses, still: Pose, ...phases: Keyframe[][]): 
   };
 }
 
-function createStraightArmPull(pull: PullPoses): Drawing {
-  return createFloorPull(pull, pull.extension, [
+function createStraightArmPull(pull: PullPoses): Drawing { const drawing = createFloorPull(pull, pull.extension, [
     [pull.extension, 0.18, 0.2],
-    [pull.stand, 0.3, 0],
-  ]);
+    [pull.stand, 0.3, 0]]); return { ...drawing, silhouette: createSilhouette(pull.floor) };
 }
 
 const BEHIND_NECK_PRESS = setArms(STAND, offsetHand(-11, 30, { depth: 22, swivel: 120 }), {
@@ -168,11 +135,11 @@ export const OLYMPIC_DRAWINGS: DrawingTable = {
       LOWER_CLEAN,
     ),
   'hang-clean': () => createHangLift(CLEAN_PULL, CLEAN_PULL.hang, PARALLEL_CLEAN, LOWER_CLEAN),
-  'hang-power-clean': () => createHangLift(CLEAN_PULL, POWER_CLEAN_CATCH, POWER_CLEAN, LOWER_CLEAN),
-  'hang-squat-clean': () => createHangLift(CLEAN_PULL, FRONT_SQUAT, SQUAT_CLEAN, LOWER_CLEAN),
+  'hang-power-clean': () => ({ ...createHangLift(CLEAN_PULL, POWER_CLEAN_CATCH, POWER_CLEAN, LOWER_CLEAN), silhouette: createSilhouette(CLEAN_PULL.hang) }),
+  'hang-squat-clean': () => ({ ...createHangLift(CLEAN_PULL, FRONT_SQUAT, SQUAT_CLEAN, LOWER_CLEAN), silhouette: createSilhouette(CLEAN_PULL.hang) }),
   'clean-pull': () => createStraightArmPull(CLEAN_PULL),
 
-  snatch: () => createFloorLift(SNATCH_PULL, PARALLEL_SNATCH_CATCH, PARALLEL_SNATCH, LOWER_SNATCH),
+  snatch: () => setFrontStill(createFloorLift(SNATCH_PULL, PARALLEL_SNATCH_CATCH, PARALLEL_SNATCH, LOWER_SNATCH), SNATCH_ARM_ANGLE),
   'power-snatch': () => createFloorLift(SNATCH_PULL, POWER_SNATCH_CATCH, POWER_SNATCH, LOWER_SNATCH),
   'squat-snatch': () => createFloorLift(SNATCH_PULL, OVERHEAD_SQUAT, SQUAT_SNATCH, LOWER_SNATCH),
   'muscle-snatch': () =>
@@ -186,12 +153,12 @@ export const OLYMPIC_DRAWINGS: DrawingTable = {
       LOWER_SNATCH,
     ),
   'hang-snatch': () => createHangLift(SNATCH_PULL, SNATCH_PULL.hang, PARALLEL_SNATCH, LOWER_SNATCH),
-  'hang-power-snatch': () => createHangLift(SNATCH_PULL, POWER_SNATCH_CATCH, POWER_SNATCH, LOWER_SNATCH),
-  'hang-squat-snatch': () => createHangLift(SNATCH_PULL, OVERHEAD_SQUAT, SQUAT_SNATCH, LOWER_SNATCH),
+  'hang-power-snatch': () => ({ ...createHangLift(SNATCH_PULL, POWER_SNATCH_CATCH, POWER_SNATCH, LOWER_SNATCH), silhouette: createSilhouette(SNATCH_PULL.hang) }),
+  'hang-squat-snatch': () => ({ ...createHangLift(SNATCH_PULL, OVERHEAD_SQUAT, SQUAT_SNATCH, LOWER_SNATCH), silhouette: createSilhouette(SNATCH_PULL.hang) }),
   'snatch-pull': () => createStraightArmPull(SNATCH_PULL),
   'snatch-balance': () => ({
     props: BARBELL,
-    still: OVERHEAD_SQUAT,
+    still: OVERHEAD_SQUAT, silhouette: createSilhouette(BACK_RACK_STAND),
     keyframes: [
       [BACK_RACK_STAND, 0.3, 0.4],
       [setArms(DIP, BACK_RACK, { lean: 6 }), 0.4, 0],
@@ -207,10 +174,10 @@ export const OLYMPIC_DRAWINGS: DrawingTable = {
   'split-jerk': () => createPress(SPLIT, SPLIT_JERK),
   jerk: () => createPress(swapLegs(SPLIT), mapPoses(SPLIT_JERK, swapLegs), LOWER_TO_RACK, PUSH_JERK),
 
-  'clean-and-jerk': () => createFloorLift(CLEAN_PULL, SPLIT, SQUAT_CLEAN, SPLIT_JERK, LOWER_JERK),
+  'clean-and-jerk': () => ({ ...createFloorLift(CLEAN_PULL, SPLIT, SQUAT_CLEAN, SPLIT_JERK, LOWER_JERK), silhouette: shiftPose(FRONT_SQUAT, -88) }),
   'ground-to-overhead': () =>
-    createFloorLift(CLEAN_PULL, OVERHEAD_STAND, POWER_CLEAN, PUSH_PRESS, LOWER_JERK),
-  cluster: () => createFloorLift(CLEAN_PULL, FRONT_SQUAT, SQUAT_CLEAN_CATCH, THRUSTER_DRIVE, LOWER_JERK),
+    ({ ...createFloorLift(CLEAN_PULL, OVERHEAD_STAND, POWER_CLEAN, PUSH_PRESS, LOWER_JERK), silhouette: createSilhouette(CLEAN_PULL.floor) }),
+  cluster: () => ({ ...createFloorLift(CLEAN_PULL, FRONT_SQUAT, SQUAT_CLEAN_CATCH, THRUSTER_DRIVE, LOWER_JERK), silhouette: createSilhouette(CLEAN_PULL.floor) }),
   'bear-complex': () =>
     createFloorLift(
       CLEAN_PULL,

@@ -1,36 +1,9 @@
 import type { DrawingTable, Pose } from '@/lib/drawings/types';
 
-import {
-  aimArm,
-  aimLeg,
-  alternateSides,
-  createPose,
-  createRepetition,
-  createShoulderPose,
-  lockLimb,
-  mirrorLimb,
-  offsetHand,
-  pinHand,
-  plantFoot,
-  plantPalm,
-  plantToe,
-  setArms,
-  setLegs,
-  shiftPose,
-} from '../builders';
+import { aimArm, aimLeg, alternateSides, createPose, createRepetition, createShoulderPose, lockLimb, mirrorLimb, offsetHand, pinHand, plantFoot, plantPalm, plantToe, setArms, setLegs, shiftPose } from '../builders';
 import { BOX_HEIGHT, createBox, createLink, createWall } from '../props/equipment';
 import { BAR_HEIGHT, createPullUpBar, createRings, PULL_UP_BAR, WIDE_PULL_UP_BAR } from '../props/rig';
-import {
-  BAR_MUSCLE_UP,
-  BAR_SUPPORT,
-  BAR_TRANSITION,
-  createFrontPull,
-  FRONT_HANG,
-  HANG,
-  HIP_TO_BAR,
-  KIP_HOLLOW,
-  PULL_UP_TOP,
-} from '../shared/hanging';
+import { BAR_MUSCLE_UP, BAR_SUPPORT, BAR_TRANSITION, createFrontPull, FRONT_HANG, HANG, HIP_TO_BAR, KIP_HOLLOW, PULL_UP_TOP } from '../shared/hanging';
 import { createFrontJump, PISTOL, PISTOL_MIDPOINT, PISTOL_STAND } from '../shared/standing';
 import { createWallClimb, HANDSTAND, HANDSTAND_WALL, HEADSTAND } from './handstands';
 

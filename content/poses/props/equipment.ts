@@ -1,4 +1,4 @@
-import type { Anchor, AnchoredPoint, Point, Prop, PropLayer, Shape } from '@/lib/drawings/types';
+import type { Anchor, AnchoredPoint, Point, Prop, PropLayer, Scene, Shape } from '@/lib/drawings/types';
 
 import { createCapsule, createDisc, createRectangle, createRing } from '../shapes';
 
@@ -80,3 +80,6 @@ export function createWall(x: number, direction: 1 | -1): Prop {
   const centerX = x + 4 * direction;
   return createBackdrop(createRectangle([centerX - 4, 0], [centerX + 4, 400], 0));
 }
+
+export const FRONT_BARBELL_SCENE: Scene = { view: 'front', props: [createWideBarbell('held', 'hands', [0, 0])] };
+export const FRONT_DUMBBELL_SCENE: Scene = { view: 'front', props: [DUMBBELL, createProp('front', 'farHand', ...DUMBBELL_SHAPES)] };

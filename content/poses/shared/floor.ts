@@ -1,22 +1,7 @@
 import type { Keyframe, Point, Pose, WorldTarget } from '@/lib/drawings/types';
 
 import { BODY, LEG_LENGTH } from '../body';
-import {
-  aimArm,
-  aimLeg,
-  createPose,
-  getArcsine,
-  getCosine,
-  getSine,
-  liftFoot,
-  lockLimb,
-  plantFoot,
-  plantPalm,
-  plantToe,
-  setArms,
-  shiftKeyframes,
-  type Limbs,
-} from '../builders';
+import { aimArm, aimLeg, createPose, getArcsine, getCosine, getSine, liftFoot, lockLimb, plantFoot, plantPalm, plantToe, setArms, shiftKeyframes, shiftPose, type Limbs } from '../builders';
 import { STAND } from './standing';
 
 const PLANK_PITCH = 75;
@@ -53,7 +38,7 @@ export const BURPEE_LANDING_X = 24;
 export function createBurpeePhases(hand: WorldTarget = PLANK_PALM, landingX = 0) {
   const createCrouch = (x: number) =>
     createPose([x * 0.7 - 14, 50], 74, hand, plantFoot(x, 12), { curve: 25, nod: -35 });
-  const kick = createPose([-8, 74], 100, lockLimb(hand), liftFoot(-55, 70, 16), { curve: 15, nod: -30 });
+  const kick = createPose([-8, 76], 100, lockLimb(hand), liftFoot(-66, 65, 12), { curve: 15, nod: -30 });
   const kickBack: Keyframe[] = [
     [createCrouch(0), 0.45],
     [kick, 0.18],
@@ -65,7 +50,7 @@ export function createBurpeePhases(hand: WorldTarget = PLANK_PALM, landingX = 0)
   ];
   const pressUp = createPose([1, 26], 52, hand, PRONE.nearLeg, { curve: -30 });
   const keyframes: Keyframe[] = [...kickBack, [setArms(PRONE, hand), 0.3, 0.1], [pressUp, 0.3], ...jumpIn];
-  return { crouch: createCrouch(0), kick, kickBack, jumpIn, keyframes };
+  return { crouch: createCrouch(0), kickBack, jumpIn, keyframes };
 }
 
 /** A burpee, then `keyframes` as if they started at x = 0. */
@@ -84,3 +69,5 @@ export const QUADRUPED = createPose([0, 49], 71, QUADRUPED_ARM, KNEELING_LEG);
 
 export const SUPINE = createPose([0, 11], -90, aimArm(84), aimLeg(87, 0, 25));
 export const HOLLOW = createPose([0, 13], -73, aimArm(238), aimLeg(107), { curve: 36, nod: 14 });
+
+export const BURPEE_SILHOUETTE = shiftPose(HIGH_PLANK, -42);

@@ -1,18 +1,6 @@
 import type { Drawing, Keyframe, LimbTarget, Point, Pose } from '@/lib/drawings/types';
 
-import {
-  aimArm,
-  aimLeg,
-  alternateSides,
-  createGait,
-  createPose,
-  liftFoot,
-  mapPoses,
-  plantFoot,
-  setArms,
-  swapArms,
-  type Limbs,
-} from '../builders';
+import { aimArm, aimLeg, alternateSides, createGait, createPose, liftFoot, mapPoses, plantFoot, setArms, swapArms, type Limbs } from '../builders';
 import { HAND_ON_HIP, RELAXED_ARM, STAND } from './standing';
 
 /** Puts a load, or a position of the arms, on a pose. */

@@ -1,16 +1,7 @@
 import type { Keyframe, Point, Pose } from '@/lib/drawings/types';
 
 import { ARM_LENGTH } from '../body';
-import {
-  aimLeg,
-  createShoulderPose,
-  getCosine,
-  getSine,
-  lockLimb,
-  mirrorLimb,
-  pinHand,
-  type Limbs,
-} from '../builders';
+import { aimLeg, createShoulderPose, getCosine, getSine, lockLimb, mirrorLimb, pinHand, type Limbs } from '../builders';
 import { BAR_HEIGHT } from '../props/rig';
 
 export const STRAIGHT_GRIP = lockLimb(pinHand(0, BAR_HEIGHT));

@@ -1,21 +1,9 @@
 import type { Drawing, Keyframe, LimbTarget, Point, Pose, Prop } from '@/lib/drawings/types';
 
 import { ARM_LENGTH, BODY } from '../body';
-import {
-  aimArm,
-  createPose,
-  createRepetition,
-  getArcsine,
-  getSine,
-  lockLimb,
-  offsetHand,
-  pinHand,
-  plantFoot,
-  setArms,
-  setLegs,
-} from '../builders';
-import { BARBELL, BENCH_HEIGHT, createBench, PLATE_RADIUS } from '../props/equipment';
-import { DIP, FLAT_FOOT, QUARTER_SQUAT, RELAXED_ARM, SQUAT, STAND, UPRIGHT_SQUAT } from './standing';
+import { aimArm, createPose, createRepetition, getArcsine, getSine, lockLimb, mirrorLimb, offsetHand, pinHand, plantFoot, plantToe, setArms, setLegs, shiftPose } from '../builders';
+import { BARBELL, BENCH_HEIGHT, createBench, FRONT_BARBELL_SCENE, PLATE_RADIUS } from '../props/equipment';
+import { DIP, FLAT_FOOT, FRONT_STAND, QUARTER_SQUAT, RELAXED_ARM, SQUAT, STAND, UPRIGHT_SQUAT } from './standing';
 
 /** How far outside the shoulders the hands are. */
 const SNATCH_GRIP_DEPTH = 28;
@@ -134,4 +122,21 @@ export function createBenchPress(load: readonly Prop[], bottomHand: LimbTarget):
     still: top,
     props: [createBench(-88, 16), ...load],
   };
+}
+
+/** In front view, with the hip at `hipHeight` and the arms `armAngle` from hanging. */
+function createFrontLockout(hipHeight: number, armAngle: number): Pose {
+  const depth = FRONT_STAND.hip[1] - hipHeight;
+  return createPose([0, hipHeight], 0, aimArm(armAngle), mirrorLimb(plantToe(25 + depth / 5, 0, 0, { swivel: 48 })), { tilt: depth / 3 });
+}
+
+export const SNATCH_ARM_ANGLE = 150;
+export const PRESS_ARM_ANGLE = 171;
+
+/** Moves an earlier phase clear of a lifter at x = 0. */
+export const createSilhouette = (pose: Pose) => shiftPose(pose, -72);
+
+/** Shows the overhead still of `drawing` from the front, where the width of the grip is visible. */
+export function setFrontStill(drawing: Drawing, armAngle: number): Drawing {
+  return { ...drawing, still: createFrontLockout(drawing.still.hip[1], armAngle), stillScene: FRONT_BARBELL_SCENE };
 }
