@@ -1,3 +1,16 @@
-export function SessionEffects() {
+import { useReminderSync } from '@/hooks/use-reminder-sync';
+import { useSessionStep } from '@/hooks/use-session';
+import { useTimerRunner } from '@/hooks/use-timer-runner';
+import type { SessionStep } from '@/lib/session/session';
+
+function TimerRunner({ step }: { step: SessionStep }) {
+  useTimerRunner(step);
   return null;
+}
+
+/** Mounted at the root, so that cues, the finish and reminders do not depend on the visible screen. */
+export function SessionEffects() {
+  const { step } = useSessionStep();
+  useReminderSync();
+  return step ? <TimerRunner key={`${step.session.id}:${step.session.partIndex}`} step={step} /> : null;
 }

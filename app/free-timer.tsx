@@ -1,0 +1,1 @@
+export { FreeTimerScreen as default } from '@/components/session/free-timer-screen';

@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Column } from '@/components/ui/layout';
+import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
+import { Text } from '@/components/ui/text';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
+
+import { SoundButton } from './sound-button';
+import { TimerIconButton } from './timer-button';
+import { TimerClock } from './timer-clock';
+import { TimerControls } from './timer-controls';
+import { TimerLines, TimerLineSummary } from './timer-lines';
+import type { TimerProps } from './timer-props';
+import { TimerStatus } from './timer-status';
+
+const PHASE_COLORS = { ready: colors.phaseReady, work: colors.phaseWork, rest: colors.phaseRest };
+/** Sizes as fractions of the window width. */
+const CLOCK_WIDTH_RATIOS = { portrait: 0.91, landscape: 0.81 };
+/** Sizes as fractions of the shorter window side. */
+const RING_RATIO = 0.18;
+const LINE_FONT_RATIO = 0.085;
+const SUMMARY_FONT_RATIO = 0.064;
+/** Above this aspect ratio the clock leaves no room for a list. */
+const COMPACT_ASPECT_RATIO = 1.5;
+
+type Props = TimerProps & {
+  onClose: () => void;
+  onCompleteSet?: () => void;
+  /** False when `children` already show the movements. */
+  hasLines?: boolean;
+  children?: ReactNode;
+};
+
+export function TimerLayout({ onClose, onCompleteSet, hasLines = true, children, ...timerProps }: Props) {
+  const { t } = useTranslation(['session', 'common']);
+  const { step, state } = timerProps;
+  const { width, height } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isLandscape = width > height;
+  const isCompact = width > height * COMPACT_ASPECT_RATIO;
+  const shortSide = Math.min(width, height);
+  const backgroundColor = state.status === 'running' ? PHASE_COLORS[state.segment.phase] : colors.phasePaused;
+  const clock = (
+    <TimerClock {...timerProps} width={width * CLOCK_WIDTH_RATIOS[isLandscape ? 'landscape' : 'portrait']} />
+  );
+
+  return (
+    <SafeAreaView testID="timer-screen" style={[styles.flexible, { backgroundColor }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.flexible}>
+        <View style={styles.header}>
+          <TimerIconButton
+            icon="expand-more"
+            label={t('controls.minimize')}
+            onPress={() => router.dismissTo('/')}
+          />
+          {isCompact ? (
+            <>
+              <TimerStatus {...timerProps} isCompact ringSize={shortSide * RING_RATIO - spacing.md} />
+              <TimerLineSummary {...timerProps} fontSize={shortSide * SUMMARY_FONT_RATIO} />
+            </>
+          ) : (
+            <Text
+              role="heading"
+              variant="cardTitle"
+              color="inverse"
+              numberOfLines={2}
+              style={styles.flexible}
+            >
+              {step.isWarmup ? t('warmup.title') : step.session.workout.title}
+            </Text>
+          )}
+          <SoundButton />
+          {!isCompact && <TimerIconButton icon="close" label={t('common:close')} onPress={onClose} />}
+        </View>
+        {isCompact ? (
+          <View style={styles.centered}>{clock}</View>
+        ) : (
+          <>
+            {!isKeyboardVisible && (
+              <Column gap="md" style={styles.readout}>
+                <View style={styles.status}>
+                  <TimerStatus {...timerProps} ringSize={shortSide * RING_RATIO} />
+                </View>
+                {clock}
+              </Column>
+            )}
+            <ScreenScrollView>
+              <Column gap="md">
+                {hasLines && (
+                  <TimerLines
+                    {...timerProps}
+                    fontSize={Math.min(shortSide, sizes.columnWidth) * LINE_FONT_RATIO}
+                  />
+                )}
+                {children}
+                {step.part.note ? <Text color="inverse">{step.part.note}</Text> : null}
+              </Column>
+            </ScreenScrollView>
+          </>
+        )}
+        <TimerControls {...timerProps} isSingleRow={isLandscape} onCompleteSet={onCompleteSet} />
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  centered: { flex: 1, justifyContent: 'center' },
+  readout: { paddingBottom: spacing.sm },
+  status: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,135 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MovementThumbnail } from '@/components/drawings/movement-thumbnail';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { sizes, spacing } from '@/constants/theme';
+import { useLanguage } from '@/hooks/use-language';
+import { useProfile } from '@/hooks/use-profile';
+import { findMovement } from '@/lib/movements/catalog';
+import { formatAthleteLoad, getVisibleLines } from '@/lib/timer/visible-lines';
+import { formatLine, formatLineName } from '@/lib/workout/format-line';
+import type { LineDraft, PartDraft } from '@/lib/workout/schema';
+
+import { ClockText } from './clock-text';
+import type { TimerProps } from './timer-props';
+
+/** Font sizes relative to a line in progress. */
+const SINGLE_LINE_SCALE = 1.25;
+const NEXT_LINE_SCALE = 0.8;
+const LOAD_SCALE = 0.75;
+/** A longer list has smaller text and no thumbnails, so that it fits without scrolling. */
+const MAX_FULL_SIZE_LINE_COUNT = 4;
+
+type LineProps = { line: LineDraft; part: PartDraft; fontSize: number; hasThumbnail: boolean };
+
+function TimerLine({ line, part, fontSize, hasThumbnail }: LineProps) {
+  const { t } = useTranslation('session');
+  const language = useLanguage();
+  const load = formatAthleteLoad(line, part, useProfile().profile);
+  const id = findMovement(line.movementId)?.id;
+  const { groupRoundCount = 1, note } = line;
+  return (
+    <Row gap="md">
+      {hasThumbnail && id ? (
+        <Touchable
+          aria-label={t('lines.showMovement', { name: formatLineName(line, language) })}
+          onPress={() => router.navigate({ pathname: '/movement/[id]', params: { id } })}
+        >
+          <MovementThumbnail
+            movementId={id}
+            size={Math.max(sizes.touchTarget, Math.round(fontSize * 1.45))}
+          />
+        </Touchable>
+      ) : null}
+      <View style={styles.flexible}>
+        <View style={styles.prescription}>
+          <ClockText fontSize={fontSize} numberOfLines={3} style={styles.name}>
+            {(groupRoundCount > 1 ? `${groupRoundCount} × ` : '') + formatLine(line, language)}
+          </ClockText>
+          {load ? <ClockText fontSize={fontSize * LOAD_SCALE}>{load}</ClockText> : null}
+        </View>
+        {note ? (
+          <Text variant="label" color="inverse" numberOfLines={2}>
+            {note}
+          </Text>
+        ) : null}
+      </View>
+    </Row>
+  );
+}
+
+/** The movements in progress and the next ones, with this round's reps and the athlete's own load. */
+export function TimerLines({ step, state, fontSize }: TimerProps & { fontSize: number }) {
+  const { t } = useTranslation('session');
+  const { currentLines, nextLines } = getVisibleLines(step.timeline, state);
+
+  function renderLines(lines: readonly LineDraft[], isMain: boolean) {
+    const isFullSize = isMain && lines.length <= MAX_FULL_SIZE_LINE_COUNT;
+    const scale = !isFullSize ? NEXT_LINE_SCALE : lines.length === 1 ? SINGLE_LINE_SCALE : 1;
+    return lines.map((line, index) => (
+      <TimerLine
+        key={index}
+        line={line}
+        part={step.part}
+        fontSize={fontSize * scale}
+        hasThumbnail={isFullSize}
+      />
+    ));
+  }
+
+  return (
+    <>
+      {currentLines.length > 0 && (
+        <Column testID="current-lines" gap="xs">
+          {renderLines(currentLines, true)}
+        </Column>
+      )}
+      {nextLines.length > 0 && (
+        <Column testID="next-lines" gap={currentLines.length > 0 ? 'xxs' : 'xs'}>
+          <Text variant="sectionLabel" color="inverse">
+            {t('lines.next')}
+          </Text>
+          {renderLines(nextLines, currentLines.length === 0)}
+        </Column>
+      )}
+    </>
+  );
+}
+
+/** `TimerLines` in two rows of text, for a phone in landscape. */
+export function TimerLineSummary({ step, state, fontSize }: TimerProps & { fontSize: number }) {
+  const { t } = useTranslation('session');
+  const language = useLanguage();
+  const { profile } = useProfile();
+  const { currentLines, nextLines } = getVisibleLines(step.timeline, state);
+  const formatLines = (lines: readonly LineDraft[]) =>
+    lines
+      .map((line) => `${formatLine(line, language)} ${formatAthleteLoad(line, step.part, profile)}`.trim())
+      .join(' · ');
+  const rows = [
+    formatLines(currentLines),
+    nextLines.length > 0 && `${t('lines.next')}: ${formatLines(nextLines)}`,
+  ];
+  return (
+    <ClockText testID="current-lines" fontSize={fontSize} numberOfLines={2} style={styles.summary}>
+      {rows.filter(Boolean).join('\n')}
+    </ClockText>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  prescription: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
+  summary: { flex: 1, marginLeft: spacing.xl },
+});

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+
+import { createSession } from '@/lib/session/session';
+import type { Workout } from '@/lib/workout/schema';
+import { createId } from '@/services/create-id';
+import { workoutDefinition } from '@/storage/definitions/workout';
+import { startSessionIfIdle } from '@/storage/session-writes';
+
+import { useProfile } from './use-profile';
+import { useServices } from './use-services';
+
+/**
+ * Returns a function that stores `workout` and replaces the current route with its session. When another session
+ * is in progress, the session screen asks which one to keep. The function rejects when a write fails.
+ */
+export function useStartSession(): (workout: Workout) => Promise<void> {
+  const { database } = useServices();
+  const { profile } = useProfile();
+  return async (workout) => {
+    await database.getCollection(workoutDefinition).save(workout.id, workout);
+    const hasStarted = await startSessionIfIdle(database, createSession(workout, profile, createId));
+    router.replace(hasStarted ? '/session' : { pathname: '/session', params: { nextWorkoutId: workout.id } });
+  };
+}
