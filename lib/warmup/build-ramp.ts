@@ -22,6 +22,7 @@ const FIRST_SET_FRACTION = 0.5;
 /** The percentage of 1RM at which the ramp ends when the board gives no load. */
 const DEFAULT_TARGET_PERCENT = 60;
 const MAX_TARGET_PERCENT = 80;
+const PERCENT_STEP = 5;
 const LOAD_STEPS: Record<LoadUnit, number> = { kg: 2.5, lb: 5 };
 const EMPTY_BAR_LOADS: Record<LoadUnit, { men: number; women: number }> = {
   kg: { men: 20, women: 15 },
@@ -87,6 +88,14 @@ function getSetLoads(
   });
 }
 
+function getSetPercent({ loadPercent }: Lift, fraction: number): number {
+  if (fraction === 1) return loadPercent;
+  return Math.min(
+    loadPercent,
+    Math.max(1, Math.round((loadPercent * fraction) / PERCENT_STEP)) * PERCENT_STEP,
+  );
+}
+
 function buildLiftSets(lift: Lift, maxSetCount: number, profile: ProfileValues): RampSet[] {
   const { movement, line } = lift;
   const isCounted = !line.distanceM && !movement.patterns.includes('carry');
@@ -102,7 +111,7 @@ function buildLiftSets(lift: Lift, maxSetCount: number, profile: ProfileValues):
       reps: isCounted ? Math.min(reps, index === lastIndex ? lift.workingReps : reps) : undefined,
       loadKg,
       alternateLoadKg,
-      loadPercent: loadKg ? undefined : Math.ceil((lift.loadPercent * fraction) / 5) * 5,
+      loadPercent: loadKg ? undefined : getSetPercent(lift, fraction),
       implementCount: line.implementCount,
     };
   });

@@ -8,10 +8,11 @@ import type { WarmupDrill } from './schema';
 import { selectDrills } from './select-drills';
 
 const FULL_WARMUP_MINUTES = 6;
-const SHORT_TIMING = { minPulseSec: 30, drillSec: 30, rampSetSec: 30, pulseDrillCount: 1 };
+const SHORT_TIMING = { drillSec: 30, rampSetSec: 30, pulseDrillCount: 1 };
 /** A ramp set includes the time to change the load. */
-const FULL_TIMING = { minPulseSec: 80, drillSec: 40, rampSetSec: 60, pulseDrillCount: 2 };
-const PULSE_SHARE = 1 / 6;
+const FULL_TIMING = { drillSec: 40, rampSetSec: 60, pulseDrillCount: 2 };
+/** Of the time before the ramp. */
+const MIN_PULSE_SHARE = 0.25;
 
 /**
  * Returns the warm-up for the movements of `workout`: pulse, mobility, technique, then sets that rise to the
@@ -22,11 +23,11 @@ export function buildWarmup(
   profile: ProfileValues,
 ): WarmupDrill[] {
   const minutes = getWarmupMinutes(workout);
-  const { minPulseSec, drillSec, rampSetSec, pulseDrillCount } =
+  const { drillSec, rampSetSec, pulseDrillCount } =
     minutes < FULL_WARMUP_MINUTES ? SHORT_TIMING : FULL_TIMING;
   const rampSets = buildRamp(workout.parts, Math.max(2, Math.floor(minutes / 3)), profile);
   const unloadedSec = minutes * 60 - rampSets.length * rampSetSec;
-  const drillCount = Math.floor((unloadedSec - Math.max(minPulseSec, minutes * 60 * PULSE_SHARE)) / drillSec);
+  const drillCount = Math.floor((unloadedSec * (1 - MIN_PULSE_SHARE)) / drillSec);
   const criteria = {
     movements: listMovements(workout.parts),
     level: profile.level,

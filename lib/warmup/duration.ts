@@ -23,7 +23,8 @@ export function getWarmupMinutes({
   // The formula of `getBuiltWarmupMinutes`, solved for the minutes that remain after the warm-up.
   if (source === 'generated') return clampBuiltMinutes((estimateDurationSec(parts) / 60 + 5) / 4);
   const movements = listMovements(parts);
-  const hasBarbell = movements.some(isBarbellLift);
+  const hasLoad =
+    movements.some(isBarbellLift) || parts.some(({ lines }) => lines.some((line) => line.loadKg));
   const hasSkill = movements.some(({ category }) => category === 'olympic' || category === 'gymnastics');
-  return BASE_WARMUP_MINUTES + (hasBarbell ? 2 : 0) + (hasSkill ? 1 : 0) + (movements.length > 3 ? 2 : 0);
+  return BASE_WARMUP_MINUTES + (hasLoad ? 2 : 0) + (hasSkill ? 1 : 0) + (movements.length > 3 ? 2 : 0);
 }

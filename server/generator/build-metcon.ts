@@ -1,4 +1,5 @@
 import type { Goal, Sport } from '@/lib/profile/schema';
+import { listMovements } from '@/lib/workout/list-movements';
 import type { PartTemplate } from '@/lib/workout/template';
 
 import {
@@ -29,6 +30,7 @@ const FORMAT_RULES: readonly FormatRule[] = [
   { listVariants: listRaces, factors: { competition: 4, crossfit: 0, hyrox: 5 } },
 ];
 
+/** Draws a format. A variant that uses equipment and differs in format from the previous block comes first. */
 export function buildMetcon(context: BlockContext): PartTemplate | undefined {
   const { profile, earlierParts, random } = context;
   const getWeight = ({ factors }: FormatRule) => (factors[profile.goal] ?? 1) * (factors[profile.sport] ?? 1);
@@ -36,5 +38,8 @@ export function buildMetcon(context: BlockContext): PartTemplate | undefined {
   const variants = shuffleItems(rules, random, getWeight).flatMap(({ listVariants }) =>
     shuffleItems(listVariants(context), random),
   );
-  return variants.find(({ format }) => format !== earlierParts.at(-1)?.format) ?? variants[0];
+  const countMerits = (part: PartTemplate) =>
+    Number(part.format !== earlierParts.at(-1)?.format) +
+    Number(listMovements([part]).some(({ equipment }) => equipment.length > 0));
+  return variants.sort((left, right) => countMerits(right) - countMerits(left))[0];
 }

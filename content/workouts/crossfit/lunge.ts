@@ -53,7 +53,7 @@ export const CROSSFIT_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   defineWorkout(
     'Peregrino',
     forTime(
-      23,
+      25,
       [
         meters(400, 'run'),
         reps(24, 'dumbbell-lunge', { ...doubleKg(15, 10), ...ALTERNATING }),

@@ -51,7 +51,7 @@ export const CROSSFIT_PULL_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Alacrán',
-    forTime(10, [schemeReps('chest-to-bar-pull-up'), schemeReps('box-jump-over', BOX_HEIGHT)], {
+    forTime(9, [schemeReps('chest-to-bar-pull-up'), schemeReps('box-jump-over', BOX_HEIGHT)], {
       repScheme: [21, 15, 9],
     }),
     {

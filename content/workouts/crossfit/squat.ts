@@ -75,7 +75,7 @@ export const CROSSFIT_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Piñata',
-    forTime(20, [
+    forTime(16, [
       reps(60, 'wall-ball', kg(9, 6)),
       reps(50, 'sit-up'),
       calories([40, 32], 'row'),
@@ -108,8 +108,8 @@ export const CROSSFIT_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
     'Palomitas',
     tabata(24, [maxEffort('air-squat'), maxEffort('mountain-climber'), maxEffort('wall-ball', kg(9, 6))]),
     {
-      es: 'Fija tu número en la primera vuelta y defiéndelo hasta el final.',
-      en: 'Set your number on the first lap and defend it to the end.',
+      es: 'Ocho intervalos de cada movimiento. Fija tu número en el primero y defiéndelo.',
+      en: 'Eight intervals of each movement. Set your number in the first and defend it.',
     },
   ),
   defineWorkout(

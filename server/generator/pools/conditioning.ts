@@ -19,6 +19,7 @@ import {
   KNEES_ALLOWED,
   NOT_ADVANCED,
   OCCASIONAL,
+  ONE_BELL_ALLOWED,
   STAPLE,
   TRAINED,
 } from './exercise';
@@ -128,7 +129,14 @@ export const CONDITIONING_POOL = {
     defineExercise('sled-pull', meters, [10, 15, 25, 50], kg(100, 75), HYROX),
   ],
   carry: [
-    defineExercise('farmers-carry', meters, [40, 50, 80, 100, 150, 200], doubleKg(24, 16), HYROX),
+    defineExercise(
+      'farmers-carry',
+      meters,
+      [40, 50, 80, 100, 150, 200],
+      doubleKg(24, 16),
+      ONE_BELL_ALLOWED,
+      HYROX,
+    ),
     defineExercise('sled-push', meters, [10, 15, 25, 50], kg(150, 100), HYROX),
   ],
   core: [

@@ -33,6 +33,9 @@ export const OCCASIONAL: ExerciseOptions = { frequency: 0.25 };
 export const KNEES_ALLOWED: ExerciseOptions = {
   note: { es: 'Con rodillas si hace falta', en: 'From the knees if needed' },
 };
+export const ONE_BELL_ALLOWED: ExerciseOptions = {
+  note: { es: 'Con una sola pesa, cambia de mano a la mitad', en: 'With one bell, switch hands halfway' },
+};
 
 export function defineExercise(
   movementId: string,

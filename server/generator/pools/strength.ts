@@ -9,6 +9,7 @@ import {
   INTERMEDIATE,
   KNEES_ALLOWED,
   OCCASIONAL,
+  ONE_BELL_ALLOWED,
   STAPLE,
   TRAINED,
 } from './exercise';
@@ -23,8 +24,8 @@ export const HEAVY_BARBELL_POOL = {
   olympic: [
     defineExercise('power-clean', reps, [3], kg(80, 55), CROSSFIT),
     defineExercise('squat-clean', reps, [2], kg(85, 57.5), CROSSFIT),
-    defineExercise('clean-and-jerk', reps, [2], kg(80, 55), CROSSFIT),
-    defineExercise('power-snatch', reps, [3], kg(55, 37.5), CROSSFIT),
+    defineExercise('clean-and-jerk', reps, [2], kg(80, 55), CROSSFIT, STAPLE),
+    defineExercise('power-snatch', reps, [3], kg(55, 37.5), CROSSFIT, STAPLE),
     defineExercise('squat-snatch', reps, [2], kg(60, 42.5), ADVANCED, CROSSFIT),
   ],
   lower: [
@@ -76,22 +77,22 @@ export const SUPERSET_POOL = {
   ],
   push: [
     defineExercise('dumbbell-push-press', reps, [8], doubleKg(22.5, 15)),
-    defineExercise('push-up', reps, [6], KNEES_ALLOWED, BEGINNER),
+    defineExercise('push-up', reps, [6], KNEES_ALLOWED, BEGINNER, STAPLE),
     defineExercise('push-up', reps, [10], SLOW_DESCENT, TRAINED),
     defineExercise('pike-push-up', reps, [8], TRAINED),
     defineExercise('strict-handstand-push-up', reps, [6], ADVANCED, CROSSFIT),
     defineExercise('shoulder-tap', reps, [16], BEGINNER, OCCASIONAL),
   ],
   pull: [
-    defineExercise('dumbbell-row', reps, [16], kg(22.5, 15), HALF_PER_SIDE),
+    defineExercise('dumbbell-row', reps, [16], kg(22.5, 15), HALF_PER_SIDE, STAPLE),
     defineExercise('negative-pull-up', reps, [3], BEGINNER),
     defineExercise('strict-pull-up', reps, [4], INTERMEDIATE),
     defineExercise('strict-pull-up', reps, [8], ADVANCED),
     defineExercise('chin-up', reps, [5], TRAINED),
-    defineExercise('superman', reps, [12]),
+    defineExercise('superman', reps, [12], OCCASIONAL),
   ],
   stability: [
-    defineExercise('farmers-carry', meters, [40], doubleKg(32, 24), HYROX),
+    defineExercise('farmers-carry', meters, [40], doubleKg(32, 24), ONE_BELL_ALLOWED, HYROX),
     defineExercise('overhead-carry', meters, [30], kg(22.5, 15), HALF_PER_SIDE, TRAINED),
     defineExercise('turkish-get-up', reps, [2], kg(16, 12), ALTERNATING, TRAINED),
     defineExercise('calf-raise', reps, [15], HYROX),
