@@ -34,6 +34,11 @@ export type Collection<Data> = {
   /** Atomic read-modify-write. Returning `undefined` removes the record; returning `current` writes nothing. */
   update(id: string, getNext: (current: Data | undefined) => Data | undefined): Promise<void>;
   remove(id: string): Promise<void>;
+  /**
+   * Writes, in batches, the `records` whose id has no stored record, and returns their count. After a failure,
+   * the same call writes the remainder.
+   */
+  insertMissing(records: ReadonlyMap<string, Data>): Promise<number>;
 };
 
 export function isRecordLoaded(state: CollectionState<unknown>, id: string): boolean {
@@ -54,10 +59,8 @@ export function createCollection<Data>(
     isLoaded: false,
   }));
 
-  async function readRecords(ids: readonly string[]) {
+  async function readKeys(keys: readonly string[]) {
     const state = store.getState();
-    const keys = ids.filter((id) => !isRecordLoaded(state, id)).map((id) => prefix + id);
-    if (keys.length === 0) return;
     const records = new Map(state.records);
     const unreadableIds = new Map(state.unreadableIds);
     const absentIds = new Set(state.absentIds);
@@ -72,6 +75,12 @@ export function createCollection<Data>(
       }
     }
     store.setState({ records, unreadableIds, absentIds });
+  }
+
+  async function readRecords(ids: readonly string[]) {
+    const state = store.getState();
+    const keys = ids.filter((id) => !isRecordLoaded(state, id)).map((id) => prefix + id);
+    if (keys.length > 0) await readKeys(keys);
   }
 
   /** Runs `task` on each batch of `items` in its own event-loop task, so that input and other writes proceed. */
@@ -92,6 +101,28 @@ export function createCollection<Data>(
   async function readAllRecords() {
     await loadMatching(() => true);
     store.setState({ isLoaded: true });
+  }
+
+  async function insertBatch(entries: [string, Data][]): Promise<number> {
+    await readRecords(entries.map(([id]) => id));
+    const { records, unreadableIds } = store.getState();
+    const missingEntries = entries
+      .filter(([id]) => !records.has(id) && !unreadableIds.has(id))
+      .map(([id, data]) => ({ id, envelope: createEnvelope(definition, data) }));
+    if (missingEntries.length === 0) return 0;
+    try {
+      await storage.multiSet(
+        missingEntries.map(({ id, envelope }) => [prefix + id, JSON.stringify(envelope)]),
+      );
+    } catch (error) {
+      // `multiSet` is not atomic on iOS or the web, so part of the batch may be stored.
+      await readKeys(missingEntries.map(({ id }) => prefix + id));
+      throw error;
+    }
+    const nextRecords = new Map(records);
+    for (const { id, envelope } of missingEntries) nextRecords.set(id, envelope.data);
+    store.setState({ records: nextRecords });
+    return missingEntries.length;
   }
 
   let pendingRead: Promise<void> | undefined;
@@ -121,6 +152,13 @@ export function createCollection<Data>(
     loadMatching,
     save: (id, data) => update(id, () => data),
     remove: (id) => update(id, () => undefined),
+    async insertMissing(records) {
+      let insertedCount = 0;
+      await runInBatches([...records], async (entries) => {
+        insertedCount += await insertBatch(entries);
+      });
+      return insertedCount;
+    },
     async load(id) {
       await enqueueTask(() => readRecords([id]));
       return store.getState().records.get(id);

@@ -1,11 +1,7 @@
-import { createWorkout } from '@/lib/workout/create-workout';
-import { workoutDraftSchema, type Workout, type WorkoutDraft } from '@/lib/workout/schema';
 import type { Result } from '@/lib/results/schema';
-
-/** Compares two workouts without their ids and metadata. */
-export function isSameDraft(first: WorkoutDraft, second: WorkoutDraft): boolean {
-  return JSON.stringify(workoutDraftSchema.parse(first)) === JSON.stringify(workoutDraftSchema.parse(second));
-}
+import { createWorkout } from '@/lib/workout/create-workout';
+import { isSameDraft } from '@/lib/workout/same-draft';
+import type { Workout } from '@/lib/workout/schema';
 
 /**
  * Returns a workout that consists of the part as `result` recorded it: `storedWorkout` when it is still exactly

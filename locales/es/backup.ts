@@ -1,1 +1,41 @@
-export const backup = {};
+export const backup = {
+  export: {
+    title: 'Exportar respaldo',
+    description: 'Un archivo con tu perfil, entrenamientos, resultados y planes. No incluye fotos.',
+    omitted_one: 'El respaldo no incluye {{count}} registro que no pudimos leer.',
+    omitted_other: 'El respaldo no incluye {{count}} registros que no pudimos leer.',
+  },
+  import: {
+    title: 'Importar respaldo',
+    description: 'Agrega lo que falte en este teléfono, sin borrar ni duplicar nada.',
+    done: 'Respaldo importado',
+    nothingNew: 'Este respaldo no trae nada nuevo',
+    existing_one: '{{count}} registro ya estaba en este teléfono',
+    existing_other: '{{count}} registros ya estaban en este teléfono',
+    blocked_one: '{{count}} registro no se importó: este teléfono tiene una copia que no pudimos leer',
+    blocked_other: '{{count}} registros no se importaron: este teléfono tiene copias que no pudimos leer',
+  },
+  added: {
+    profile: 'Tu perfil',
+    settings: 'Tus ajustes',
+    workout_one: '{{count}} entrenamiento',
+    workout_other: '{{count}} entrenamientos',
+    result_one: '{{count}} resultado',
+    result_other: '{{count}} resultados',
+    pendingResult_one: '{{count}} resultado por anotar',
+    pendingResult_other: '{{count}} resultados por anotar',
+    planProgress_one: '{{count}} sesión de tus planes',
+    planProgress_other: '{{count}} sesiones de tus planes',
+    mealDay_one: '{{count}} día de comidas',
+    mealDay_other: '{{count}} días de comidas',
+  },
+  errors: {
+    notBackup: 'Ese archivo no es un respaldo de Pizarrón. Elige el archivo .json que exportaste.',
+    corrupt: 'El respaldo está dañado o incompleto, así que no cambiamos nada. Expórtalo de nuevo.',
+    newerVersion: 'El respaldo es de una versión más nueva. Actualiza la app e inténtalo de nuevo.',
+    tooLarge: 'Ese archivo pesa más de {{max}} MB. Elige el archivo .json que exportaste.',
+    storageFull: 'El almacenamiento está lleno. Libera espacio e inténtalo de nuevo; no se duplicará nada.',
+    importFailed: 'No pudimos leer o guardar todo el respaldo. Impórtalo de nuevo; no se duplicará nada.',
+    exportFailed: 'No pudimos crear el archivo del respaldo. Inténtalo de nuevo.',
+  },
+};
