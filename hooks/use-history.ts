@@ -7,7 +7,7 @@ import { resultDefinition } from '@/storage/definitions/result';
 import { workoutDefinition } from '@/storage/definitions/workout';
 
 import { useServices } from './use-services';
-import { useCollection } from './use-storage';
+import { useCollection, useReadErrorHandler } from './use-storage';
 
 /** Loads every result. `index` is empty until `isLoaded`. */
 export function useHistoryIndex() {
@@ -20,8 +20,7 @@ export function useHistoryEntries() {
   const { index, isLoaded: areResultsLoaded } = useHistoryIndex();
   const workoutCollection = useServices().database.getCollection(workoutDefinition);
   const workouts = useStore(workoutCollection.store, (state) => state.records);
-  const [error, handleError] = useState<unknown>();
-  if (error) throw error;
+  const handleError = useReadErrorHandler();
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {

@@ -32,7 +32,7 @@ export function ScoreFields({ control, mode, part, unit }: Props) {
         />
       );
     case 'capped':
-      return <TextField {...getCountProps(limits.reps)} name="reps" label={t('fields.cappedReps')} />;
+      return <TextField {...getCountProps(limits.cappedReps)} name="reps" label={t('fields.cappedReps')} />;
     case 'rounds':
       return (
         <Row style={styles.row}>

@@ -11,6 +11,7 @@ import {
   type ResultFormOutput,
   type ScoreMode,
 } from './form';
+import { getTopLoadKg } from './loads';
 import { listSetReps, listSplitLines } from './prescription';
 import type { Result, ResultValues } from './schema';
 
@@ -79,9 +80,7 @@ function getScoreValues(result: Result, output: ResultFormOutput, loadUnit: Load
       const completedSets = output.sets
         .map(({ reps, load }) => ({ reps, loadKg: resolveLoadKg(load) }))
         .filter(({ reps, loadKg }) => reps !== undefined || loadKg !== undefined);
-      // A set of 0 reps is a missed lift.
-      const liftedLoadsKg = completedSets.map(({ reps, loadKg = 0 }) => (reps === 0 ? 0 : loadKg));
-      return { completedSets, loadKg: Math.max(0, ...liftedLoadsKg) || undefined };
+      return { completedSets, loadKg: getTopLoadKg(completedSets) };
     }
   }
 }

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { createNumberFieldSchema } from '@/lib/text/decimal';
-import { convertFromKg, type LoadUnit } from '@/lib/units/load';
+import type { LoadUnit } from '@/lib/units/load';
 import { WORKOUT_LIMITS, type PartDraft } from '@/lib/workout/schema';
 
-import { getRepsPerRound, getTotalTimeCapSec } from './prescription';
+import { getMaxLoad } from './loads';
+import { getRepsPerRound, getTotalRepCount, getTotalTimeCapSec } from './prescription';
 import { MAX_RESULT_NOTES_LENGTH } from './schema';
 import { AMRAP_ROUND_WEIGHT } from './score';
 import { parseTimeText } from './time-text';
@@ -56,8 +57,8 @@ export function getFieldLimits(part: PartDraft, loadUnit: LoadUnit) {
     rounds: MAX_ROUND_COUNT,
     reps: WORKOUT_LIMITS.reps,
     extraReps: Math.min(getRepsPerRound(part) ?? Infinity, AMRAP_ROUND_WEIGHT) - 1,
-    // A converted limit is rounded to the nearest pound, which may exceed the stored limit.
-    load: convertFromKg(WORKOUT_LIMITS.loadKg, loadUnit) - (loadUnit === 'lb' ? 1 : 0),
+    cappedReps: Math.min(getTotalRepCount(part) ?? Infinity, WORKOUT_LIMITS.reps),
+    load: getMaxLoad(loadUnit),
   };
 }
 
@@ -117,7 +118,10 @@ export function createResultFormSchema(part: PartDraft, loadUnit: LoadUnit, late
           }),
         baseSchema.extend({
           mode: z.literal('capped'),
-          reps: repsSchema.refine((reps) => reps !== undefined, 'results:errors.repsRequired'),
+          reps: createCountSchema(limits.cappedReps).refine(
+            (reps) => reps !== undefined,
+            'results:errors.repsRequired',
+          ),
         }),
         baseSchema
           .extend({

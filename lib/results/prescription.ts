@@ -2,6 +2,9 @@ import type { ProfileValues } from '@/lib/profile/schema';
 import { getRxLoads, getScaledLoads } from '@/lib/workout/scaling';
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 
+/** Covers the rounding between units: 43 kg is the Rx load of 95 lb. */
+const RX_LOAD_TOLERANCE_KG = 0.5;
+
 const isLineType = (lineType: LineDraft['lineType']) => (line: LineDraft) =>
   (line.lineType ?? 'work') === lineType;
 
@@ -9,7 +12,7 @@ const isLineType = (lineType: LineDraft['lineType']) => (line: LineDraft) =>
 export function hasRxLoads(part: PartDraft, profile: ProfileValues): boolean {
   return part.lines.every((line) => {
     const rxLoadKg = getRxLoads(line, profile.loadCategory).at(-1) ?? 0;
-    return getScaledLoads(line, part, profile).every((loadKg) => loadKg >= rxLoadKg);
+    return getScaledLoads(line, part, profile).every((loadKg) => loadKg >= rxLoadKg - RX_LOAD_TOLERANCE_KG);
   });
 }
 
@@ -19,14 +22,29 @@ export function getTotalTimeCapSec({ settings }: PartDraft): number | undefined 
   return timeCapSec && timeCapSec * repeatCount + repeatRestSec * (repeatCount - 1);
 }
 
-/** Returns the reps that complete one AMRAP round, or undefined when rounds differ or are not counted in reps. */
+/** Sums reps and calories. Returns undefined when a line has another measure or a note, such as "per side". */
+function countReps(lines: LineDraft[], roundCount: number, repScheme?: number[]): number | undefined {
+  const schemeRepCount = repScheme?.reduce((total, reps) => total + reps) ?? NaN;
+  const repCounts = lines.map((line) => {
+    if (!isLineType('work')(line) || line.note || line.isMaxEffort || line.repScheme) return NaN;
+    if (line.distanceM || line.durationSec) return NaN;
+    const reps = line.reps ?? line.calories;
+    return (reps ? reps * roundCount : schemeRepCount) * (line.groupRoundCount ?? 1);
+  });
+  return repCounts.reduce((total, repCount) => total + repCount, 0) || undefined;
+}
+
+/** Returns the reps that complete one round of an AMRAP, when it is a single block of equal rounds. */
 export function getRepsPerRound({ settings, lines }: PartDraft): number | undefined {
-  if (settings.repScheme || settings.repIncrement || (settings.repeatCount ?? 1) > 1) return undefined;
-  const repCount = lines.reduce((total, line) => {
-    const isCounted = isLineType('work')(line) && !line.note && !line.isMaxEffort;
-    return total + (isCounted ? (line.reps ?? line.calories ?? NaN) * (line.groupRoundCount ?? 1) : NaN);
-  }, 0);
-  return repCount || undefined;
+  const { repScheme, repIncrement, rounds = 1, repeatCount = rounds } = settings;
+  return repScheme || repIncrement || repeatCount > 1 ? undefined : countReps(lines, 1);
+}
+
+/** Returns the reps that finish a timed part, when they can be counted. */
+export function getTotalRepCount({ settings, lines }: PartDraft): number | undefined {
+  const { repScheme, repIncrement, rounds = repScheme?.length ?? 1, repeatCount = 1 } = settings;
+  if (repIncrement || repeatCount > 1 || (repScheme && rounds !== repScheme.length)) return undefined;
+  return countReps(lines, rounds, repScheme);
 }
 
 /** Returns the runs and stations of a Hyrox part in the order performed: one line per split. */
