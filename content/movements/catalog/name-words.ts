@@ -1,0 +1,47 @@
+// The words that movement names are made of, as comma-separated lists in lower case and without accents.
+
+/** Words that never distinguish two movements. */
+export const LINK_WORDS = 'a, al, an, the, of, to, with, w, de, del, el, la, los, las, con, en';
+
+/** Maps canonical words to the single words that mean the same in any name. */
+export const WORD_SYNONYMS: Record<string, string> = {
+  dumbbell: 'db, dbs, dumbell, mancuerna',
+  kettlebell: 'kb, kettle',
+  barbell: 'bb',
+  sandbag: 'sb, costal, saco',
+  'medicine ball': 'medball, mb',
+  box: 'cajon, caja',
+  ring: 'anilla, aro, aros, argolla',
+  sled: 'trineo',
+  overhead: 'oh',
+  handstand: 'hs',
+  strict: 'estricto, estricta',
+  weighted: 'lastre, lastrado, lastrada',
+  squat: 'sentadilla, sq',
+  lunge: 'desplante, zancada, estocada',
+  deadlift: 'dl',
+  power: 'pwr',
+  over: 'sobre',
+  up: 'ups',
+  'pull up': 'dominada',
+  'push up': 'lagartija',
+  'muscle up': 'mu',
+};
+
+/** Words that say how to perform a movement without making it another one. */
+export const STYLE_WORDS = `alternating, alternate, alt, alternado, alternada, alterno, alterna, alternando, unbroken,
+  ub, tng, touch, go, heavy, light, moderate, easy, hard, fast, slow, pesado, pesada, ligero, ligera, moderado,
+  moderada, suave, fuerte, rapido, rapida, lento, lenta, explosive, explosivo, explosiva, tempo, pause, paused,
+  kipping, butterfly, deficit, unilateral, russian, ruso, american, americano, forward, free, freestanding, elbow,
+  forearm, abmat, bodyweight, erg, machine, maquina, completo, completa, regular, normal, full`;
+
+/** Words that select a variant; a name falls back to the base movement when the catalog lacks the variant. */
+export const VARIANT_WORDS = `single, double, dual, doble, one, two, 1, arm, hand, lateral, strict, weighted, peso,
+  goblet`;
+
+/** Canonical words for the implement that carries the load. */
+export const IMPLEMENT_WORDS = 'dumbbell, kettlebell, barbell, barra, sandbag';
+
+/** Real words that are one edit away from a movement word, and are never read as its misspelling. */
+export const NEAR_MISS_WORDS = `planche, plant, plan, squad, clear, beach, lunes, spring, sling, presa, swim, trust,
+  bear, rock, pistola, corte, correo, cargado, cardio, cartera, robe, role, roll, lounge, snack, nada`;

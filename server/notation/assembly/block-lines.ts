@@ -1,0 +1,118 @@
+import type { LineDraft } from '@/lib/workout/schema';
+
+import { getSourceLine, hasQuantity, type Rest } from '../statements/statement';
+import { consumeTokens, flagTokens, includesTag } from '../tokenizer/token';
+import { applyDirective, hasOwnSets, type Block, type Entry } from './block';
+import { buildLine } from './build-line';
+import { shareComplexLoads, type SourcedLine } from './footers';
+
+export const hasLineQuantity = (line: LineDraft) =>
+  Boolean(
+    line.reps ?? line.calories ?? line.distanceM ?? line.durationSec ?? line.repScheme ?? line.isMaxEffort,
+  );
+
+/** Moves a name between the format and the first real line, such as a title, back to the captions. */
+function demoteLeadingNames(block: Block): void {
+  const { entries, values, slotCount } = block;
+  if (values.repScheme || values.workSec || values.format === 'tabata') return;
+  const firstIndex = entries.findIndex(
+    (entry) => entry.kind === 'rest' || hasQuantity(entry) || entry.slotIndex !== undefined,
+  );
+  if (
+    firstIndex <= 0 ||
+    (slotCount === 0 && includesTag(entries[firstIndex]?.tokens ?? [], 'scheme', 'sets', 'repMax', 'rest'))
+  )
+    return;
+  const laterMovements = new Set(
+    entries.slice(firstIndex).map((entry) => entry.kind === 'item' && entry.name?.movement),
+  );
+  block.entries = entries.filter((entry, index) => {
+    const isCaption =
+      index < firstIndex &&
+      entry.kind === 'item' &&
+      (!entry.name?.movement || laterMovements.has(entry.name.movement));
+    if (isCaption) block.captions.push(entry);
+    return !isCaption;
+  });
+}
+
+/** Returns whether a rest is a line of its own, the part's rest between rounds, or a remark. */
+function getRestRole(rest: Rest & Entry, index: number, block: Block, precedesPart: boolean) {
+  const { entries, values, hints, section } = block;
+  const isOwnSlot = rest.slotIndex !== undefined && rest.slotIndex !== entries[index - 1]?.slotIndex;
+  const isLast = entries.slice(index + 1).every((entry) => entry.kind === 'rest' && !entry.scope);
+  if (isOwnSlot) return 'line';
+  if (rest.durationSec === undefined)
+    return values.format === 'emom' && hints.has('alternate') ? 'line' : 'note';
+  if (values.format === 'emom') return isLast && (precedesPart || !hints.has('alternate')) ? 'note' : 'line';
+  const isRepeated = Boolean(values.rounds ?? values.repScheme ?? values.workSec) || hasOwnSets(entries[0]);
+  if (rest.scope === 'other')
+    return values.workSec || (values.format === 'amrap' && isRepeated) ? 'setting' : 'note';
+  if (!rest.scope && !isLast) return 'line';
+  if (!isRepeated || values.restSec !== undefined) return 'note';
+  const isPerSet =
+    Boolean(rest.scope ?? values.workSec) ||
+    hasOwnSets(entries[0]) ||
+    hints.has('sets') ||
+    section.role === 'strength';
+  return isPerSet || !precedesPart ? 'setting' : 'note';
+}
+
+/** Moves a set count or a rep scheme that is written on a line, but holds for all lines, to the block's values. */
+function hoistRepetition({ values, hints }: Block, lines: readonly SourcedLine[]): void {
+  const workLines = lines.filter(({ entry }) => entry.kind === 'item');
+  const isOneSourceLine = new Set(workLines.map(({ entry }) => getSourceLine(entry))).size === 1;
+  const setCounts = new Set(workLines.map(({ line }) => line.groupRoundCount));
+  if (isOneSourceLine) setCounts.delete(undefined);
+  const [setCount] = setCounts;
+  if (
+    setCounts.size === 1 &&
+    setCount !== undefined &&
+    (values.rounds ?? setCount) === setCount &&
+    values.format !== 'amrap'
+  ) {
+    values.rounds = setCount;
+    if (workLines.length === 1 || workLines.some(({ entry }) => hasOwnSets(entry))) hints.add('ownSets');
+    for (const { line } of workLines) line.groupRoundCount = undefined;
+  }
+
+  const schemeLines = workLines.filter(({ line }) => line.repScheme);
+  const scheme = schemeLines[0]?.line.repScheme;
+  const isShared = workLines.every(({ line }) =>
+    line.repScheme ? String(line.repScheme) === String(scheme) : !hasLineQuantity(line),
+  );
+  if (scheme && isShared && !values.repScheme) {
+    values.repScheme = scheme;
+    for (const { line } of schemeLines) line.repScheme = undefined;
+  }
+}
+
+/** Builds the lines of `block`. `precedesPart` is true when another block follows it in its section. */
+export function buildBlockLines(block: Block, precedesPart: boolean): SourcedLine[] {
+  demoteLeadingNames(block);
+  const { values, notes } = block;
+  const hasSharedQuantity = Boolean(values.repScheme ?? values.workSec) || values.format === 'tabata';
+  const lines = block.entries.flatMap((entry, index): SourcedLine[] => {
+    const { tokens, lineType } = entry;
+    if (entry.kind === 'item')
+      return [{ entry, line: Object.assign(buildLine(entry, hasSharedQuantity), { lineType }) }];
+    const { durationSec } = entry;
+    const role = getRestRole(entry, index, block, precedesPart);
+    if (role === 'setting')
+      applyDirective(block, { kind: 'directive', tokens, values: { restSec: durationSec } });
+    if (role === 'note') notes.push({ kind: 'note', tokens });
+    if (role !== 'line') return [];
+    consumeTokens(tokens);
+    return [{ entry, line: { rawName: '', lineType: 'rest', durationSec } }];
+  });
+  hoistRepetition(block, lines);
+  shareComplexLoads(lines);
+
+  const isTimed =
+    hasSharedQuantity || values.repScheme || values.format === 'emom' || block.hints.has('ownSets');
+  for (const { line, entry } of lines) {
+    if (!isTimed && lines.length > 1 && entry.kind === 'item' && !hasLineQuantity(line))
+      flagTokens(entry.tokens);
+  }
+  return lines;
+}

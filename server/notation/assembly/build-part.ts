@@ -1,0 +1,126 @@
+import {
+  lineDraftSchema,
+  partDraftSchema,
+  WORKOUT_LIMITS,
+  type PartDraft,
+  type WorkoutFormat,
+} from '@/lib/workout/schema';
+
+import type { Statement } from '../statements/statement';
+import { consumeTokens, flagTokens, getText, hasTag, isMeasure, type Token } from '../tokenizer/token';
+import { applyDirective, createBlock, type Block } from './block';
+import { hasLineQuantity } from './block-lines';
+import type { SourcedLine } from './footers';
+import { resolveSettings } from './settings';
+import { keepValidFields } from './valid-fields';
+
+export type BuiltBlock = { block: Block; lines: SourcedLine[]; format: WorkoutFormat };
+
+export const isRepeated = ({ values }: Block) => (values.rounds ?? 1) > 1 || values.repScheme !== undefined;
+
+/** Expresses a block's rounds as an inner group, and its rep scheme as one line per round and movement. */
+function nestLines({ block, lines }: BuiltBlock, groupIndex: number): SourcedLine[] {
+  const { rounds, repScheme } = block.values;
+  if (repScheme) {
+    return repScheme
+      .slice(0, WORKOUT_LIMITS.lineCount + 1)
+      .flatMap((reps) =>
+        lines.map(({ line, entry }) => ({ entry, line: hasLineQuantity(line) ? line : { ...line, reps } })),
+      );
+  }
+  if (!isRepeated(block)) return lines;
+  // A closing max line takes the time that remains after the rounds.
+  return lines.map(({ line, entry }, index) => ({
+    entry,
+    line:
+      line.isMaxEffort && index === lines.length - 1
+        ? line
+        : { ...line, groupIndex, groupRoundCount: rounds },
+  }));
+}
+
+/** Joins blocks that run on one clock. Plain lines around a single repeated block are its buy-in and cash-out. */
+function joinBlocks(builtBlocks: readonly BuiltBlock[], lead: BuiltBlock): BuiltBlock {
+  const block = createBlock(lead.block.section, lead.block.boundary);
+  const repeatedBlocks = builtBlocks.filter((built) => isRepeated(built.block));
+  const isNested = repeatedBlocks.length > 1 || (lead.format === 'amrap' && repeatedBlocks[0] !== lead);
+  const mainIndex = isNested ? -1 : builtBlocks.findIndex((built) => isRepeated(built.block));
+
+  const lines = builtBlocks.flatMap((built, index) => {
+    const isInner = isNested && !(built === lead && lead.format === 'amrap');
+    for (const directive of built.block.directives) {
+      const values = isInner
+        ? { ...directive.values, rounds: undefined, repScheme: undefined }
+        : directive.values;
+      applyDirective(block, { ...directive, values });
+    }
+    block.entries.push(...built.block.entries);
+    block.notes.push(...built.block.notes);
+    block.slotCount += built.block.slotCount;
+    if (isInner) return nestLines(built, index);
+    if (index === mainIndex)
+      Object.assign(block.values, {
+        rounds: built.block.values.rounds,
+        repScheme: built.block.values.repScheme,
+      });
+    else if (mainIndex >= 0)
+      for (const { line } of built.lines) line.lineType ??= index < mainIndex ? 'buyIn' : 'cashOut';
+    return built.lines;
+  });
+  return { block, lines, format: lead.format };
+}
+
+const isInformative = (token: Token) =>
+  isMeasure(token) ||
+  hasTag(token, 'name', 'movement', 'manner', 'team', 'zone', 'implement', 'rest', 'cooldown', 'level');
+
+/** Joins the remarks that fit in a note; adjacent clauses of one line keep their punctuation. */
+function buildNote(notes: readonly Statement[]): string | undefined {
+  const passages: Token[][] = [];
+  for (const { tokens, kind } of notes) {
+    const previous = passages.at(-1)?.at(-1);
+    const gap = previous?.line === tokens[0]?.line ? (tokens[0]?.start ?? 0) - (previous?.end ?? 0) : -1;
+    if (previous && gap >= 0 && gap <= ' and '.length) passages.at(-1)?.push(...tokens);
+    else passages.push([...tokens]);
+    consumeTokens(kind === 'note' ? tokens : tokens.filter(({ tag }) => tag === 'height'));
+  }
+  let note = '';
+  for (const tokens of passages.filter((passage) => passage.some(isInformative))) {
+    const extendedNote = `${note}\n${getText(tokens)}`.trim();
+    if (extendedNote.length <= WORKOUT_LIMITS.noteLength) note = extendedNote;
+    else flagTokens(tokens);
+  }
+  return note || undefined;
+}
+
+/** Builds one valid part; `lead` is the one of `builtBlocks` that sets the format. */
+export function buildPart(builtBlocks: readonly BuiltBlock[], lead: BuiltBlock): PartDraft {
+  const {
+    block,
+    lines: sourcedLines,
+    format,
+  } = builtBlocks.length > 1 ? joinBlocks(builtBlocks, lead) : lead;
+  const settingTokens = (block.directives.length > 0 ? block.directives : block.entries).flatMap(
+    ({ tokens }) => tokens,
+  );
+  const settings = keepValidFields(
+    resolveSettings(block, format, sourcedLines),
+    partDraftSchema.shape.settings.shape,
+    settingTokens,
+  );
+  for (const { entry } of sourcedLines.slice(WORKOUT_LIMITS.lineCount)) flagTokens(entry.tokens);
+
+  const lines = sourcedLines.slice(0, WORKOUT_LIMITS.lineCount).map(({ line, entry }, index) => {
+    // A line with sets of its own inside a circuit is an inner group.
+    if (line.groupRoundCount) line.groupIndex ??= builtBlocks.length + index;
+    return { rawName: '', ...keepValidFields(line, lineDraftSchema.shape, entry.tokens) };
+  });
+  const note = buildNote(block.notes);
+  return {
+    label: block.section.label.slice(0, WORKOUT_LIMITS.titleLength),
+    format,
+    settings,
+    ...(note && { note }),
+    lines,
+  };
+}

@@ -1,0 +1,165 @@
+import { WORKOUT_LIMITS } from '@/lib/workout/schema';
+
+import { isPercentBasis, isProse } from '../statements/items';
+import { getSourceLine, hasQuantity, hasStructure, type Item, type Statement } from '../statements/statement';
+import { consumeTokens, flagTokens, getValue, hasTag, includesTag, isMeasure } from '../tokenizer/token';
+import { hasOwnSets, type Block } from './block';
+import type { BlockList } from './block-list';
+import { findImplement } from './loads';
+
+const MAX_UNKNOWN_NAME_WORD_COUNT = 5;
+
+const findLastItem = ({ entries }: Block) => entries.findLast((entry) => entry.kind === 'item');
+
+function hasMovement({ entries }: Block, { name }: Item): boolean {
+  return entries.some(
+    (entry) => entry.kind === 'item' && name?.movement && entry.name?.movement === name.movement,
+  );
+}
+
+/** Returns whether the item shares its line with a directive or with another line of the block. */
+function isOnPrescriptionLine({ directives, entries }: Block, item: Item): boolean {
+  return [directives.at(-1), entries.at(-1)].some(
+    (statement) => getSourceLine(statement) === getSourceLine(item),
+  );
+}
+
+const addText = (block: Block, { tokens }: Item) => void block.notes.push({ kind: 'text', tokens });
+
+/** Adds measures without a movement, such as "5x3 @ 80%", to the movement above them. */
+function placeMeasures(list: BlockList, item: Item): void {
+  if (!hasQuantity(item) || hasTag(getSourceLine(item)?.tokens[0], 'gender', 'rx')) {
+    list.block.footers.push(item);
+    list.block.isClosed ||= list.block.entries.length > 0;
+    return;
+  }
+  if (list.block.entries.length === 0) list.promoteCaptions();
+  const previousBlock = list.block.boundary === 'transition' ? list.blocks.at(-2) : undefined;
+  const target = findLastItem(list.block) ?? (previousBlock && findLastItem(previousBlock));
+  const addsSets = includesTag(item.tokens, 'sets', 'percent', 'load');
+  if (target && (addsSets || !hasQuantity(target))) target.tokens.push(...item.tokens);
+  else addText(list.block, item);
+}
+
+/** Places a name without a quantity: a caption, a line under a rep scheme or a timer, or a remark. */
+function placeName(list: BlockList, item: Item, next: Statement | undefined): void {
+  const { block } = list;
+  const { entries, values, slotCount } = block;
+  const { name, tokens } = item;
+  const hasMeasure = tokens.some(isMeasure);
+  const isExclamation = name?.line.tokens.at(-1)?.key === '!';
+  const isSentence =
+    isProse(item) || isExclamation || (name?.key.split(' ').length ?? 0) > MAX_UNKNOWN_NAME_WORD_COUNT;
+  if (!name?.movement && isSentence) return addText(block, item);
+  if (hasMovement(block, item) && hasMeasure) return void block.footers.push(item);
+
+  const lastItem = findLastItem(block);
+  if (!lastItem) {
+    const isLine =
+      slotCount > 0 ||
+      (hasStructure(values) && (name?.movement || hasMeasure || !isOnPrescriptionLine(block, item)));
+    return isLine ? list.addEntry(item) : void block.captions.push(item);
+  }
+  const isFirstInSlot = slotCount > 0 && entries.at(-1)?.slotIndex !== slotCount - 1;
+  const precedesSets = next?.kind === 'item' && !next.name && hasQuantity(next);
+  const precedesStructure = next?.kind === 'directive' && hasStructure(next.values);
+  const followsPart = block.isClosed || hasOwnSets(lastItem);
+  if (
+    !isFirstInSlot &&
+    !isOnPrescriptionLine(block, item) &&
+    (precedesSets || (followsPart && precedesStructure))
+  ) {
+    list.openBlock('paragraph');
+    return void list.block.captions.push(item);
+  }
+  const takesNames =
+    Boolean(values.repScheme ?? values.workSec) ||
+    !hasQuantity(lastItem) ||
+    includesTag(lastItem.tokens, 'scheme');
+  const isRemark =
+    block.isClosed ||
+    (isProse(item) && !isOnPrescriptionLine(block, item)) ||
+    (hasMovement(block, item) && !takesNames);
+  const isUnknownAside =
+    !name?.movement &&
+    isOnPrescriptionLine(block, item) &&
+    hasQuantity(lastItem) &&
+    !includesTag(lastItem.tokens, 'scheme');
+  if (isFirstInSlot || (!isRemark && !isUnknownAside && (name?.movement || takesNames)))
+    return list.addEntry(item);
+  // Unknown words on a line of their own between two movements may be a third one.
+  if (!isRemark && !isUnknownAside && next?.kind === 'item' && next.name && hasQuantity(next))
+    flagTokens(tokens);
+  addText(block, item);
+}
+
+/** Returns whether the item is a heading with a time budget, such as "back squat 15 min". */
+function isTimedCaption({ tokens, name }: Item, block: Block, next: Statement | undefined): boolean {
+  const [first, second, ...others] = tokens.filter((token) => !hasTag(token, 'open', 'close'));
+  const startsParagraph = block.isClosed || (block.entries.length === 0 && !hasStructure(block.values));
+  const precedesPrescription =
+    next?.kind === 'directive'
+      ? next.hint === 'sets' || next.hint === 'superset' || next.values.format !== undefined
+      : includesTag(next?.tokens ?? [], 'find', 'sets', 'repMax');
+  return (
+    startsParagraph &&
+    precedesPrescription &&
+    first === name &&
+    others.length === 0 &&
+    hasTag(second, 'time') &&
+    name?.movement?.category !== 'cardio' &&
+    getSourceLine(next) !== name?.line
+  );
+}
+
+function startsNewBlock(block: Block, item: Item): boolean {
+  const lastItem = findLastItem(block);
+  if (!lastItem || (block.hints.has('superset') && !block.isClosed)) return false;
+  if (!hasOwnSets(item))
+    return (
+      hasOwnSets(lastItem) && !hasStructure(block.values) && getSourceLine(lastItem) !== getSourceLine(item)
+    );
+  return (
+    block.isClosed ||
+    !hasStructure(block.values) ||
+    hasOwnSets(lastItem) ||
+    (item.name?.movement?.category !== 'cardio' && block.slotCount === 0)
+  );
+}
+
+export function placeItem(list: BlockList, item: Item, next: Statement | undefined): void {
+  const { block } = list;
+  const { name, tokens } = item;
+  if (block.entries.length >= WORKOUT_LIMITS.lineCount) return flagTokens(tokens);
+  const lastItem = findLastItem(block);
+  const isReference = name && isPercentBasis(name, tokens) && (lastItem ?? block.captions.at(-1));
+  if (!name || isReference) return placeMeasures(list, item);
+  if (!hasQuantity(item)) return placeName(list, item, next);
+
+  if (isTimedCaption(item, block, next)) {
+    const section = {
+      label: name.line.text,
+      role: 'strength',
+      durationSec: getValue(tokens.find(isMeasure)),
+    } as const;
+    list.openBlock('heading', section);
+    consumeTokens(tokens);
+    return void list.block.captions.push({ ...item, tokens: [name] });
+  }
+  const isRemark =
+    isProse(item) && !hasOwnSets(item) && !isOnPrescriptionLine(block, item) && !isMeasure(tokens[0] ?? name);
+  if (isRemark && (!name.movement || hasMovement(block, item))) return addText(block, item);
+  if (block.hints.has('deathBy') && hasMovement(block, item))
+    return void block.notes.push({ kind: 'note', tokens });
+
+  const continuesSets =
+    name.movement &&
+    lastItem?.name?.movement === name.movement &&
+    findImplement(name.movement) &&
+    block.entries.length === 1 &&
+    !hasStructure(block.values) &&
+    includesTag(tokens, 'percent', 'sets');
+  if (continuesSets) return void lastItem.tokens.push(...tokens.filter((token) => token !== name));
+  if (startsNewBlock(block, item)) list.openBlock('paragraph');
+  list.addEntry(item);
+}

@@ -1,0 +1,80 @@
+import { getSourceLine, hasStructure, type Heading, type Statement } from '../statements/statement';
+import { consumeTokens, includesTag, type Token } from '../tokenizer/token';
+
+/** Returns the source text that `statements` span, one entry per line. */
+export function listSpannedText(statements: readonly Statement[]): string[] {
+  const spans = new Map<Token['line'], { start: number; end: number }>();
+  for (const { line, start, end } of statements.flatMap(({ tokens }) => tokens)) {
+    const span = spans.get(line) ?? { start, end };
+    spans.set(line, { start: Math.min(span.start, start), end: Math.max(span.end, end) });
+  }
+  return [...spans].map(([line, { start, end }]) => line.text.slice(start, end));
+}
+
+/** Returns whether `statement` starts training that no warm-up or cool-down would hold without a heading. */
+function startsTraining(statement: Statement, previous: Statement | undefined): boolean {
+  if (statement.kind === 'item') {
+    return (
+      includesTag(statement.tokens, 'sets', 'repMax') && statement.name?.movement?.equipment[0] === 'barbell'
+    );
+  }
+  return statement.kind === 'directive' && hasStructure(statement.values) && previous?.kind !== 'transition';
+}
+
+/** Returns the index after the warm-up, cool-down or other level whose `heading` is at `startIndex`. */
+function findSectionEnd(statements: readonly Statement[], startIndex: number, heading: Heading): number {
+  let trainingIndex: number | undefined;
+  let hasContent = false;
+  let hasItem = false;
+  for (let index = startIndex + 1, statement; (statement = statements[index]); index++) {
+    const isOnHeadingLine = getSourceLine(statement) === getSourceLine(heading);
+    const isNextPart =
+      (statement.kind === 'heading' && (!isOnHeadingLine || hasContent)) ||
+      (statement.kind === 'marker' && statement.style === 'letter' && hasContent);
+    if (statement.kind === 'transition' && isOnHeadingLine) return index;
+    if (isNextPart || (statement.kind === 'blank' && hasContent)) {
+      const trainingStatement = statements[trainingIndex ?? -1];
+      return trainingStatement?.kind === 'item' ? (trainingIndex ?? index) : index;
+    }
+    if (
+      (hasItem || (hasContent && statement.kind === 'item')) &&
+      heading.role !== 'otherLevel' &&
+      startsTraining(statement, statements[index - 1])
+    ) {
+      // A section that is written on its heading's line ends with that line.
+      if (getSourceLine(statements[index - 1]) === getSourceLine(heading)) return index;
+      trainingIndex ??= index;
+    }
+    hasItem ||= statement.kind === 'item';
+    hasContent ||= statement.kind !== 'blank' && (!isOnHeadingLine || statement.kind !== 'text');
+  }
+  return trainingIndex ?? statements.length;
+}
+
+/**
+ * Takes out the sections that are not timed: the warm-up becomes text, and a cool-down or another level's version
+ * becomes notes.
+ */
+export function extractUntimedSections(statements: readonly Statement[]) {
+  const training: Statement[] = [];
+  const warmup: Statement[] = [];
+  for (let index = 0, statement; (statement = statements[index]);) {
+    if (statement.kind !== 'heading' || !['warmup', 'cooldown', 'otherLevel'].includes(statement.role)) {
+      training.push(statement);
+      index++;
+      continue;
+    }
+    const section = statements.slice(index, (index = findSectionEnd(statements, index, statement)));
+    if (statement.role === 'warmup') {
+      warmup.push(...section);
+      training.push({ kind: 'heading', tokens: [], role: 'plain' });
+    } else {
+      training.push(...section.map(({ tokens }): Statement => ({ kind: 'note', tokens })));
+    }
+  }
+  // A text that is only a warm-up is read as the workout.
+  const hasMovement = training.some((statement) => statement.kind === 'item' && statement.name?.movement);
+  if (!hasMovement) return { training: statements, coachWarmup: undefined };
+  for (const { tokens } of warmup) consumeTokens(tokens);
+  return { training, coachWarmup: listSpannedText(warmup).join('\n') || undefined };
+}

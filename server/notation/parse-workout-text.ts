@@ -1,0 +1,44 @@
+import type { Language } from '@/lib/text/language';
+import { WORKOUT_LIMITS, type WorkoutDraft } from '@/lib/workout/schema';
+import { resolveTitle } from '@/lib/workout/title';
+
+import { assembleParts } from './assembly/assemble-parts';
+import { collectBlocks } from './assembly/collect-blocks';
+import { isPlausibleWorkout } from './assembly/plausibility';
+import { extractUntimedSections } from './assembly/sections';
+import { findWrittenTitle } from './assembly/written-title';
+import { cleanText } from './clean-text';
+import { parseLine } from './statements/parse-line';
+import { isMeasure, type SourceLine } from './tokenizer/token';
+import { tokenizeLine } from './tokenizer/tokenize';
+
+/** `isComplete` is false when the draft has an unknown movement or an unparsed line. */
+export type ParsedWorkout = { draft: WorkoutDraft; isComplete: boolean };
+
+function isUnparsed({ isFlagged, tokens }: SourceLine): boolean {
+  return isFlagged || tokens.some((token) => isMeasure(token) && !token.isConsumed);
+}
+
+/** Clean-up can lengthen a text, for example where it spells out an ellipsis. */
+const limitLength = (text: string) => text.slice(0, WORKOUT_LIMITS.textLength);
+
+/** Reads a coach's text into a valid draft; returns undefined when `text` holds no workout. */
+export function parseWorkoutText(text: string, language: Language): ParsedWorkout | undefined {
+  const lines = cleanText(text).map(tokenizeLine);
+  const { training, coachWarmup } = extractUntimedSections(lines.flatMap(parseLine));
+  const blocks = collectBlocks(training);
+  const parts = assembleParts(blocks);
+  if (!isPlausibleWorkout(parts, blocks, lines)) return undefined;
+
+  const unparsedLines = lines.filter(isUnparsed).map((line) => limitLength(line.text));
+  const hasUnknownMovement = parts.some((part) =>
+    part.lines.some((line) => line.lineType !== 'rest' && !line.movementId),
+  );
+  const draft: WorkoutDraft = {
+    title: resolveTitle(findWrittenTitle(training, blocks), parts, language),
+    parts,
+    ...(unparsedLines.length > 0 && { unparsedLines }),
+    ...(coachWarmup && { coachWarmup: limitLength(coachWarmup) }),
+  };
+  return { draft, isComplete: unparsedLines.length === 0 && !hasUnknownMovement };
+}

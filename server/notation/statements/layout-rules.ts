@@ -1,0 +1,81 @@
+import { getValue, hasTag, type Tag, type Token } from '../tokenizer/token';
+import { UNITS } from '../vocabulary/units';
+import type { Rule } from './rules';
+import type { Heading, Marker, SectionRole } from './statement';
+
+const SECTION_ROLES: Partial<Record<Tag, SectionRole>> = {
+  warmup: 'warmup',
+  cooldown: 'cooldown',
+  strengthSection: 'strength',
+  section: 'conditioning',
+  level: 'otherLevel',
+};
+/** The tags that a single letter from A to H can have. */
+const LETTER = 'link|name|every|gender';
+
+const isLetter = (token: Token | undefined) => /^[a-h]$/.test(token?.key ?? '');
+const isMinuteWord = (token: Token) => token.unit === UNITS.minute || token.unit === UNITS.m;
+const isSingleNumber = (tokens: Token[]) => !tokens.some((token) => token.tag === 'count' && token.separator);
+const isMinuteLabel = (tokens: Token[]) => tokens.some(isMinuteWord) && isSingleNumber(tokens);
+
+function buildHeading(tokens: Token[], [duration]: Token[]): Heading {
+  const role = tokens.map(({ tag }) => SECTION_ROLES[tag]).find(Boolean) ?? 'plain';
+  return {
+    kind: 'heading',
+    tokens,
+    role,
+    durationSec: hasTag(duration, 'time') ? getValue(duration) : undefined,
+  };
+}
+
+function createMarkerRule(
+  style: Marker['style'],
+  pattern: string,
+  options: Omit<Rule, 'pattern' | 'build'> = {},
+): Rule {
+  return { pattern, ...options, build: (tokens) => ({ kind: 'marker', tokens, style }) };
+}
+
+/** Rules for the headings and markers that divide a text. */
+export const LAYOUT_RULES: readonly Rule[] = [
+  { pattern: 'section|strengthSection open|dash? time close? =end|colon', build: buildHeading },
+  { pattern: 'section|strengthSection unit? count|pair =end|colon|dash', build: buildHeading },
+  { pattern: 'section|strengthSection =colon', build: buildHeading },
+  { pattern: 'section|strengthSection', position: 'beforeMovement', build: buildHeading },
+  { pattern: 'warmup|cooldown !name|manner|then', position: 'clauseStart', build: buildHeading },
+  { pattern: 'level colon? =end', position: 'lineStart', build: buildHeading },
+  { pattern: 'part count !movement', build: buildHeading },
+  { pattern: `part ${LETTER}`, isMatch: ([, label]) => isLetter(label), build: buildHeading },
+  { pattern: 'ordinal part', build: buildHeading },
+
+  createMarkerRule('minute', 'unit stop? count|scheme', { position: 'clauseStart', isMatch: isMinuteLabel }),
+  createMarkerRule('minute', 'unit count colon', { isMatch: isMinuteLabel }),
+  createMarkerRule('minute', 'ordinal|odd|even unit', { isMatch: isMinuteLabel }),
+  createMarkerRule('minute', 'unit odd|even', { isMatch: isMinuteLabel }),
+  createMarkerRule('minute', 'odd|even =colon|dash|count|calories|distance|time|max|rest'),
+  createMarkerRule('station', 'station count'),
+  createMarkerRule('station', 'zone', { position: 'lineStart' }),
+  createMarkerRule('number', 'count stop|close|colon !end', {
+    position: 'clauseStart',
+    isMatch: isSingleNumber,
+  }),
+  createMarkerRule('number', 'count dash =count|calories|distance|time|max|rest', { position: 'lineStart' }),
+  createMarkerRule('number', 'unit count =colon|dash', {
+    position: 'lineStart',
+    isMatch: ([word]) => word?.unit === UNITS.set,
+  }),
+  createMarkerRule('letter', `${LETTER} count? stop|close|colon|dash`, {
+    position: 'clauseStart',
+    isMatch: ([letter, next]) => isLetter(letter) && (hasTag(next, 'dash') || letter?.end === next?.start),
+  }),
+
+  {
+    pattern: 'buyIn|cashOut !name',
+    build: (tokens) => ({
+      kind: 'lineType',
+      tokens,
+      lineType: hasTag(tokens[0], 'buyIn') ? 'buyIn' : 'cashOut',
+    }),
+  },
+  { pattern: 'then', build: (tokens) => ({ kind: 'transition', tokens }) },
+];

@@ -1,0 +1,157 @@
+import type { PatternRule } from '../tokenizer/patterns';
+import { getValue, hasTag, includesTag, isMeasure, type Token } from '../tokenizer/token';
+import { UNITS } from '../vocabulary/units';
+import type { Directive, DirectiveValues, Hint, Rest, Statement } from './statement';
+
+/** `position` restricts a rule to the start of a line or of a clause, or to before the line's first movement. */
+export type Rule = PatternRule & {
+  position?: 'lineStart' | 'clauseStart' | 'beforeMovement';
+  build: (tokens: Token[], measures: Token[]) => Statement;
+};
+
+/** A unitless work or rest duration from this value is in seconds; a smaller one is in minutes. */
+const MIN_UNITLESS_SECONDS = 10;
+
+const readMinutes = (token: Token | undefined) => Math.round(getValue(token) * (token?.unit ? 1 : 60));
+
+function readSeconds(token: Token | undefined, index = 0): number {
+  const value = getValue(token, index);
+  return Math.round(token?.unit || value >= MIN_UNITLESS_SECONDS ? value : value * 60);
+}
+
+/** Unitless work and rest fill a half minute ("40/20") or are "30/15"; a pair of loads rarely does. */
+function isWorkRestPair(tokens: Token[]): boolean {
+  const pair = tokens.find((token) => hasTag(token, 'pair', 'timePair'));
+  const [work = 0, rest = 0] = pair?.values ?? [];
+  if (pair?.unit) return pair.unit !== UNITS.doublePrime || (work % 5 === 0 && rest % 5 === 0);
+  return (
+    work <= 90 && (work % 10 === 0 || work % 15 === 0) && ((work + rest) % 30 === 0 || work + rest === 45)
+  );
+}
+
+function createRule(
+  pattern: string,
+  getValues: (measures: Token[]) => DirectiveValues,
+  { hint, ...options }: Pick<Rule, 'position' | 'isMatch'> & { hint?: Hint } = {},
+): Rule {
+  return {
+    pattern,
+    ...options,
+    build: (tokens, measures) => ({ kind: 'directive', tokens, values: getValues(measures), hint }),
+  };
+}
+
+function createTimedFormatRules(format: 'amrap' | 'emom'): Rule[] {
+  const getValues = ([total]: Token[]) => ({ format, totalSec: readMinutes(total) });
+  return [
+    createRule(`count|sets ${format} link|x? time`, ([count, total]) => ({
+      format,
+      rounds: getValue(count),
+      totalSec: readMinutes(total),
+    })),
+    createRule(`time link? ${format} !time`, getValues),
+    createRule(`count ${format}`, getValues, { position: 'clauseStart' }),
+    createRule(`${format} link|x|during? time`, getValues, {
+      isMatch: (tokens) => getValue(tokens.at(-1)) >= 60,
+    }),
+    createRule(`${format} colon|dash|link|x|open? count|times|time !movement|name`, getValues),
+    createRule(format, () => ({ format })),
+  ];
+}
+
+function buildRounds(tokens: Token[], [count]: Token[]): Directive {
+  const unit = tokens.find((token) => token.unit)?.unit;
+  const isSuperset = /super/i.test(count?.line.text ?? '');
+  const setHint = isSuperset ? 'superset' : 'sets';
+  const hint = unit === UNITS.set ? setHint : unit === UNITS.interval ? 'intervals' : undefined;
+  return { kind: 'directive', tokens, values: { rounds: getValue(count) }, hint };
+}
+
+function buildRest(tokens: Token[], [duration]: Token[]): Rest {
+  const separatesOther = hasTag(
+    tokens.findLast((token) => !isMeasure(token)),
+    'part',
+    'station',
+    'filler',
+  );
+  const scope = includesTag(tokens, 'between') ? (separatesOther ? 'other' : 'rounds') : undefined;
+  return { kind: 'rest', tokens, durationSec: duration && readSeconds(duration), scope };
+}
+
+const getWorkRest = (pair: Token | undefined) => ({
+  workSec: readSeconds(pair),
+  restSec: readSeconds(pair, 1),
+});
+const getTimeCap = ([cap]: Token[]) => ({ timeCapSec: readMinutes(cap) });
+const getWork = ([work]: Token[]) => ({ workSec: readSeconds(work) });
+
+const BETWEEN = 'between every|link? unit|amrap|emom|tabata|intervals|superset|part|station|filler|manner?';
+const REST_PATTERNS = [
+  `rest|pause ${BETWEEN} colon|dash|link? time`,
+  `rest|pause colon|dash|link|during? time|count link? ${BETWEEN}`,
+  `time|count link? rest|pause ${BETWEEN}`,
+  'rest|pause colon|dash|link|during|open? time',
+  'rest colon? count !movement|name',
+  'time|count link? rest !time',
+  'time link? pause',
+];
+
+/** The first rule that matches at a token applies. */
+export const DIRECTIVE_RULES: readonly Rule[] = [
+  ...createTimedFormatRules('amrap'),
+  ...createTimedFormatRules('emom'),
+  createRule('every time count !movement|name|link|alternate', ([interval, total]) => ({
+    format: 'emom',
+    intervalSec: readMinutes(interval),
+    totalSec: readMinutes(total),
+  })),
+  createRule('every time', ([interval]) => ({ format: 'emom', intervalSec: readMinutes(interval) })),
+  createRule('deathBy', () => ({ format: 'emom' }), { hint: 'deathBy' }),
+  createRule('tabata colon|link|open? pair', ([pair]) => ({ format: 'tabata', ...getWorkRest(pair) })),
+  createRule('tabata', () => ({ format: 'tabata' })),
+  createRule('count roundsForTime', ([count]) => ({ format: 'forTime', rounds: getValue(count) })),
+  createRule('roundCount manner', ([count]) => ({ format: 'forTime', rounds: getValue(count) }), {
+    isMatch: ([, word]) => word?.key === 'time' || word?.key === 'tiempo',
+  }),
+  createRule('forTime|roundsForTime', () => ({ format: 'forTime' })),
+
+  createRule('cap colon|dash|at|filler? link? time|count !movement', getTimeCap),
+  createRule('time|count dash|link? cap !time|count', getTimeCap),
+  createRule('max time =end|stop|close|comma', getTimeCap, { position: 'clauseStart' }),
+  createRule('time max =end|stop|close|comma', getTimeCap, { position: 'clauseStart' }),
+
+  createRule('work colon? time', getWork),
+  createRule('time|count link? work', getWork),
+  ...REST_PATTERNS.map((pattern) => ({ pattern, build: buildRest })),
+  { pattern: `time ${BETWEEN}`, position: 'clauseStart', build: buildRest },
+  { pattern: 'rest unit? =end|stop|comma|slash|close', position: 'clauseStart', build: buildRest },
+  createRule('pair|timePair close? x|during? =times|roundCount|time', ([pair]) => getWorkRest(pair), {
+    isMatch: isWorkRestPair,
+  }),
+  createRule(
+    'sets open? pair|timePair',
+    ([count, pair]) => ({ rounds: getValue(count), ...getWorkRest(pair) }),
+    {
+      isMatch: (tokens) => getValue(tokens[0]) > 2 && isWorkRestPair(tokens),
+    },
+  ),
+  createRule('pair|timePair !movement|name', ([pair]) => getWorkRest(pair), {
+    position: 'beforeMovement',
+    isMatch: isWorkRestPair,
+  }),
+
+  { pattern: 'x roundCount', build: buildRounds },
+  { pattern: 'roundCount', build: buildRounds },
+  {
+    pattern: 'unit colon? count =end|comma|stop',
+    isMatch: ([word]) => word?.unit?.dimension === 'roundCount' && word.key.endsWith('s'),
+    build: buildRounds,
+  },
+  ...(['hyrox', 'intervals', 'quality', 'superset'] as const).map((hint) =>
+    createRule(hint, () => ({}), { hint }),
+  ),
+  createRule('alternate between? !movement|name|implement', () => ({}), {
+    hint: 'alternate',
+    position: 'clauseStart',
+  }),
+];
