@@ -12,7 +12,7 @@ export const FAKE_API_MODES = ['success', 'malformed', 'delay', 'error'];
 
 const DEFAULT_DELAY_MS = READING_TIMEOUT_MS + 5000;
 
-export const FIXED_DRAFT: WorkoutDraft = {
+const FIXED_DRAFT: WorkoutDraft = {
   title: 'AMRAP 12',
   parts: [
     {

@@ -1,23 +1,40 @@
-import { randomUUID } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
 
 import { pino } from 'pino';
 
-import { createWorkout } from '@/lib/workout/create-workout';
 import { createApp } from '@/server/app';
-import { readSettings } from '@/server/settings';
+import { createModelClient } from '@/server/model/model-client';
+import { readSettings, type Environment } from '@/server/settings';
 import { startServer } from '@/server/start-server';
+import { createWorkoutReader } from '@/server/workout-reader';
 
-import { DEV_API_PORT } from './api-port';
-import { FIXED_DRAFT } from './fake-api';
+import { DEV_API_DEFAULTS } from './api-defaults';
+import { readPhotoWithStandIn } from './photo-stand-in';
 
-const settings = readSettings(process.env, {
-  HOST: '0.0.0.0',
-  PORT: String(DEV_API_PORT),
-  CORS_ORIGINS: '*',
+/** Returns the `MODEL_*` variables of .env. Its other values describe production, where the dev app does not look. */
+function readModelVariables(): Environment {
+  const variables = existsSync('.env') ? parseEnv(readFileSync('.env', 'utf8')) : {};
+  return Object.fromEntries(Object.entries(variables).filter(([name]) => name.startsWith('MODEL_')));
+}
+
+async function startDevApi(): Promise<void> {
+  const settings = readSettings({ ...readModelVariables(), ...process.env }, DEV_API_DEFAULTS);
+  const { model } = settings;
+  const logger = pino({ level: 'warn', base: null });
+  const modelClient = model && createModelClient(model);
+  const photoModelClient = modelClient ?? readPhotoWithStandIn;
+  const readWorkout = createWorkoutReader({ logger, modelClient, photoModelClient });
+  const { port } = await startServer(createApp({ settings, logger, readWorkout }), settings);
+  console.log(`API on http://localhost:${port} (listening on ${settings.host})`);
+  console.log(
+    model
+      ? `Model: ${model.name}`
+      : 'No model in .env: texts use the parser and sessions the generator; every photo gets a stand-in workout.',
+  );
+}
+
+startDevApi().catch((error: unknown) => {
+  console.error(String(error));
+  process.exitCode = 1;
 });
-const readWorkout = async () =>
-  createWorkout(FIXED_DRAFT, { source: 'text', createdAt: new Date().toISOString() }, randomUUID);
-
-void startServer(createApp({ settings, logger: pino({ level: 'warn' }), readWorkout }), settings).then(
-  ({ port }) => console.log(`API on http://localhost:${port}`),
-);

@@ -1,20 +1,24 @@
 import cors from 'cors';
-import express, { json, type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
+import express, {
+  json,
+  type ErrorRequestHandler,
+  type Express,
+  type RequestHandler,
+  type Response,
+} from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
-
-import type { ParseRequest } from '@/lib/reading/parse-request';
-import type { Workout } from '@/lib/workout/schema';
 
 import { ApiError } from './api-error';
 import { createRateLimits } from './rate-limits';
 import type { ServerSettings } from './settings';
 import { MAX_BODY_BYTES, validateParseRequest } from './validate-request';
+import type { WorkoutReader } from './workout-reader';
 
 type Dependencies = {
   settings: Pick<ServerSettings, 'rateLimitPerMinute' | 'trustedProxyCount' | 'corsOrigins'>;
   logger: Logger;
-  readWorkout: (request: ParseRequest, signal: AbortSignal) => Promise<Workout>;
+  readWorkout: WorkoutReader;
 };
 
 /** Replaces the message of any other error, since a JSON syntax error quotes the request body. */
@@ -41,13 +45,20 @@ function createRequestLogger(logger: Logger): RequestHandler {
   return (_request, response, next) => {
     const startMs = Date.now();
     response.on('close', () => {
-      const fields = { ...response.locals, durationMs: Date.now() - startMs };
-      if (response.writableEnded)
-        logger.info({ status: response.statusCode, ...fields }, 'Request completed');
+      const { statusCode: status, locals, writableEnded } = response;
+      const fields = { ...locals, durationMs: Date.now() - startMs };
+      if (writableEnded) logger[status >= 500 ? 'warn' : 'info']({ status, ...fields }, 'Request completed');
       else logger.info(fields, 'Client disconnected');
     });
     next();
   };
+}
+
+function createDisconnectSignal(response: Response): AbortSignal {
+  if (response.destroyed) return AbortSignal.abort();
+  const controller = new AbortController();
+  response.on('close', () => controller.abort());
+  return controller.signal;
 }
 
 export function createApp({ settings, logger, readWorkout }: Dependencies): Express {
@@ -66,9 +77,7 @@ export function createApp({ settings, logger, readWorkout }: Dependencies): Expr
     async (request, response) => {
       const parseRequest = validateParseRequest(request.body);
       response.locals.kind = parseRequest.kind;
-      const controller = new AbortController();
-      response.on('close', () => response.writableEnded || controller.abort());
-      response.json(await readWorkout(parseRequest, controller.signal));
+      response.json(await readWorkout(parseRequest, () => createDisconnectSignal(response)));
     },
   );
   app.use((_request, _response, next) =>

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-type Environment = Record<string, string | undefined>;
+export type Environment = Record<string, string | undefined>;
 
 const countSchema = z.coerce.number().int().min(0);
 

@@ -17,10 +17,14 @@ import { CropEditor } from './crop-editor';
 import { ReadingFooter } from './reading-footer';
 
 export function CropStep({ photo, onRetake }: { photo: Photo; onRetake: () => void }) {
-  const { t } = useTranslation('reading');
+  const { t } = useTranslation(['reading', 'common']);
   const [edit, setEdit] = useState(INITIAL_PHOTO_EDIT);
   const reading = useReading(() =>
-    requestConfirmation({ title: t('photo.discardTitle'), confirmLabel: t('discard'), isDestructive: true }),
+    requestConfirmation({
+      ...t('common:discardChanges', { returnObjects: true }),
+      title: t('photo.discardTitle'),
+      isDestructive: true,
+    }),
   );
   const isBusy = reading.isPending || reading.isWriting;
   const loadInput: InputLoader = async () => ({ kind: 'photo', imageBase64: await encodePhoto(photo, edit) });

@@ -18,7 +18,7 @@ import { showToast } from '@/services/toast';
 import { ReadingFooter } from './reading-footer';
 
 export function PasteScreen() {
-  const { t } = useTranslation('reading');
+  const { t } = useTranslation(['reading', 'common']);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(textInputSchema),
     defaultValues: { text: '' },
@@ -32,7 +32,11 @@ export function PasteScreen() {
   const isInvalid = isTooLong || fieldState.invalid;
 
   const confirmDiscard = () =>
-    requestConfirmation({ title: t('text.discardTitle'), confirmLabel: t('discard'), isDestructive: true });
+    requestConfirmation({
+      ...t('common:discardChanges', { returnObjects: true }),
+      title: t('text.discardTitle'),
+      isDestructive: true,
+    });
   const reading = useReading(length > 0 ? confirmDiscard : undefined);
 
   function changeText(text: string) {
@@ -67,9 +71,12 @@ export function PasteScreen() {
     >
       <Column isFlexible style={styles.content}>
         <Row>
-          <Text variant="cardTitle" style={styles.flexible}>
-            {t('text.label')}
-          </Text>
+          <Column isFlexible gap="xxs">
+            <Text variant="cardTitle">{t('text.label')}</Text>
+            <Text variant="caption" color={isTooLong ? 'danger' : 'muted'} style={tabularFigures}>
+              {length} / {TEXT_LENGTH_RANGE.max}
+            </Text>
+          </Column>
           <Button
             variant="secondary"
             icon="content-paste"
@@ -91,24 +98,17 @@ export function PasteScreen() {
           onBlur={onBlur}
           style={styles.input}
         />
-        <Row style={styles.status}>
-          {isInvalid && (
-            <Text role="alert" variant="footnote" color="danger" style={styles.flexible}>
-              {t(isTooLong ? 'text.tooLong' : 'text.tooShort', TEXT_LENGTH_RANGE)}
-            </Text>
-          )}
-          <Text variant="footnote" color={isTooLong ? 'danger' : 'muted'} style={tabularFigures}>
-            {length} / {TEXT_LENGTH_RANGE.max}
+        {isInvalid && (
+          <Text role="alert" variant="footnote" color="danger">
+            {t(isTooLong ? 'text.tooLong' : 'text.tooShort', TEXT_LENGTH_RANGE)}
           </Text>
-        </Row>
+        )}
       </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  flexible: { flex: 1 },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   input: { flex: 1, minHeight: sizes.touchTarget },
-  status: { alignItems: 'flex-start', justifyContent: 'flex-end' },
 });

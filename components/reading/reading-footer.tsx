@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { AI_PROVIDER_NAME } from '@/constants/build-settings';
 import { useEntitlement } from '@/hooks/use-entitlement';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import type { Reading } from '@/hooks/use-reading';
 import type { ReadingInput } from '@/lib/reading/parse-request';
@@ -25,13 +26,15 @@ export function ReadingFooter({ kind, reading, onSubmit, onEditManually }: Props
   const { t } = useTranslation(['reading', 'common']);
   const { entitlement, freeReadingsLeft } = useEntitlement();
   const isOffline = useIsOffline();
+  // Above the keyboard of a small phone, the offline notice and the quota would leave no room for the text.
+  const isCompact = useIsKeyboardVisible();
   const { failure, isPending, isWriting, resetReading } = reading;
   const action = failure ? t('common:retry') : t(`${kind}.action`);
   const provider = AI_PROVIDER_NAME ? t('namedProvider', { name: AI_PROVIDER_NAME }) : t('unnamedProvider');
 
   return (
     <>
-      {isOffline && <OfflineNotice tone={failure && 'danger'} />}
+      {isOffline && !isCompact && <OfflineNotice tone={failure && 'danger'} />}
       {failure && !isOffline && (
         <Notice tone="danger" message={t('failure.title')}>
           <Text variant="footnote">
@@ -60,9 +63,11 @@ export function ReadingFooter({ kind, reading, onSubmit, onEditManually }: Props
           onPress={onSubmit}
         />
       </Row>
-      <Text variant="tag" color="secondary" align="center">
-        {entitlement.isPro ? t('quota.unlimited') : t('quota.left', { count: freeReadingsLeft })}
-      </Text>
+      {!isCompact && (
+        <Text variant="tag" color="secondary" align="center">
+          {entitlement.isPro ? t('quota.unlimited') : t('quota.left', { count: freeReadingsLeft })}
+        </Text>
+      )}
     </>
   );
 }

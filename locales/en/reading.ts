@@ -4,7 +4,6 @@ export const reading: typeof source = {
   offline: "You're offline. Reading or building a workout needs internet; everything else works.",
   progress: 'This can take up to {{seconds}} seconds.',
   editManually: 'Edit manually',
-  discard: 'Discard',
   namedProvider: 'the AI service of {{name}}',
   unnamedProvider: 'its AI provider',
   quota: {

@@ -2,7 +2,6 @@ export const reading = {
   offline: 'Sin conexión. Necesitas internet para leer o armar un entrenamiento; todo lo demás funciona.',
   progress: 'Puede tardar hasta {{seconds}} segundos.',
   editManually: 'Editar a mano',
-  discard: 'Descartar',
   namedProvider: 'la IA de {{name}}',
   unnamedProvider: 'su proveedor de IA',
   quota: {
