@@ -38,16 +38,16 @@ export function PartCard({
 }: Props) {
   const language = useLanguage();
   const { profile } = useProfile();
-  const settingsText = formatPartSettings(part, language);
+  const formatName = getFormatName(part.format, language);
   return (
     <Card testID="workout-part" style={styles.card}>
       <Row style={styles.header}>
         <EditTarget icon="edit" onPress={onPressHeader}>
-          {part.label ? <Text variant="cardTitle">{part.label}</Text> : null}
+          {part.label && part.label !== formatName ? <Text variant="cardTitle">{part.label}</Text> : null}
           <Row>
-            <Tag label={getFormatName(part.format, language)} />
+            <Tag label={formatName} />
             <Text variant="label" style={styles.settings}>
-              {settingsText}
+              {formatPartSettings(part, language)}
             </Text>
           </Row>
           {part.note ? (

@@ -8,3 +8,26 @@ export async function openStoredWorkout(page, workout, { records = {}, ...option
   });
   await expect(page.getByTestId('workout-part').first()).toBeVisible();
 }
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getLines(page) {
+  return page.getByTestId('workout-line').filter({ visible: true });
+}
+
+/** Opens the editor of the line whose text starts with `text`. */
+export function openLineEditor(page, text) {
+  return getLines(page)
+    .getByRole('button', { name: new RegExp(`^${text}`) })
+    .click();
+}
+
+/** Fills the editor's text fields, keyed by label, and taps Done. */
+export async function submitEditor(page, valuesByLabel = {}) {
+  for (const [name, value] of Object.entries(valuesByLabel)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(value);
+  }
+  await getButton(page, 'Done').click();
+}

@@ -26,11 +26,12 @@ export const review: typeof source = {
     show: 'Show original',
     hide: 'Hide original',
     photo: 'Photo of the board',
+    zoomHint: 'Tap the photo to zoom in or out.',
     missingPhoto: 'The photo is no longer on this phone.',
   },
   timingProblems: {
-    missingDuration: 'Part {{part}} has no minutes. Tap here to set them before you start.',
-    missingRounds: 'Part {{part}} has no rounds. Tap here to set them before you start.',
+    missingDuration: 'The AMRAP (part {{number}}) has no minutes. Tap here to set them before you start.',
+    missingRounds: 'The intervals (part {{number}}) have no rounds. Tap here to set them before you start.',
   },
   unparsed: {
     message_one: "We didn't understand this line. It isn't timed or shared until you add it.",

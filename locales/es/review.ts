@@ -24,11 +24,12 @@ export const review = {
     show: 'Ver original',
     hide: 'Ocultar original',
     photo: 'Foto del pizarrón',
+    zoomHint: 'Toca la foto para acercarla o alejarla.',
     missingPhoto: 'La foto ya no está en este teléfono.',
   },
   timingProblems: {
-    missingDuration: 'A la parte {{part}} le faltan los minutos. Toca aquí para ponerlos y poder empezar.',
-    missingRounds: 'A la parte {{part}} le faltan las rondas. Toca aquí para ponerlas y poder empezar.',
+    missingDuration: 'Al AMRAP (parte {{number}}) le faltan los minutos. Toca aquí para ponerlos.',
+    missingRounds: 'A los intervalos (parte {{number}}) les faltan las rondas. Toca aquí para ponerlas.',
   },
   unparsed: {
     message_one: 'No entendimos esta línea. No entra al timer ni se comparte hasta que la agregues.',

@@ -1,1 +1,6 @@
-export { ReviewScreen as default } from '@/components/review/review-screen';
+import { ReviewScreen } from '@/components/review/review-screen';
+import { WorkoutEditorLoader } from '@/components/review/workout-editor-loader';
+
+export default function ReviewRoute() {
+  return <WorkoutEditorLoader component={ReviewScreen} />;
+}

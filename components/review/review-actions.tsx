@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { requestConfirmation } from '@/components/ui/confirmation-dialog';
+import { ListRow, RowGroup } from '@/components/ui/row-group';
+import { goBack } from '@/components/ui/screen-header';
+import { Sheet } from '@/components/ui/sheet';
+import { useLanguage } from '@/hooks/use-language';
+import { useStorageWrite } from '@/hooks/use-storage-write';
+import { deriveTitle, formatPartName } from '@/lib/workout/format-part';
+
+import type { EditorProps } from './workout-editor-loader';
+
+/** Logs a result without the timer, and deletes a stored workout. */
+export function ReviewActions({ editor }: EditorProps) {
+  const { t } = useTranslation(['review', 'common']);
+  const language = useLanguage();
+  const { runWrite } = useStorageWrite();
+  const [isSelectingPart, setIsSelectingPart] = useState(false);
+  const { id: workoutId, parts } = editor.workout;
+
+  async function logResult(partIndex: number) {
+    setIsSelectingPart(false);
+    if (await runWrite(editor.saveChanges))
+      router.navigate({ pathname: '/result/new', params: { workoutId, partIndex } });
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await requestConfirmation({
+      title: t('deletion.title'),
+      message: t('deletion.message'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await runWrite(editor.deleteWorkout))) goBack();
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="edit-note"
+          title={t('logResult')}
+          onPress={() => (parts.length > 1 ? setIsSelectingPart(true) : logResult(0))}
+        />
+        {editor.isStored && (
+          <ListRow
+            icon="delete"
+            color="danger"
+            title={t('deletion.action')}
+            trailing={null}
+            onPress={confirmDeletion}
+          />
+        )}
+      </RowGroup>
+      {isSelectingPart && (
+        <Sheet title={t('selectPart')} onClose={() => setIsSelectingPart(false)}>
+          <RowGroup>
+            {parts.map((part) => (
+              <ListRow
+                key={part.id}
+                title={formatPartName(part, language)}
+                description={deriveTitle([part], language)}
+                onPress={() => logResult(part.order)}
+              />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}
