@@ -1,4 +1,14 @@
-import type { AngleTarget, Drawing, Keyframe, LimbStyle, LimbTarget, Point, Pose, TorsoTarget, WorldTarget } from '@/lib/drawings/types';
+import type {
+  AngleTarget,
+  Drawing,
+  Keyframe,
+  LimbStyle,
+  LimbTarget,
+  Point,
+  Pose,
+  TorsoTarget,
+  WorldTarget,
+} from '@/lib/drawings/types';
 
 import { BODY, HAND_HEIGHT, TOE_HEIGHT } from './body';
 

@@ -14,20 +14,21 @@ const TORSO_SECTIONS: Record<View, readonly TorsoSection[]> = {
   side: [
     [-0.2, 6, 8],
     [0.04, 10.5, 13],
-    [0.38, 9, 7],
+    [0.38, 9.5, 8],
     [0.62, 11.5, 10],
     [0.84, 14, 12],
-    [1.04, 8, 10],
-    [1.16, 2, 5],
+    [1.06, 8.5, 10.5],
+    [1.22, 2, 5],
   ],
   front: [
     [-0.2, 11, 11],
-    [0.02, 17.5, 17.5],
-    [0.36, 11.5, 11.5],
+    [0.04, 17.5, 17.5],
+    [0.34, 12.8, 12.8],
     [0.7, 17, 17],
     [0.95, 20, 20],
-    [1.1, 19, 19],
-    [1.17, 4, 4],
+    [1.11, 21, 21],
+    [1.16, 12, 12],
+    [1.26, 3, 3],
   ],
 };
 
@@ -44,6 +45,7 @@ const HEAD_POINTS: Record<View, readonly [cranium: Point, jaw: Point]> = {
 };
 
 const NECK_BASE: Point = [0, 6];
+const UPPER_SEGMENT_SHAPE_COUNT = 2;
 
 export function getTorsoShape({ pose, view }: Skeleton): Shape {
   const frontPoints: Point[] = [];
@@ -66,7 +68,7 @@ export function getHeadShapes({ pose, view }: Skeleton): Shape[] {
   ];
 }
 
-/** `outline` widens the limb, except at its root, where it stays joined to the torso. */
+/** Returns the shapes from root to tip. `outline` widens the limb, except at its root, where it stays joined to the torso. */
 export function getLimbShapes(skeleton: Skeleton, name: LimbName, outline = 0): Shape[] {
   const { root, middle, end, tip, footRotation } = skeleton[name];
   const { isArm, mirrorSign } = LIMBS[skeleton.view][name];
@@ -78,16 +80,16 @@ export function getLimbShapes(skeleton: Skeleton, name: LimbName, outline = 0): 
   if (isArm) {
     const fingerLength = skeleton.pose[name].fingerLength ?? 0;
     return [
-      createCapsule(root, upperMuscle, 6.4 - outline / 2, 5.5 + outline),
+      createCapsule(root, upperMuscle, 6.4 - outline, 5.5 + outline),
       createSegment(upperMuscle, middle, 5.5, 4.1),
-      createSegment(middle, lowerMuscle, 4.1, 4.4),
+      createCapsule(middle, lowerMuscle, 4.1 - outline, 4.4 + outline),
       createSegment(lowerMuscle, end, 4.4, 2.6),
       createSegment(end, addPoints(end, [fingerLength, -Math.abs(fingerLength) / 5]), HAND_HEIGHT, 2),
     ];
   }
   const heel = transformPoint({ origin: end, rotation: footRotation }, [-1.5 * mirrorSign, -3.7]);
   return [
-    createCapsule(root, upperMuscle, 9.6 - outline / 2, 8.6 + outline),
+    createCapsule(root, upperMuscle, 9.6 - outline, 8.6 + outline),
     createSegment(upperMuscle, middle, 8.6, 5.7),
     createSegment(middle, lowerMuscle, 5.7, 6),
     createSegment(lowerMuscle, end, 6, 3.3),
@@ -96,6 +98,14 @@ export function getLimbShapes(skeleton: Skeleton, name: LimbName, outline = 0): 
   ];
 }
 
+export function getForearmShapes(skeleton: Skeleton, name: LimbName, outline = 0): Shape[] {
+  return getLimbShapes(skeleton, name, outline).slice(UPPER_SEGMENT_SHAPE_COUNT);
+}
+
 export function getFigureShapes(skeleton: Skeleton): Shape[] {
-  return [getTorsoShape(skeleton), ...getHeadShapes(skeleton), ...LIMB_NAMES.flatMap((name) => getLimbShapes(skeleton, name))];
+  return [
+    getTorsoShape(skeleton),
+    ...getHeadShapes(skeleton),
+    ...LIMB_NAMES.flatMap((name) => getLimbShapes(skeleton, name)),
+  ];
 }

@@ -1,6 +1,6 @@
 import { createCapsule } from '@/content/poses/shapes';
 
-import { getHeadShapes, getLimbShapes, getTorsoShape } from './figure-shapes';
+import { getForearmShapes, getHeadShapes, getLimbShapes, getTorsoShape } from './figure-shapes';
 import type { Layer } from './picture';
 import { getPropShapes } from './prop-shapes';
 import type { Bounds } from './shape-geometry';
@@ -30,28 +30,36 @@ export function getGroundLayer(viewBox: Bounds, travel = 0): Layer {
   return ['figureGround', shapes];
 }
 
-/** Returns the figure and its props from back to front. In a thumbnail no gap cuts the hip or the head. */
+/** Returns the figure and its props from back to front. A thumbnail has one gap, between arm and body. */
 export function getFigureLayers(skeleton: Skeleton, detail: Detail, props: readonly Prop[] = []): Layer[] {
   const isSideView = skeleton.view === 'side';
   const isThumbnail = detail === 'thumbnail';
+  const areHandsBehind = skeleton.nearArm.endDepth < 0;
   const farLimbs: LimbName[] = isSideView ? ['farLeg', 'farArm'] : [];
   const legs: LimbName[] = isSideView ? ['nearLeg'] : ['nearLeg', 'farLeg'];
   const arms: LimbName[] = isSideView ? ['nearArm'] : ['nearArm', 'farArm'];
   const head = getHeadShapes(skeleton);
-  const getLimbs = (names: LimbName[], outline = 0) => names.flatMap((name) => getLimbShapes(skeleton, name, outline));
-  const getProps = (layer: PropLayer) => props.flatMap((prop) => (prop.layer === layer ? getPropShapes(skeleton, prop) : []));
+  const getLimbs = (names: LimbName[], outline = 0) =>
+    names.flatMap((name) => getLimbShapes(skeleton, name, outline));
+  const getForearms = (outline = 0) =>
+    isThumbnail ? [] : arms.flatMap((name) => getForearmShapes(skeleton, name, outline));
+  const getProps = (layer: PropLayer) =>
+    props.flatMap((prop) => (prop.layer === layer ? getPropShapes(skeleton, prop) : []));
   return [
     ['equipmentFar', getProps('far')],
     ['figureFar', getLimbs(farLimbs)],
     ['equipmentNear', getProps('back')],
+    ['equipmentNear', areHandsBehind ? getProps('held') : []],
     ['figureNear', [getTorsoShape(skeleton)]],
     ['figureNear', isThumbnail ? [] : head],
     ['inset', isSideView && !isThumbnail ? getLimbs(legs, SEPARATION[detail]) : []],
     ['figureNear', getLimbs(legs)],
-    ['equipmentNear', getProps('held')],
+    ['equipmentNear', areHandsBehind ? [] : getProps('held')],
     ['inset', getLimbs(arms, SEPARATION[detail])],
     ['figureNear', isThumbnail ? head : []],
     ['figureNear', getLimbs(arms)],
+    ['inset', getForearms(SEPARATION.full)],
+    ['figureNear', getForearms()],
     ['equipmentNear', getProps('front')],
   ];
 }

@@ -10,7 +10,11 @@ export type Layer = readonly [Paint, readonly Shape[]];
 export type Picture = { viewBox: string; opacity: number; paths: { paint: Paint; data: string }[] };
 
 /** Drops empty layers, and merges consecutive layers of one colour into one path. */
-export function renderPicture(layers: readonly Layer[], { left, right, bottom, top }: Bounds, opacity = 1): Picture {
+export function renderPicture(
+  layers: readonly Layer[],
+  { left, right, bottom, top }: Bounds,
+  opacity = 1,
+): Picture {
   const paths: Picture['paths'] = [];
   for (const [paint, shapes] of layers) {
     const data = shapes.map(formatShape).join('');

@@ -6,7 +6,7 @@ import { getSpineTransform } from './spine';
 import type { Anchor, AnchoredPoint, Point, Prop, Shape } from './types';
 import { interpolatePoint, toRadians, transformPoint, type Transform } from './vector';
 
-const JUMP_ROPE = { radius: 1.5, reach: 106, bulge: 0.55, segmentCount: 24 };
+const JUMP_ROPE = { radius: 2, reach: 107, bulge: 0.55, segmentCount: 24 };
 
 function getAnchorTransform(skeleton: Skeleton, anchor: Anchor): Transform {
   const { pose, nearArm, farArm, nearLeg, farLeg } = skeleton;

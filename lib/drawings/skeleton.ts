@@ -1,14 +1,5 @@
 import { getProjectedLength } from './inverse-kinematics';
-import {
-  getContactEnd,
-  getLimbRoot,
-  LIMB_NAMES,
-  LIMBS,
-  mapLimbs,
-  solveLimb,
-  type Limb,
-  type LimbJoints,
-} from './limbs';
+import { getContactEnd, getLimbRoot, LIMBS, mapLimbs, solveLimb, type Limb, type LimbJoints } from './limbs';
 import { getSpineTransform } from './spine';
 import type { LimbName, LimbTarget, Point, Pose, View } from './types';
 import {

@@ -14,13 +14,16 @@ const thumbnailsById = new Map<string, Picture>();
 
 /** Renders the most characteristic pose of `drawing`, cropped to itself. */
 export function renderStill(drawing: Drawing, detail: Detail): Picture {
- const { still, view, props, silhouette } = { ...drawing, ...drawing.stillScene };
+  const { still, view, props, silhouette } = { ...drawing, ...drawing.stillScene };
   const skeleton = solveSkeleton(still, view);
   const silhouetteShapes = silhouette ? getFigureShapes(solveSkeleton(silhouette, view)) : [];
   const bounds = getBounds([...silhouetteShapes, ...getFramedShapes(skeleton, props)]);
   const showsGround = bounds.bottom < MAXIMUM_JUMP_HEIGHT && !props?.some((prop) => prop.isCroppable);
   const viewBox = fitViewBox([showsGround ? { ...bounds, bottom: 0 } : bounds]);
-  return renderPicture([['figureFar', silhouetteShapes], ...getFigureLayers(skeleton, detail, props), getGroundLayer(viewBox)], viewBox);
+  return renderPicture(
+    [['figureFar', silhouetteShapes], ...getFigureLayers(skeleton, detail, props), getGroundLayer(viewBox)],
+    viewBox,
+  );
 }
 
 /** Returns the movement's thumbnail, which is computed once. */

@@ -5,7 +5,7 @@ export type Point = readonly [x: number, y: number];
 export type View = 'side' | 'front';
 
 export type LimbStyle = {
-  /** Distance of the hand or ankle from the picture plane, which foreshortens the limb (a wide grip). */
+  /** Distance of the hand or ankle towards the viewer, which foreshortens the limb (a wide grip). */
   depth?: number;
   /** Degrees that the elbow or knee turns around the limb's axis: 0 is in the picture plane, 90 out of it. */
   swivel?: number;

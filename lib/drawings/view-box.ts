@@ -8,7 +8,10 @@ const PADDING_RATIO = 0.06;
 
 /** Returns the shapes that the view box must contain. */
 export function getFramedShapes(skeleton: Skeleton, props: readonly Prop[] = []): Shape[] {
-  return [...getFigureShapes(skeleton), ...props.flatMap((prop) => (prop.isCroppable ? [] : getPropShapes(skeleton, prop)))];
+  return [
+    ...getFigureShapes(skeleton),
+    ...props.flatMap((prop) => (prop.isCroppable ? [] : getPropShapes(skeleton, prop))),
+  ];
 }
 
 export function shiftBounds(bounds: Bounds, offsetX: number): Bounds {
@@ -24,5 +27,10 @@ export function fitViewBox(contents: readonly Bounds[]): Bounds {
   const halfSize = Math.max(right - left, top - bottom) * (0.5 + PADDING_RATIO);
   const centerX = (left + right) / 2;
   const centerY = (bottom + top) / 2;
-  return { left: centerX - halfSize, right: centerX + halfSize, bottom: centerY - halfSize, top: centerY + halfSize };
+  return {
+    left: centerX - halfSize,
+    right: centerX + halfSize,
+    bottom: centerY - halfSize,
+    top: centerY + halfSize,
+  };
 }

@@ -1,13 +1,50 @@
 import type { DrawingTable } from '@/lib/drawings/types';
 
-import { aimArm, createPose, createRepetition, createShoulderPose, lockLimb, mirrorLimb, offsetHand, pinHand, plantFoot, plantToe, setArms } from '../builders';
+import {
+  aimArm,
+  createPose,
+  createRepetition,
+  createShoulderPose,
+  lockLimb,
+  mirrorLimb,
+  offsetHand,
+  pinHand,
+  plantFoot,
+  plantToe,
+  setArms,
+} from '../builders';
 import { BARBELL, createBench, FRONT_BARBELL_SCENE, PLATE_RADIUS } from '../props/equipment';
 import { createWalkingLunge } from '../shared/gaits';
-import { BACK_RACK, BACK_RACK_STAND, BACK_SQUAT, CLEAN_PULL, createBenchPress, createPress, createSilhouette, DEADLIFT_SETUP, FRONT_SQUAT, hangArms, JERK_CATCH, LOWER_TO_RACK, OVERHEAD_SQUAT, OVERHEAD_STAND, PRESS_ARM_ANGLE, PRESS_MIDPOINT, PUSH_JERK, PUSH_PRESS, RACK_STAND, rackBar, raiseArms, setFrontStill, SNATCH_ARM_ANGLE, THRUSTER_DRIVE, WIDE_OVERHEAD_STAND } from '../shared/lifting';
+import {
+  BACK_RACK,
+  BACK_RACK_STAND,
+  BACK_SQUAT,
+  CLEAN_PULL,
+  createBenchPress,
+  createPress,
+  createSilhouette,
+  DEADLIFT_SETUP,
+  FRONT_SQUAT,
+  hangArms,
+  JERK_CATCH,
+  LOWER_TO_RACK,
+  OVERHEAD_SQUAT,
+  OVERHEAD_STAND,
+  PRESS_ARM_ANGLE,
+  PRESS_MIDPOINT,
+  PUSH_JERK,
+  PUSH_PRESS,
+  RACK_STAND,
+  rackBar,
+  raiseArms,
+  setFrontStill,
+  SNATCH_ARM_ANGLE,
+  THRUSTER_DRIVE,
+  WIDE_OVERHEAD_STAND,
+} from '../shared/lifting';
 import { FRONT_STAND, HINGE } from '../shared/standing';
 
 const SUMO_FEET = mirrorLimb(plantToe(46, 0, 0, { swivel: 50 }));
-
 
 function createSumoPoses(handX: number) {
   const createArms = (height: number) => mirrorLimb(lockLimb(pinHand(handX, height, { swivel: 180 })));
@@ -63,25 +100,42 @@ export const BARBELL_DRAWINGS: DrawingTable = {
   },
   'hip-thrust': () => {
     const hand = offsetHand(14, -48, { depth: 22, swivel: 40 });
-    const bottom = createShoulderPose([-42, 53], -46, hand, plantFoot(46), { nod: 15 });
-    const top = createShoulderPose([-48, 54], -88, hand, plantFoot(46), { nod: 35 });
-    return { props: [createBench(-90, -48), ...BARBELL], ...createRepetition(bottom, top, 0.75, 0.5) };
+    const bottom = createShoulderPose(
+      [-34, 51],
+      -46,
+      offsetHand(15, -38, { depth: 30, swivel: 40 }),
+      plantFoot(50),
+      { nod: 15 },
+    );
+    const top = createShoulderPose([-44, 52], -89, hand, plantFoot(50), { nod: 35 });
+    return { props: [createBench(-82, -36), ...BARBELL], ...createRepetition(bottom, top, 0.75, 0.5) };
   },
 
   'back-squat': () => ({ props: BARBELL, ...createRepetition(BACK_RACK_STAND, BACK_SQUAT, 1, 0.1) }),
   'front-squat': () => ({ props: BARBELL, ...createRepetition(RACK_STAND, FRONT_SQUAT, 1, 0.1) }),
-  'overhead-squat': () => setFrontStill({ props: BARBELL, ...createRepetition(WIDE_OVERHEAD_STAND, OVERHEAD_SQUAT, 1.1, 0.15) }, SNATCH_ARM_ANGLE),
+  'overhead-squat': () =>
+    setFrontStill(
+      { props: BARBELL, ...createRepetition(WIDE_OVERHEAD_STAND, OVERHEAD_SQUAT, 1.1, 0.15) },
+      SNATCH_ARM_ANGLE,
+    ),
   thruster: () => ({
     props: BARBELL,
-    still: OVERHEAD_STAND, silhouette: createSilhouette(FRONT_SQUAT),
+    still: OVERHEAD_STAND,
+    silhouette: createSilhouette(FRONT_SQUAT),
     keyframes: [[RACK_STAND, 0.2], [FRONT_SQUAT, 0.65, 0.05], ...THRUSTER_DRIVE, [PRESS_MIDPOINT, 0.35]],
   }),
 
-  'strict-press': () =>
-    ({ ...createPress(setArms(FRONT_STAND, aimArm(118, 70)), [[PRESS_MIDPOINT, 0.5], [OVERHEAD_STAND, 0.55, 0.5]]), stillScene: FRONT_BARBELL_SCENE }),
+  'strict-press': () => ({
+    ...createPress(setArms(FRONT_STAND, aimArm(118, 70)), [
+      [PRESS_MIDPOINT, 0.5],
+      [OVERHEAD_STAND, 0.55, 0.5],
+    ]),
+    stillScene: FRONT_BARBELL_SCENE,
+  }),
   'push-press': () => setFrontStill(createPress(OVERHEAD_STAND, PUSH_PRESS), PRESS_ARM_ANGLE),
-  'shoulder-to-overhead': () => setFrontStill(createPress(JERK_CATCH, PUSH_PRESS, LOWER_TO_RACK, PUSH_JERK), PRESS_ARM_ANGLE),
-  'bench-press': () => createBenchPress(BARBELL, offsetHand(17, -12, { depth: 18, swivel: 35 })),
+  'shoulder-to-overhead': () =>
+    setFrontStill(createPress(JERK_CATCH, PUSH_PRESS, LOWER_TO_RACK, PUSH_JERK), PRESS_ARM_ANGLE),
+  'bench-press': () => createBenchPress(BARBELL, offsetHand(17, -10, { depth: 20, swivel: 28 })),
 
   'overhead-lunge': () => ({ props: BARBELL, ...createWalkingLunge(raiseArms) }),
   'front-rack-lunge': () => ({ props: BARBELL, ...createWalkingLunge(rackBar) }),

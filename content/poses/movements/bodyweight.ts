@@ -1,10 +1,54 @@
 import type { DrawingTable } from '@/lib/drawings/types';
 
-import { aimArm, alternateSides, createGait, createPose, createRepetition, createTravelLoop, liftFoot, mirrorLimb, offsetHand, plantFoot, plantPalm, plantToe, setArms, setLegs, shiftPose, swapSides, type Limbs } from '../builders';
+import {
+  aimArm,
+  alternateSides,
+  createGait,
+  createPose,
+  createRepetition,
+  createTravelLoop,
+  liftFoot,
+  mirrorLimb,
+  offsetHand,
+  plantFoot,
+  plantPalm,
+  plantToe,
+  setArms,
+  setLegs,
+  shiftPose,
+  swapSides,
+  type Limbs,
+} from '../builders';
 import { createWall } from '../props/equipment';
-import { createPlank, HIGH_PLANK, LOW_PLANK, PLANK_HAND_X, PLANK_PALM, PLANK_TOE_X, PRONE } from '../shared/floor';
-import { createWalkingLunge, LUNGE, LUNGE_LENGTH, LUNGE_REACH, LUNGE_RISE, LUNGE_START, LUNGE_STRIDE } from '../shared/gaits';
-import { createJump, createLeap, FLAT_FOOT, PISTOL, PISTOL_MIDPOINT, PISTOL_STAND, SQUAT, STAND, TIPTOE } from '../shared/standing';
+import {
+  createPlank,
+  HIGH_PLANK,
+  LOW_PLANK,
+  PLANK_HAND_X,
+  PLANK_PALM,
+  PLANK_TOE_X,
+  PRONE,
+} from '../shared/floor';
+import {
+  createWalkingLunge,
+  LUNGE,
+  LUNGE_LENGTH,
+  LUNGE_REACH,
+  LUNGE_RISE,
+  LUNGE_START,
+  LUNGE_STRIDE,
+} from '../shared/gaits';
+import {
+  createJump,
+  createLeap,
+  FLAT_FOOT,
+  PISTOL,
+  PISTOL_MIDPOINT,
+  PISTOL_STAND,
+  SQUAT,
+  STAND,
+  TIPTOE,
+} from '../shared/standing';
 import { BOX_DRAWINGS } from './box';
 import { BURPEE_DRAWINGS } from './burpees';
 
@@ -21,7 +65,8 @@ export const BODYWEIGHT_DRAWINGS: DrawingTable = {
     const takeoff = setArms(TIPTOE, aimArm(-10, 20));
     const apex = createJump(24, aimArm(-32, 8));
     return {
-      still: apex, silhouette: shiftPose(setArms(SQUAT, aimArm(50, 85)), -74),
+      still: apex,
+      silhouette: shiftPose(setArms(SQUAT, aimArm(50, 85)), -74),
       keyframes: [
         [setArms(SQUAT, aimArm(50, 85)), 0.45, 0.1],
         [takeoff, 0.3],

@@ -1,6 +1,17 @@
 import type { DrawingTable, Keyframe } from '@/lib/drawings/types';
 
-import { aimArm, alternateSides, createPose, createRepetition, liftFoot, plantFoot, plantToe, setArms, shiftPose, type Limbs } from '../builders';
+import {
+  aimArm,
+  alternateSides,
+  createPose,
+  createRepetition,
+  liftFoot,
+  plantFoot,
+  plantToe,
+  setArms,
+  shiftPose,
+  type Limbs,
+} from '../builders';
 import { BOX_HEIGHT, createBox } from '../props/equipment';
 import { createLeap, HAND_ON_HIP, LANDING, RELAXED_ARM, STAND, TIPTOE } from '../shared/standing';
 
@@ -14,7 +25,13 @@ const DISMOUNT_X = 138;
 export const BOX_STAND = shiftPose(STAND, BOX_FOOT_X, BOX_HEIGHT);
 export const BOX_LEAP = createLeap(BOX_FOOT_X, BOX_HEIGHT, BOX_HEIGHT + 14);
 
-export const BOX_DISMOUNT = createPose([80, 126], 34, aimArm(30, 50), { ...BOX_FOOT, pitch: 35 }, { nod: -15 });
+export const BOX_DISMOUNT = createPose(
+  [80, 126],
+  34,
+  aimArm(30, 50),
+  { ...BOX_FOOT, pitch: 35 },
+  { nod: -15 },
+);
 
 export const BOX_JUMP_OVER: Keyframe[] = [
   ...BOX_LEAP.keyframes,
@@ -25,11 +42,11 @@ export const BOX_JUMP_OVER: Keyframe[] = [
   [shiftPose(STAND, DISMOUNT_X), 0.4, 0.2],
 ];
 
-const STEP_START_X = 18;
+const STEP_START_X = 14;
 const STEP_START = shiftPose(STAND, STEP_START_X);
 const STEPPING_ARMS: Limbs = [aimArm(-30, 50), aimArm(25, 70)];
-const KNEE_LIFT = createPose([20, 92], 5, STEPPING_ARMS, [liftFoot(34, 15, 54), plantFoot(STEP_START_X)]);
-const FOOT_ON_BOX = createPose([32, 93], 20, STEPPING_ARMS, [BOX_FOOT, plantFoot(STEP_START_X, 12)], {
+const KNEE_LIFT = createPose([15, 92], 5, STEPPING_ARMS, [liftFoot(28, 15, 56), plantFoot(STEP_START_X)]);
+const FOOT_ON_BOX = createPose([28, 93], 20, STEPPING_ARMS, [BOX_FOOT, plantFoot(STEP_START_X, 12)], {
   nod: -12,
 });
 const STEP_RISE = createPose([54, 132], 16, RELAXED_ARM, [BOX_FOOT, liftFoot(26, 45, 50)]);

@@ -1,10 +1,39 @@
 import type { Drawing, DrawingTable, Prop } from '@/lib/drawings/types';
 
-import { aimArm, aimLeg, createPose, createShoulderPose, createTravelLoop, liftFoot, lockLimb, plantFoot, plantPalm, setArms, shiftPose } from '../builders';
+import {
+  aimArm,
+  aimLeg,
+  createPose,
+  createShoulderPose,
+  createTravelLoop,
+  liftFoot,
+  lockLimb,
+  plantFoot,
+  plantPalm,
+  setArms,
+  shiftPose,
+} from '../builders';
 import { createBarbell, createBox, createProp, createWideBarbell, PLATE_RADIUS } from '../props/equipment';
 import { createRowerShapes } from '../props/machines';
-import { BURPEE_LANDING_X, BURPEE_SILHOUETTE, createBurpeePhases, HIGH_PLANK, prependBurpee } from '../shared/floor';
-import { createJump, createLeap, DIP, FLAT_FOOT, JUMP_CROUCH, LANDING, QUARTER_SQUAT, SQUAT, STAND, TIPTOE } from '../shared/standing';
+import {
+  BURPEE_SILHOUETTE,
+  BURPEE_TAKEOFF_X,
+  createBurpeePhases,
+  HIGH_PLANK,
+  prependBurpee,
+} from '../shared/floor';
+import {
+  createJump,
+  createLeap,
+  DIP,
+  FLAT_FOOT,
+  JUMP_CROUCH,
+  LANDING,
+  QUARTER_SQUAT,
+  SQUAT,
+  STAND,
+  TIPTOE,
+} from '../shared/standing';
 import { BOX_DISMOUNT, BOX_JUMP_OVER, BOX_LEAP, BOX_LEFT, BOX_STAND } from './box';
 
 /** The obstacle lies alongside the athlete, who jumps over it sideways. */
@@ -29,10 +58,11 @@ function createLateralBurpee(obstacle: Prop, clearance: number): Drawing {
 export const BURPEE_DRAWINGS: DrawingTable = {
   burpee: () => {
     const { keyframes } = createBurpeePhases();
- const apex = createJump(16, aimArm(155, 15));
+    const apex = createJump(16, aimArm(155, 15));
     const takeoff = setArms(TIPTOE, aimArm(130, 30));
     return {
-      still: apex, silhouette: BURPEE_SILHOUETTE,
+      still: apex,
+      silhouette: BURPEE_SILHOUETTE,
       keyframes: [
         [STAND, 0.25, 0.1],
         ...keyframes,
@@ -51,39 +81,46 @@ export const BURPEE_DRAWINGS: DrawingTable = {
   'burpee-over-bar': () => createLateralBurpee(createWideBarbell('back', 'world', [4, PLATE_RADIUS]), 40),
   'burpee-over-rower': () => createLateralBurpee(createProp('back', 'world', ...createRowerShapes(22)), 42),
   'bar-facing-burpee': () => {
-    const { flight, keyframes } = createLeap(116, 0, 48);
+    const { flight, keyframes } = createLeap(128, 0, 52);
     return {
-      props: createBarbell('world', [98, PLATE_RADIUS]),
-      still: shiftPose(flight, BURPEE_LANDING_X), silhouette: HIGH_PLANK,
+      props: createBarbell('world', [113, PLATE_RADIUS]),
+      still: shiftPose(flight, BURPEE_TAKEOFF_X),
+      silhouette: shiftPose(HIGH_PLANK, 18),
       isOneWay: true,
-      keyframes: prependBurpee([...keyframes, [shiftPose(STAND, 116), 0.4, 0.2]]),
+      keyframes: prependBurpee([...keyframes, [shiftPose(STAND, 128), 0.4, 0.2]]),
     };
   },
   'burpee-broad-jump': () => {
     const { takeoff, keyframes } = createLeap(130, 0, 30);
-    return { still: takeoff, silhouette: HIGH_PLANK, ...createTravelLoop(prependBurpee(keyframes), BURPEE_LANDING_X + 130) };
+    return {
+      still: takeoff,
+      silhouette: HIGH_PLANK,
+      ...createTravelLoop(prependBurpee(keyframes), BURPEE_TAKEOFF_X + 130),
+    };
   },
   'burpee-box-jump': () => ({
-    props: [createBox(BOX_LEFT + BURPEE_LANDING_X)],
-    still: shiftPose(BOX_LEAP.flight, BURPEE_LANDING_X), silhouette: shiftPose(HIGH_PLANK, -14),
+    props: [createBox(BOX_LEFT + BURPEE_TAKEOFF_X)],
+    still: shiftPose(BOX_LEAP.flight, BURPEE_TAKEOFF_X),
+    silhouette: shiftPose(HIGH_PLANK, 22),
     isOneWay: true,
     keyframes: prependBurpee([...BOX_LEAP.keyframes, [BOX_STAND, 0.5, 0.5]]),
   }),
   'burpee-box-jump-over': () => ({
-    props: [createBox(BOX_LEFT + BURPEE_LANDING_X)],
-    still: shiftPose(BOX_DISMOUNT, BURPEE_LANDING_X), silhouette: shiftPose(HIGH_PLANK, -14),
+    props: [createBox(BOX_LEFT + BURPEE_TAKEOFF_X)],
+    still: shiftPose(BOX_DISMOUNT, BURPEE_TAKEOFF_X),
+    silhouette: shiftPose(HIGH_PLANK, 22),
     isOneWay: true,
     keyframes: prependBurpee(BOX_JUMP_OVER),
   }),
   'inverted-burpee': () => {
     const seated = createPose([-36, 14], -12, aimArm(80), FLAT_FOOT, { curve: 40 });
-    const floorArm = aimArm(82);
+    const floorArm = aimArm(88);
     const rolling = createPose([-40, 14], -80, floorArm, aimLeg(165, 95), { curve: 30, nod: 20 });
-    const candlestick = createShoulderPose([-88, 14], -124, floorArm, aimLeg(186, 6), { curve: 30, nod: 40 });
+    const candlestick = createShoulderPose([-86, 14], -142, floorArm, aimLeg(178, 6), { curve: 36, nod: 46 });
     const palm = lockLimb(plantPalm(58));
     const kickUp = createShoulderPose([54, 64], 122, palm, [plantFoot(0, 30), aimLeg(-115)], { nod: -30 });
     const handstand = createShoulderPose([58, 65], 180, palm, [aimLeg(-176), aimLeg(-184)], { nod: -25 });
-    const lunge = createPose([2, 84], 48, aimArm(110), [FLAT_FOOT, aimLeg(-42, 15)]);
+    const lunge = createPose([2, 84], 48, aimArm(110), [FLAT_FOOT, liftFoot(-70, 70, 18)]);
     return {
       still: candlestick,
       keyframes: [

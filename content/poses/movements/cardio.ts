@@ -1,11 +1,26 @@
 import type { Drawing, DrawingTable, Point, Pose, Shape } from '@/lib/drawings/types';
 
-import { aimArm, aimLeg, createGait, createPose, getCosine, getSine, mapPoses, offsetHand, pinHand, plantFoot, plantToe, setArms, shiftKeyframes, swapSides, type Limbs } from '../builders';
+import {
+  aimArm,
+  aimLeg,
+  createGait,
+  createPose,
+  getSine,
+  liftFoot,
+  mapPoses,
+  offsetHand,
+  pinHand,
+  plantFoot,
+  setArms,
+  setLegs,
+  shiftKeyframes,
+  swapSides,
+} from '../builders';
 import { createProp } from '../props/equipment';
-import { AIR_BIKE, BIKE_CRANK, ROWER, SKI_ERG } from '../props/machines';
 import { createPolygon, createPolyline, createRectangle } from '../shapes';
 import { createRunningDrill, createWalk, RUN_STEP, RUN_STEP_LENGTH, RUN_TOE_OFF } from '../shared/gaits';
-import { createFrontJump, FLAT_FOOT } from '../shared/standing';
+import { createFrontJump } from '../shared/standing';
+import { ERGOMETER_DRAWINGS } from './ergometers';
 
 const ROPE_ARMS = offsetHand(20, -46, { depth: 22, swivel: -40 });
 const ROPE_LAGS = [0, 28, 42];
@@ -38,25 +53,6 @@ function createRopeJump(turnCount: number): Drawing {
       [createLanding(fullSpin), 0.15],
     ],
   };
-}
-
-function createPedalPose(crankAngle: number): Pose {
-  const createFoot = (angle: number) => ({
-    ...plantToe(
-      BIKE_CRANK[0] + 16 * getSine(angle),
-      16 - 12 * getSine(angle),
-      BIKE_CRANK[1] + 16 * getCosine(angle),
-    ),
-    isPlanted: false,
-  });
-  const createHand = (angle: number) => pinHand(38 - 13 * getSine(angle), 122);
-  return createPose(
-    [-25, 99],
-    22,
-    [createHand(crankAngle), createHand(crankAngle + 180)],
-    [createFoot(crankAngle), createFoot(crankAngle + 180)],
-    { nod: -14, curve: 8 },
-  );
 }
 
 const WATER_HEIGHT = 200;
@@ -97,7 +93,12 @@ function createStrokePose(index: number): Pose {
 }
 
 export const CARDIO_DRAWINGS: DrawingTable = {
-  run: () => ({ still: RUN_TOE_OFF, ...createGait(RUN_STEP, RUN_STEP_LENGTH) }),
+  ...ERGOMETER_DRAWINGS,
+
+  run: () => ({
+    still: setLegs(RUN_TOE_OFF, [aimLeg(-32, 42), aimLeg(68, 72, 10)], { hip: [80, 92], lean: 14 }),
+    ...createGait(RUN_STEP, RUN_STEP_LENGTH),
+  }),
   'shuttle-run': () => {
     const touch = createPose(
       [186, 46],
@@ -133,7 +134,8 @@ export const CARDIO_DRAWINGS: DrawingTable = {
         [RUN_TOE_OFF, 0.5],
         ...RUN_STEP.slice(3),
         ...shiftKeyframes(mapPoses(RUN_STEP.slice(0, 2), swapSides), RUN_STEP_LENGTH),
-        [brake, 0.22],
+        [setLegs(brake, [liftFoot(196, 0, 14), plantFoot(126, 30)], { hip: [160, 86] }), 0.12],
+        [brake, 0.1],
         [touch, 0.35, 0.2],
         [{ ...brake, hip: [166, 78], lean: -4 }, 0.4, 0],
       ],
@@ -171,44 +173,6 @@ export const CARDIO_DRAWINGS: DrawingTable = {
   'double-under': () => createRopeJump(2),
   'triple-under': () => createRopeJump(3),
 
-  row: () => {
-    const createStroke = (hipX: number, lean: number, arms: Limbs) =>
-      createPose([hipX, 48], lean, arms, plantToe(44, -42, 36), { curve: 8, nod: -lean / 2 });
-    const legDrive = createStroke(-42, 18, aimArm(68));
-    const layback = createStroke(-52, -18, aimArm(68));
-    return {
-      props: ROWER,
-      still: createStroke(-32, 14, aimArm(68)),
-      keyframes: [
-        [createStroke(-10, 26, aimArm(70)), 0.7, 0.05],
-        [legDrive, 0.4],
-        [layback, 0.18],
-        [createStroke(-52, -24, offsetHand(17, -20, { swivel: 20 })), 0.25, 0.05],
-        [layback, 0.3],
-        [createStroke(-51, 22, aimArm(68)), 0.3],
-      ],
-    };
-  },
-  bike: () => ({
-    props: AIR_BIKE,
-    still: createPedalPose(70),
-    keyframes: Array.from({ length: 12 }, (_, index) => [createPedalPose(index * 30), 0.09]),
-  }),
-  'ski-erg': () => {
-    const reach = createPose([6, 97], 8, aimArm(118, 42), plantFoot(0, 18), { nod: -10 });
-    const pull = createPose([-14, 82], 42, aimArm(35, 70), FLAT_FOOT, { curve: 18, nod: -20 });
-    const finish = createPose([-23, 74], 60, aimArm(-22, 10), FLAT_FOOT, { curve: 18, nod: -25 });
-    return {
-      props: SKI_ERG,
-      still: pull,
-      keyframes: [
-        [reach, 0.45, 0.05],
-        [pull, 0.32],
-        [finish, 0.26, 0],
-        [createPose([-8, 88], 26, aimArm(50, 35), FLAT_FOOT), 0.45],
-      ],
-    };
-  },
   swim: () => ({
     props: [
       createProp('back', 'world', ...createWave(WATER_HEIGHT, -102, 44)),

@@ -1,7 +1,25 @@
 import type { DrawingTable, Point } from '@/lib/drawings/types';
 
 import { HAND_HEIGHT } from '../body';
-import { aimArm, aimLeg, alternateSides, createPose, createRepetition, createShoulderPose, liftFoot, lockLimb, offsetHand, pinHand, plantFoot, plantPalm, plantToe, setArms, setLegs, swapSides, type Limbs } from '../builders';
+import {
+  aimArm,
+  aimLeg,
+  alternateSides,
+  createPose,
+  createRepetition,
+  createShoulderPose,
+  liftFoot,
+  lockLimb,
+  offsetHand,
+  pinHand,
+  plantFoot,
+  plantPalm,
+  plantToe,
+  setArms,
+  setLegs,
+  swapSides,
+  type Limbs,
+} from '../builders';
 import { createGhd } from '../props/machines';
 import { createPlank, HIGH_PLANK, HOLLOW, PLANK_TOE_X, SUPINE } from '../shared/floor';
 
@@ -38,7 +56,10 @@ export const CORE_DRAWINGS: DrawingTable = {
   'hollow-hold': () => createRepetition(setLegs(HOLLOW, aimLeg(104), { lean: -75 }), HOLLOW, 1.2),
   'hollow-rock': () => {
     const createRock = (angle: number, hip: Point) =>
-      createPose(hip, HOLLOW.lean - angle, aimArm(238 + angle), aimLeg(110 + angle), { curve: 36, nod: 14 });
+      createPose(hip, HOLLOW.lean - angle, aimArm(242 + angle), aimLeg(110 + angle), {
+        curve: HOLLOW.curve,
+        nod: HOLLOW.nod,
+      });
     const back = createRock(20, [-4, 20]);
     const level = createRock(0, [0, 13]);
     return {
@@ -63,7 +84,7 @@ export const CORE_DRAWINGS: DrawingTable = {
     };
   },
   'glute-bridge': () => {
-    const palm = plantPalm(9);
+    const palm = plantPalm(10, 0, { swivel: 90 });
     return createRepetition(
       createShoulderPose([-50, 11], -90, palm, plantFoot(44)),
       createShoulderPose([-50, 12], -119, palm, plantFoot(44), { nod: 36 }),
@@ -74,7 +95,7 @@ export const CORE_DRAWINGS: DrawingTable = {
   superman: () =>
     createRepetition(
       createPose([0, 11], 87, aimArm(84), aimLeg(-87, 0, 70), { nod: -12 }),
-      createPose([0, 11], 74, aimArm(112), aimLeg(-106, 0, 65), { curve: -38, nod: -10 }),
+      createPose([0, 11], 74, aimArm(106), aimLeg(-108, 0, 65), { curve: -42, nod: -14 }),
       0.7,
       0.9,
     ),
@@ -105,12 +126,12 @@ export const CORE_DRAWINGS: DrawingTable = {
         [74, hipHeight],
         62,
         [lockLimb(plantPalm(128)), aimArm(182)],
-        [lockLimb(plantToe(0, 50)), lockLimb(plantToe(-7, -30, 13))],
+        [lockLimb(plantToe(0, 50)), aimLeg(56, 0, 0)],
       );
-    return { view: 'front', ...createRepetition(createHold(51), createHold(55), 1.3) };
+    return { view: 'front', ...createRepetition(createHold(54), createHold(58), 1.3) };
   },
   'shoulder-tap': () => {
-    const tap = { ...HIGH_PLANK, nearArm: offsetHand(11, 1, { depth: 16 }) };
+    const tap = { ...HIGH_PLANK, nearArm: offsetHand(10, 3, { depth: 18, swivel: -35 }) };
     return {
       still: tap,
       keyframes: alternateSides([

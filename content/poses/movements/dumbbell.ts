@@ -1,10 +1,39 @@
 import type { DrawingTable, Keyframe, Pose } from '@/lib/drawings/types';
 
-import { aimArm, alternateSides, createPose, createRepetition, lockLimb, mapPoses, offsetHand, pinHand, plantFoot, setArms, shiftPose } from '../builders';
+import {
+  aimArm,
+  alternateSides,
+  createPose,
+  createRepetition,
+  lockLimb,
+  mapPoses,
+  offsetHand,
+  pinHand,
+  plantFoot,
+  setArms,
+  shiftPose,
+} from '../builders';
 import { DUMBBELL, DUMBBELL_RADIUS, DUMBBELLS, FRONT_DUMBBELL_SCENE } from '../props/equipment';
-import { BURPEE_SILHOUETTE, createBurpeePhases, createPlank, PLANK_HAND_X, PLANK_TOE_X } from '../shared/floor';
+import {
+  BURPEE_SILHOUETTE,
+  createBurpeePhases,
+  createPlank,
+  PLANK_HAND_X,
+  PLANK_TOE_X,
+} from '../shared/floor';
 import { createWalk, createWalkingLunge } from '../shared/gaits';
-import { CLEAN_PULL, createBenchPress, createSilhouette, freeFarArm, hangArms, JERK_CATCH, OVERHEAD_STAND, PRESS_DRIVE, raiseArms, TRIPLE_EXTENSION } from '../shared/lifting';
+import {
+  CLEAN_PULL,
+  createBenchPress,
+  createSilhouette,
+  freeFarArm,
+  hangArms,
+  JERK_CATCH,
+  OVERHEAD_STAND,
+  PRESS_DRIVE,
+  raiseArms,
+  TRIPLE_EXTENSION,
+} from '../shared/lifting';
 import { DIP, FLAT_FOOT, FRONT_STAND, HINGE, QUARTER_SQUAT, STAND, UPRIGHT_SQUAT } from '../shared/standing';
 
 const SHOULDER_RACK = offsetHand(15, 8, { depth: 6, swivel: -10 });
@@ -64,18 +93,23 @@ export const DUMBBELL_DRAWINGS: DrawingTable = {
   }),
   'dumbbell-clean-and-jerk': () => ({
     props: DUMBBELLS,
-    still: JERK_CATCH, silhouette: shiftPose(FLOOR, -84), keyframes: [...CLEAN, ...JERK, [RACKED_STAND, 0.5, 0], [CARRY_STAND, 0.5, 0]],
+    still: JERK_CATCH,
+    silhouette: shiftPose(FLOOR, -84),
+    keyframes: [...CLEAN, ...JERK, [RACKED_STAND, 0.5, 0], [CARRY_STAND, 0.5, 0]],
   }),
   'dumbbell-deadlift': () => ({ props: DUMBBELLS, ...createRepetition(CARRY_STAND, FLOOR, 0.95, 0.1) }),
   'dumbbell-squat': () => ({ props: DUMBBELLS, ...createRepetition(RACKED_STAND, RACKED_SQUAT, 0.95, 0.1) }),
   'dumbbell-thruster': () => ({
     props: DUMBBELLS,
-    still: OVERHEAD_STAND, silhouette: createSilhouette(RACKED_SQUAT),
+    still: OVERHEAD_STAND,
+    silhouette: createSilhouette(RACKED_SQUAT),
     keyframes: [[RACKED_STAND, 0.45], ...THRUSTER],
   }),
   'dumbbell-push-press': () => ({
     props: DUMBBELLS,
-    still: setArms(FRONT_STAND, aimArm(125, 58)), stillScene: FRONT_DUMBBELL_SCENE, keyframes: [[RACKED_STAND, 0.65, 0.3], ...DIP_AND_DRIVE, [OVERHEAD_STAND, 0.3, 0.5]],
+    still: setArms(FRONT_STAND, aimArm(125, 58)),
+    stillScene: FRONT_DUMBBELL_SCENE,
+    keyframes: [[RACKED_STAND, 0.65, 0.3], ...DIP_AND_DRIVE, [OVERHEAD_STAND, 0.3, 0.5]],
   }),
   'dumbbell-push-jerk': () => ({
     props: DUMBBELLS,
@@ -99,7 +133,8 @@ export const DUMBBELL_DRAWINGS: DrawingTable = {
     const swing = setArms(STAND, aimArm(95, 30), { lean: -5, spin: 70 });
     return {
       props: DUMBBELLS,
-      still: swing, silhouette: BURPEE_SILHOUETTE,
+      still: swing,
+      silhouette: BURPEE_SILHOUETTE,
       keyframes: [
         [CARRY_STAND, 0.4, 0.1],
         ...createBurpeePhases(FLOOR_HAND).keyframes,

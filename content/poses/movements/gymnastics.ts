@@ -1,10 +1,39 @@
 import type { Drawing, DrawingTable, Keyframe, Pose } from '@/lib/drawings/types';
 
-import { aimArm, aimLeg, createPose, createRepetition, createShoulderPose, lockLimb, pinHand, plantFoot, setArms, setLegs, shiftPose, type Limbs } from '../builders';
+import {
+  aimArm,
+  aimLeg,
+  createPose,
+  createRepetition,
+  createShoulderPose,
+  lockLimb,
+  pinHand,
+  plantFoot,
+  setArms,
+  setLegs,
+  shiftPose,
+} from '../builders';
 import { createProp, DUMBBELL_SHAPES } from '../props/equipment';
 import { BAR_HEIGHT, createDipBars, createPullUpBar, PULL_UP_BAR, WIDE_PULL_UP_BAR } from '../props/rig';
-import { createBurpeePhases, HIGH_PLANK } from '../shared/floor';
-import { BAR_MUSCLE_UP, BAR_TRANSITION, BENT_GRIP, createDipPoses, createFrontPull, createHang, FRONT_HANG, HANG, KIP_ARCH, KIP_HOLLOW, KIP_RISE, PULL_UP_TOP, PUSH_AWAY } from '../shared/hanging';
+import { BURPEE_SILHOUETTE, createBurpeePhases } from '../shared/floor';
+import {
+  BAR_MUSCLE_UP,
+  BAR_SUPPORT,
+  BAR_TRANSITION,
+  BENT_GRIP,
+  createDipPoses,
+  createFrontPull,
+  createHang,
+  createStrictPull,
+  FRONT_HANG,
+  HANG,
+  KIP_ARCH,
+  KIP_HOLLOW,
+  KIP_RISE,
+  PULL_UP_MIDPOINT,
+  PULL_UP_TOP,
+  PUSH_AWAY,
+} from '../shared/hanging';
 import { LANDING, STAND, TIPTOE } from '../shared/standing';
 import { HANDSTAND_DRAWINGS } from './handstands';
 import { RING_DRAWINGS } from './rings';
@@ -42,14 +71,16 @@ function createKippingLegRaise(midpoint: Pose, top: Pose): Drawing {
 function createBurpeeToBar(still: Pose, keyframes: readonly Keyframe[]): Drawing {
   const takeoff = setArms(TIPTOE, aimArm(170, 10));
   return {
-    props: PULL_UP_BAR, still, silhouette: shiftPose(HIGH_PLANK, -24), keyframes: [
+    props: PULL_UP_BAR,
+    still,
+    keyframes: [
       [STAND, 0.35, 0.2],
       ...createBurpeePhases().keyframes,
       [LANDING, 0.22],
       [takeoff, 0.18],
       [HANG, 0.14],
       ...keyframes,
-      [HANG, 0.45],
+      [HANG, 0.25],
       [takeoff, 0.14],
       [LANDING, 0.25, 0],
     ],
@@ -70,37 +101,17 @@ export const GYMNASTICS_DRAWINGS: DrawingTable = {
     ...createRepetition(FRONT_HANG, createFrontPull(219), 1),
     still: createFrontPull(212),
   }),
-  'weighted-pull-up': () => {
-    const legs = aimLeg(6, 62, 10);
-    return {
-      props: [...PULL_UP_BAR, createProp('front', 'nearAnkle', ...DUMBBELL_SHAPES)],
-      ...createRepetition(setLegs(HANG, legs), setLegs(PULL_UP_TOP, legs), 1.15),
-    };
-  },
-  'chin-up': () => {
-    const legs: Limbs = [aimLeg(10, 70), aimLeg(4, 82)];
-    return {
-      props: PULL_UP_BAR,
-      ...createRepetition(
-        setLegs(HANG, legs),
-        createShoulderPose([-16, 219], -6, pinHand(0, BAR_HEIGHT), legs, { nod: -10 }),
-        0.95,
-      ),
-    };
-  },
-  'l-pull-up': () => ({
-    props: PULL_UP_BAR,
-    ...createRepetition(
-      createHang(-10, -2, aimLeg(90), { curve: 14 }),
-      setLegs(PULL_UP_TOP, aimLeg(92), { lean: -2 }),
-      1,
-    ),
+  'weighted-pull-up': () => ({
+    ...createStrictPull(aimLeg(10, 22, -8)),
+    props: [...PULL_UP_BAR, createProp('front', 'nearAnkle', ...DUMBBELL_SHAPES)],
   }),
+  'chin-up': () => createStrictPull([aimLeg(10, 70), aimLeg(4, 82)], pinHand(0, BAR_HEIGHT)),
+  'l-pull-up': () => createStrictPull(aimLeg(92)),
   'jumping-pull-up': () => {
     const offsetY = -42;
     const top = shiftPose(setLegs(PULL_UP_TOP, aimLeg(4, 16)), 0, offsetY);
-    const foot = plantFoot(-10);
-    const drive = createPose([-10, 100], -6, top.nearArm, { ...foot, pitch: 35 });
+    const foot = plantFoot(-16);
+    const drive = createPose([-14, 100], -6, top.nearArm, { ...foot, pitch: 35 });
     return {
       props: createPullUpBar(BAR_HEIGHT + offsetY),
       still: drive,
@@ -129,12 +140,12 @@ export const GYMNASTICS_DRAWINGS: DrawingTable = {
   'toes-to-bar': () =>
     createKippingLegRaise(
       createHang(-24, -26, aimLeg(95, 14), { curve: 32 }),
-      createHang(-22, -46, aimLeg(188, 8, 38), { curve: 50, nod: -18 }),
+      createHang(-18, -42, aimLeg(182, 8, 20), { curve: 50, nod: -24 }),
     ),
   'knees-to-elbow': () =>
     createKippingLegRaise(
       createHang(-24, -28, aimLeg(95, 80), { curve: 32 }),
-      createHang(-22, -72, aimLeg(218, 112), { curve: 60, nod: -14 }),
+      createHang(-13, -88, aimLeg(236, 128), { curve: 64, nod: -22 }),
     ),
   'hanging-knee-raise': () => ({
     props: PULL_UP_BAR,
@@ -142,8 +153,15 @@ export const GYMNASTICS_DRAWINGS: DrawingTable = {
   }),
 
   'bar-muscle-up': () => ({ props: PULL_UP_BAR, still: BAR_TRANSITION, keyframes: BAR_MUSCLE_UP }),
-  'burpee-pull-up': () => createBurpeeToBar(PULL_UP_TOP, [[PULL_UP_TOP, 0.45, 0.2]]),
-  'burpee-muscle-up': () => createBurpeeToBar(BAR_TRANSITION, BAR_MUSCLE_UP),
+  'burpee-pull-up': () => ({
+    ...createBurpeeToBar(PULL_UP_MIDPOINT, [
+      [PULL_UP_MIDPOINT, 0.18],
+      [PULL_UP_TOP, 0.3, 0.2],
+      [PULL_UP_MIDPOINT, 0.3],
+    ]),
+    silhouette: BURPEE_SILHOUETTE,
+  }),
+  'burpee-muscle-up': () => createBurpeeToBar(BAR_SUPPORT, BAR_MUSCLE_UP),
 
   dip: () => {
     const { support, bottom } = createDipPoses(112, [aimLeg(4, 70), aimLeg(-2, 84)]);

@@ -1,10 +1,22 @@
 import type { DrawingTable, Keyframe, Point, Pose } from '@/lib/drawings/types';
 
-import { aimLeg, createGait, createRepetition, createShoulderPose, lockLimb, plantPalm, plantToe, setLegs, shiftPose } from '../builders';
+import {
+  aimLeg,
+  createGait,
+  createRepetition,
+  createShoulderPose,
+  getArcsine,
+  lockLimb,
+  plantPalm,
+  plantToe,
+  setLegs,
+  shiftPose,
+} from '../builders';
 import { createWall } from '../props/equipment';
 import { HIGH_PLANK, PLANK_HAND_X, PLANK_TOE_X, PRONE } from '../shared/floor';
 
 const HAND_X = -12;
+const SHOULDER_TO_TOE_LENGTH = 146;
 
 export const HANDSTAND_WALL = [createWall(20, 1)];
 
@@ -16,12 +28,12 @@ export const HEADSTAND = createShoulderPose([5, 33.5], 183, plantPalm(HAND_X), a
 
 /** Facing a wall at x = -3, with the toes on it. */
 export function createWallClimb(handXs: Point, toeHeights: Point): Pose {
-  const handX = (handXs[0] + handXs[1]) / 2;
-  const incline = (Math.atan2((toeHeights[0] + toeHeights[1]) / 2 - 56, handX) * 180) / Math.PI;
-  const plantOnWall = (height: number) => plantToe(0, 105 + incline, height);
+  const shoulderX = (handXs[0] + handXs[1]) / 2 - 2;
+  const incline = 90 - getArcsine(shoulderX / SHOULDER_TO_TOE_LENGTH);
+  const plantOnWall = (height: number) => plantToe(0, 120 + incline, height);
   return createShoulderPose(
-    [handX - 2, 64],
-    92 + incline,
+    [shoulderX, 65],
+    94 + incline,
     [plantPalm(handXs[0]), plantPalm(handXs[1])],
     [plantOnWall(toeHeights[0]), plantOnWall(toeHeights[1])],
     { nod: -20 },
@@ -79,19 +91,19 @@ export const HANDSTAND_DRAWINGS: DrawingTable = {
   'wall-walk': () => {
     const offsetX = 6 - PLANK_TOE_X;
     const startX = PLANK_HAND_X + offsetX;
-    const diagonal = createWallClimb([104, 78], [150, 168]);
+
     const climb = [
       shiftPose(HIGH_PLANK, offsetX),
-      { ...shiftPose(HIGH_PLANK, offsetX), hip: [76, 66] as const, lean: 92, nearLeg: plantToe(0, 100, 62) },
-      createWallClimb([startX, startX], [62, 104]),
-      createWallClimb([104, startX], [150, 104]),
-      diagonal,
-      createWallClimb([50, 78], [194, 168]),
-      createWallClimb([50, 28], [194, 205]),
+      { ...shiftPose(HIGH_PLANK, offsetX), hip: [76, 66] as const, lean: 92, nearLeg: plantToe(0, 110, 70) },
+      createWallClimb([startX, startX], [70, 126]),
+      createWallClimb([104, startX], [151, 126]),
+      createWallClimb([104, 78], [151, 176]),
+      createWallClimb([50, 78], [192, 176]),
+      createWallClimb([50, 28], [198, 201]),
     ].map((pose): Keyframe => [pose, 0.4, 0]);
     return {
       props: [createWall(-3, -1)],
-      still: diagonal,
+      still: createWallClimb([98, 84], [176, 170]),
       keyframes: [
         [shiftPose(PRONE, offsetX), 0.5, 0.3],
         ...climb,

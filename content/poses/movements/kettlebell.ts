@@ -1,6 +1,19 @@
 import type { DrawingTable, Keyframe, LimbTarget, Point, Pose } from '@/lib/drawings/types';
 
-import { aimArm, createPose, createRepetition, liftFoot, lockLimb, mapPoses, offsetHand, pinHand, plantFoot, plantPalm, plantToe, setArms } from '../builders';
+import {
+  aimArm,
+  createPose,
+  createRepetition,
+  liftFoot,
+  lockLimb,
+  mapPoses,
+  offsetHand,
+  pinHand,
+  plantFoot,
+  plantPalm,
+  plantToe,
+  setArms,
+} from '../builders';
 import { KETTLEBELL, KETTLEBELL_HEIGHT, KETTLEBELLS } from '../props/equipment';
 import { createWalk } from '../shared/gaits';
 import { freeFarArm, hangArms, OVERHEAD_STAND } from '../shared/lifting';

@@ -1,7 +1,26 @@
 import type { DrawingTable, Keyframe, LimbTarget, Point, Pose } from '@/lib/drawings/types';
 
 import { ARM_LENGTH, BODY } from '../body';
-import { aimArm, aimLeg, alternateSides, createGait, createPose, createRepetition, getCosine, getSine, liftFoot, lockLimb, offsetHand, pinHand, plantFoot, plantPalm, plantToe, setArms, type Limbs } from '../builders';
+import {
+  aimArm,
+  aimLeg,
+  alternateSides,
+  createGait,
+  createPose,
+  createRepetition,
+  getCosine,
+  getSine,
+  liftFoot,
+  lockLimb,
+  offsetHand,
+  pinHand,
+  plantFoot,
+  plantPalm,
+  plantToe,
+  setArms,
+  swapSides,
+  type Limbs,
+} from '../builders';
 import { BARBELL, createLink, createProp } from '../props/equipment';
 import { createCapsule, createRing } from '../shapes';
 import { createPlank, HIGH_PLANK, KNEELING_LEG, PLANK_TOE_X, QUADRUPED } from '../shared/floor';
@@ -9,13 +28,8 @@ import { createRunningDrill, LUNGE_START } from '../shared/gaits';
 import { PRESS_RACK, PRESS_START } from '../shared/lifting';
 import { createJump, FLAT_FOOT, FRONT_STAND, HAND_ON_HIP, STAND } from '../shared/standing';
 
-/** Straight arms turn once, in `durationSec`. */
-function createArmCircle(durationSec: number): Keyframe[] {
-  return [
-    [setArms(STAND, [aimArm(0), aimArm(-40)]), 0],
-    [setArms(STAND, [aimArm(360), aimArm(320)]), durationSec],
-  ];
-}
+/** The path of the hands around the shoulders. */
+const createHandPath = (radius: number) => createProp('far', 'chest', createRing([0, 0], radius + 1.2, 2.4));
 
 /** Feet at x = 0 and straight legs, with the hands walked out to `nearX` and `farX`. */
 function createWalkout(nearX: number, farX: number, hip: Point, lean: number, pitch: number): Pose {
@@ -67,11 +81,14 @@ export const MOBILITY_DRAWINGS: DrawingTable = {
     createRepetition({ ...QUADRUPED, curve: -48, nod: -18 }, { ...QUADRUPED, curve: 70, nod: 28 }, 1.2, 0.4),
   'bird-dog': () => {
     const reach = { ...QUADRUPED, nearArm: aimArm(96), farLeg: aimLeg(-92, 0, 30) };
+    const lift = { ...QUADRUPED, nearArm: aimArm(20, 30), farLeg: aimLeg(-25, 82, 60) };
     return {
-      still: reach,
+      still: swapSides(reach),
       keyframes: alternateSides([
-        [QUADRUPED, 0.7, 0.1],
-        [reach, 0.8, 0.7],
+        [QUADRUPED, 0.3, 0.1],
+        [lift, 0.3],
+        [reach, 0.55, 0.7],
+        [lift, 0.5],
       ]),
     };
   },
@@ -117,7 +134,7 @@ export const MOBILITY_DRAWINGS: DrawingTable = {
     return {
       still: open,
       keyframes: [
-        [createRotation(aimArm(4), 0), 0.55, 0.3],
+        [createRotation(aimArm(-8, 30), 0), 0.55, 0.3],
         [turning, 0.55],
         [open, 0.55, 0.8],
         [turning, 0.55],
@@ -126,37 +143,31 @@ export const MOBILITY_DRAWINGS: DrawingTable = {
   },
 
   'arm-circle': () => ({
-    props: [createProp('far', 'chest', createRing([0, 0], ARM_LENGTH + 1, 1.6))],
+    props: [createHandPath(ARM_LENGTH)],
     still: setArms(STAND, [aimArm(125), aimArm(85)]),
-    keyframes: createArmCircle(1.5),
+    keyframes: [
+      [setArms(STAND, [aimArm(0), aimArm(-25)]), 0],
+      [setArms(STAND, [aimArm(360), aimArm(335)]), 1.5],
+    ],
   }),
   'pvc-pass-through': () => {
-    // The hands keep their distance apart while they travel around the shoulders.
+    // The offset is past the reach of the arms, which keeps them straight between keyframes.
     const createPass = (angle: number) =>
-      setArms(FRONT_STAND, offsetHand(32, -52 * getCosine(angle), { depth: 52 * getSine(angle) }));
-    const arc = [45, 70, 90, 110, 135, 158].map((angle): Keyframe => [createPass(angle), 0.14]);
+      setArms(FRONT_STAND, offsetHand(40, -65 * getCosine(angle), { depth: 52 * getSine(angle) }));
+    const arc = Array.from({ length: 15 }, (_, index): Keyframe => [createPass(40 + index * 20), 0.1]);
     return {
       view: 'front',
-      props: [createProp('held', 'hands', createCapsule([-72, 0], [72, 0], 2.2))],
+      props: [createProp('held', 'hands', createCapsule([-76, 0], [76, 0], 2.6))],
       still: createPass(180),
-      keyframes: [[createPass(20), 0.25, 0.2], ...arc, [createPass(180), 0.14], ...[...arc].reverse()],
+      keyframes: [[createPass(20), 0.16, 0.25], ...arc, [createPass(340), 0.16, 0.25], ...[...arc].reverse()],
     };
   },
   'band-pull-apart': () => {
-    const createPull = (angle: number) =>
-      setArms(FRONT_STAND, offsetHand(ARM_LENGTH * getSine(angle), -7, { depth: 60.5 * getCosine(angle) }));
+    const createPull = (depth: number) => setArms(FRONT_STAND, aimArm(78, 0, { depth }));
     return {
       view: 'front',
-      props: [createLink('front', ['nearHand', [0, 0]], ['farHand', [0, 0]], 2)],
-      still: createPull(80),
-      keyframes: [
-        [createPull(8), 0.4, 0.2],
-        [createPull(32), 0.3],
-        [createPull(56), 0.18],
-        [createPull(80), 0.25, 0.4],
-        [createPull(56), 0.3],
-        [createPull(32), 0.22],
-      ],
+      props: [createLink('front', ['nearHand', [0, 0]], ['farHand', [0, 0]], 2.2)],
+      ...createRepetition(createPull(60.4), createPull(16), 0.9, 0.4),
     };
   },
   'elbow-rotation': () => {
@@ -174,11 +185,11 @@ export const MOBILITY_DRAWINGS: DrawingTable = {
     const createSwing = (leg: LimbTarget, lean: number) =>
       createPose([1, 93], lean, [HAND_ON_HIP, aimArm(80, 10)], [leg, FLAT_FOOT]);
     const forward = createSwing(aimLeg(82, 4, 15), -6);
-    const passing = createSwing(aimLeg(14, 26, -8), 2);
+    const passing = createSwing(aimLeg(24, 48, -22), 2);
     return {
       still: forward,
       keyframes: [
-        [createSwing(aimLeg(-36, 18, 30), 12), 0.28, 0],
+        [createSwing(aimLeg(-30, 30, 5), 12), 0.28, 0],
         [passing, 0.26],
         [forward, 0.34, 0],
         [passing, 0.34],

@@ -1,17 +1,38 @@
-import type { DrawingTable, Point, Pose } from '@/lib/drawings/types';
+import type { DrawingTable, Point, Pose, Prop } from '@/lib/drawings/types';
 
-import { aimArm, createGait, createPose, getCosine, getSine, liftFoot, lockLimb, offsetHand, pinHand, plantFoot, setArms, type Limbs } from '../builders';
-import { createLink, createProp, createWall } from '../props/equipment';
+import {
+  aimArm,
+  createGait,
+  createPose,
+  getCosine,
+  getSine,
+  liftFoot,
+  lockLimb,
+  offsetHand,
+  pinHand,
+  plantFoot,
+  setArms,
+  type Limbs,
+} from '../builders';
+import { createBackdrop, createLink, createProp, createWall } from '../props/equipment';
 import { createSled } from '../props/machines';
-import { createDisc, createRectangle } from '../shapes';
+import { createDisc, createPolygon, createPolyline, createRectangle } from '../shapes';
 import { createWalk, createWalkingLunge } from '../shared/gaits';
-import { hangArms, TRIPLE_EXTENSION } from '../shared/lifting';
-import { FLAT_FOOT, JUMP_CROUCH, PARALLEL_SQUAT, QUARTER_SQUAT, RELAXED_ARM, STAND, TIPTOE, UPRIGHT_SQUAT } from '../shared/standing';
+import { createSilhouette, hangArms, TRIPLE_EXTENSION } from '../shared/lifting';
+import {
+  FLAT_FOOT,
+  JUMP_CROUCH,
+  PARALLEL_SQUAT,
+  QUARTER_SQUAT,
+  STAND,
+  TIPTOE,
+  UPRIGHT_SQUAT,
+} from '../shared/standing';
 
 const BALL_RADIUS = 17;
 const SLAM_BALL_RADIUS = 13;
 const MEDICINE_BALL = createProp('held', 'implement', createDisc([0, 0], BALL_RADIUS));
-const SANDBAG = createProp('held', 'implement', createRectangle([-16, -22], [16, 22], 13));
+const SANDBAG = createProp('back', 'implement', createRectangle([-16, -22], [16, 22], 13));
 const BALL_RACK = offsetHand(28, 6, { swivel: 10 });
 const BEAR_HUG = offsetHand(29, -20, { swivel: 30 });
 
@@ -19,6 +40,35 @@ const createPickup = (hand: Point) =>
   createPose([-22, 46], 54, lockLimb(pinHand(...hand)), FLAT_FOOT, { nod: -25 });
 
 const TIRE = { diameter: 110, width: 32, pivotX: 142 };
+
+/** Lying left of its anchor and seen slightly from above, so that the sidewall shows as an ellipse. */
+function createTire(): Prop[] {
+  const { diameter, width } = TIRE;
+  const createEllipse = (radiusX: number, radiusY: number) =>
+    Array.from({ length: 21 }, (_, index): Point => [
+      radiusX * getCosine(index * 18) - diameter / 2,
+      width + radiusY * getSine(index * 18),
+    ]);
+  const treads = [0, 1, 2, 3, 4, 5].map((index) => {
+    const left = index * 18.8 - diameter;
+    return createRectangle([left, 0], [left + 16, width - 11 * getSine(index * 36)]);
+  });
+  return [
+    createProp(
+      'far',
+      'implement',
+      createPolygon(createEllipse(52, 12), 1),
+      createRectangle([2 - diameter, 2], [-2, width]),
+    ),
+    createProp(
+      'back',
+      'implement',
+      ...treads,
+      ...createPolyline(2.5, ...createEllipse(52.5, 12)),
+      createPolygon(createEllipse(28, 5.5), 1),
+    ),
+  ];
+}
 
 /** The tire has turned by `angle` around its far edge, and the hands are under its near edge. */
 function createTireLift(angle: number, hip: Point, lean: number, legs: Limbs): Pose {
@@ -33,10 +83,11 @@ export const OBJECT_DRAWINGS: DrawingTable = {
   'wall-ball': () => {
     const stand = setArms(STAND, BALL_RACK, { nod: -12 });
     const release = setArms(TIPTOE, offsetHand(26, 54), { nod: -25 });
-    const followThrough = setArms(STAND, offsetHand(28, 48), { nod: -30, implement: [58, 268] });
+    const followThrough = setArms(STAND, offsetHand(28, 48), { nod: -30, implement: [53, 268] });
     return {
-      props: [createWall(75, 1), MEDICINE_BALL],
-      still: { ...release, implement: [46, 222] },
+      props: [createWall(75, 1), createBackdrop(createRectangle([70, 250], [80, 286])), MEDICINE_BALL],
+      still: { ...release, implement: [48, 214] },
+      silhouette: createSilhouette(setArms(UPRIGHT_SQUAT, BALL_RACK)),
       keyframes: [
         [setArms(UPRIGHT_SQUAT, offsetHand(27, 12, { swivel: 10 })), 0.5, 0.05],
         [stand, 0.4],
@@ -88,19 +139,21 @@ export const OBJECT_DRAWINGS: DrawingTable = {
     ...createWalk((pose) => setArms(pose, BEAR_HUG, { lean: -5, nod: 5 })),
   }),
   'sandbag-lunge': () => ({
-    props: [createProp('held', 'chest', createRectangle([-33, -8], [-4, 20], 12))],
-    ...createWalkingLunge((pose) =>
-      setArms(pose, offsetHand(-6, 10, { depth: 18, swivel: 200 }), { nod: 8 }),
-    ),
+    props: [createProp('back', 'chest', createRectangle([-38, -10], [-3, 25], 15))],
+    ...createWalkingLunge((pose) => setArms(pose, offsetHand(-8, 8, { depth: 24, swivel: 140 }), { nod: 8 })),
   }),
   'sandbag-clean': () => {
     const lap = setArms(PARALLEL_SQUAT, offsetHand(28, -12, { swivel: 30 }), { spin: 30 });
-    const shoulder = setArms(STAND, offsetHand(6, 20, { depth: 14 }), { lean: -6, spin: 95, nod: 8 });
+    const shoulder = setArms(STAND, offsetHand(-4, 22, { depth: 20, swivel: 60 }), {
+      lean: -6,
+      spin: 95,
+      nod: 8,
+    });
     const extension = setArms(TRIPLE_EXTENSION, offsetHand(27, 2, { swivel: 10 }), { spin: 30, lean: -12 });
     const floor = { ...createPickup([40, 16]), spin: 90 };
     return {
       props: [SANDBAG],
-      still: extension,
+      still: lap,
       keyframes: [
         [floor, 0.55, 0.3],
         [lap, 0.7, 0.2],
@@ -150,18 +203,11 @@ export const OBJECT_DRAWINGS: DrawingTable = {
     };
   },
   'tire-flip': () => {
-    const { diameter, width, pivotX } = TIRE;
-    const treads = [0, 1, 2, 3, 4].map((index) =>
-      createRectangle([-diameter + index * 22.5, 0], [-diameter + index * 22.5 + 20, width], 5),
-    );
+    const { width, pivotX } = TIRE;
     const lift = createTireLift(28, [-12, 72], 46, plantFoot(-14, 15));
     const upright = createTireLift(90, [74, 86], 24, [plantFoot(40, 35), plantFoot(92)]);
-    const finish = setArms(upright, RELAXED_ARM, { lean: 6, nod: 0 });
     return {
-      props: [
-        createProp('far', 'implement', createRectangle([2 - diameter, 2], [-2, width - 2])),
-        createProp('back', 'implement', ...treads),
-      ],
+      props: createTire(),
       still: lift,
       isOneWay: true,
       keyframes: [
@@ -170,13 +216,12 @@ export const OBJECT_DRAWINGS: DrawingTable = {
         [createTireLift(52, [22, 86], 24, [plantFoot(40), plantFoot(-14, 40)]), 0.45],
         [upright, 0.6],
         [
-          setArms(upright, aimArm(70), {
-            implement: [pivotX + width * (1 - getCosine(45)), width * getSine(45) + 2],
-            spin: -135,
+          setArms(upright, aimArm(80), {
+            implement: [pivotX + width * (1 - getCosine(35)), width * getSine(35) + 2],
+            spin: -125,
           }),
-          0.35,
+          0.4,
         ],
-        [{ ...finish, implement: [pivotX + width, width], spin: -180 }, 0.3, 0.4],
       ],
     };
   },

@@ -1,7 +1,17 @@
 import type { DrawingTable, LimbTarget } from '@/lib/drawings/types';
 
 import { LEG_LENGTH } from '../body';
-import { aimLeg, createPose, createRepetition, createShoulderPose, getCosine, getSine, lockLimb, pinHand, plantToe } from '../builders';
+import {
+  aimLeg,
+  createPose,
+  createRepetition,
+  createShoulderPose,
+  getCosine,
+  getSine,
+  lockLimb,
+  pinHand,
+  plantToe,
+} from '../builders';
 import { BAR_HEIGHT, createRings } from '../props/rig';
 import { createPlank } from '../shared/floor';
 import { createDipPoses, createHang, HANG, HIP_TO_BAR, KIP_ARCH, KIP_HOLLOW } from '../shared/hanging';

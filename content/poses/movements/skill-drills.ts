@@ -1,9 +1,35 @@
 import type { DrawingTable, Pose } from '@/lib/drawings/types';
 
-import { aimArm, aimLeg, alternateSides, createPose, createRepetition, createShoulderPose, lockLimb, mirrorLimb, offsetHand, pinHand, plantFoot, plantPalm, plantToe, setArms, setLegs, shiftPose } from '../builders';
+import {
+  aimArm,
+  aimLeg,
+  alternateSides,
+  createPose,
+  createRepetition,
+  createShoulderPose,
+  lockLimb,
+  mirrorLimb,
+  offsetHand,
+  pinHand,
+  plantFoot,
+  plantPalm,
+  plantToe,
+  setArms,
+  shiftPose,
+} from '../builders';
 import { BOX_HEIGHT, createBox, createLink, createWall } from '../props/equipment';
 import { BAR_HEIGHT, createPullUpBar, createRings, PULL_UP_BAR, WIDE_PULL_UP_BAR } from '../props/rig';
-import { BAR_MUSCLE_UP, BAR_SUPPORT, BAR_TRANSITION, createFrontPull, FRONT_HANG, HANG, HIP_TO_BAR, KIP_HOLLOW, PULL_UP_TOP } from '../shared/hanging';
+import {
+  BAR_MUSCLE_UP,
+  BAR_SUPPORT,
+  BAR_TRANSITION,
+  createFrontPull,
+  createStrictPull,
+  FRONT_HANG,
+  HIP_TO_BAR,
+  KIP_HOLLOW,
+  PULL_UP_TOP,
+} from '../shared/hanging';
 import { createFrontJump, PISTOL, PISTOL_MIDPOINT, PISTOL_STAND } from '../shared/standing';
 import { createWallClimb, HANDSTAND, HANDSTAND_WALL, HEADSTAND } from './handstands';
 
@@ -16,7 +42,7 @@ export const SKILL_DRAWINGS: DrawingTable = {
   'negative-pull-up': () => ({
     view: 'front',
     props: WIDE_PULL_UP_BAR,
-    still: createFrontPull(188),
+    still: createFrontPull(182),
     isOneWay: true,
     keyframes: [
       [createFrontPull(219), 0.5, 0.6],
@@ -29,8 +55,8 @@ export const SKILL_DRAWINGS: DrawingTable = {
     ...createRepetition(createFrontPull(218.5), createFrontPull(220), 1.2),
   }),
   'banded-pull-up': () => ({
-    props: [...PULL_UP_BAR, createLink('held', ['world', [0, BAR_HEIGHT]], ['nearToe', [-4, -3]], 1.8)],
-    ...createRepetition(setLegs(HANG, aimLeg(10, 0, 5)), setLegs(PULL_UP_TOP, aimLeg(18, 0, 12)), 1),
+    ...createStrictPull(aimLeg(14, 0, 10)),
+    props: [...PULL_UP_BAR, createLink('held', ['world', [0, BAR_HEIGHT]], ['nearToe', [-4, -3]], 2.2)],
   }),
   'hip-to-bar': () => ({
     props: PULL_UP_BAR,
@@ -47,7 +73,7 @@ export const SKILL_DRAWINGS: DrawingTable = {
     const transition = lowerPose(BAR_TRANSITION);
     return {
       props: [...createPullUpBar(BAR_HEIGHT + offsetY), createBox(-44)],
-      still: transition,
+      still: crouch,
       keyframes: [
         [crouch, 0.45, 0.3],
         [drive, 0.3],
@@ -78,11 +104,11 @@ export const SKILL_DRAWINGS: DrawingTable = {
     return { props: createRings(), ...createRepetition(createGripHang(166), createGripHang(168), 1.3) };
   },
   'low-ring-transition': () => {
-    const hand = pinHand(0, 92, { depth: 5 });
-    const feet = plantFoot(30);
-    const hang = createShoulderPose([-22, 36], -72, lockLimb(hand), plantFoot(30), { nod: 15 });
-    const pull = createShoulderPose([-18, 86], -42, hand, feet, { nod: 12 });
-    const catchPose = createShoulderPose([12, 112], 24, hand, { ...feet, pitch: 20 }, { nod: -10 });
+    const hand = pinHand(0, 100, { depth: 5 });
+    const feet = plantFoot(44);
+    const hang = createShoulderPose([-30, 47], -80, lockLimb(hand), feet, { nod: 15 });
+    const pull = createShoulderPose([-20, 92], -42, hand, feet, { nod: 12 });
+    const catchPose = createShoulderPose([12, 118], 24, hand, feet, { nod: -10 });
     return {
       props: createRings(),
       still: pull,
@@ -118,10 +144,10 @@ export const SKILL_DRAWINGS: DrawingTable = {
 
   'pike-push-up': () => {
     const feet = lockLimb(plantToe(0, 50));
-    const palm = plantPalm(82);
+    const palm = plantPalm(76);
     return createRepetition(
-      createPose([36, 94], 130, lockLimb(palm), feet),
-      createPose([58, 74], 140, palm, { ...feet, pitch: 68 }, { nod: -10 }),
+      createPose([28, 96], 140, lockLimb(palm), feet),
+      createPose([58, 78], 150, palm, { ...feet, pitch: 68 }, { nod: -12 }),
       0.85,
       0.1,
     );
@@ -136,7 +162,7 @@ export const SKILL_DRAWINGS: DrawingTable = {
     ],
   }),
   'handstand-shoulder-tap': () => {
-    const hold = createWallClimb([28, 28], [205, 205]);
+    const hold = createWallClimb([36, 36], [203.5, 203.5]);
     const tap = { ...hold, nearArm: offsetHand(10, 4, { depth: 8 }) };
     return {
       props: [createWall(-3, -1)],

@@ -81,5 +81,11 @@ export function createWall(x: number, direction: 1 | -1): Prop {
   return createBackdrop(createRectangle([centerX - 4, 0], [centerX + 4, 400], 0));
 }
 
-export const FRONT_BARBELL_SCENE: Scene = { view: 'front', props: [createWideBarbell('held', 'hands', [0, 0])] };
-export const FRONT_DUMBBELL_SCENE: Scene = { view: 'front', props: [DUMBBELL, createProp('front', 'farHand', ...DUMBBELL_SHAPES)] };
+export const FRONT_BARBELL_SCENE: Scene = {
+  view: 'front',
+  props: [createWideBarbell('held', 'hands', [0, 0])],
+};
+export const FRONT_DUMBBELL_SCENE: Scene = {
+  view: 'front',
+  props: [DUMBBELL, createProp('front', 'farHand', ...DUMBBELL_SHAPES)],
+};

@@ -1,10 +1,22 @@
 import type { Drawing, Keyframe, LimbTarget, Point, Pose } from '@/lib/drawings/types';
 
-import { aimArm, aimLeg, alternateSides, createGait, createPose, liftFoot, mapPoses, plantFoot, setArms, swapArms, type Limbs } from '../builders';
+import {
+  aimArm,
+  aimLeg,
+  alternateSides,
+  createGait,
+  createPose,
+  liftFoot,
+  mapPoses,
+  plantFoot,
+  setArms,
+  swapArms,
+  type Limbs,
+} from '../builders';
 import { HAND_ON_HIP, RELAXED_ARM, STAND } from './standing';
 
 /** Puts a load, or a position of the arms, on a pose. */
-export type PoseModifier = (pose: Pose) => Pose;
+type PoseModifier = (pose: Pose) => Pose;
 
 export const LUNGE_LENGTH = 94;
 
@@ -38,7 +50,7 @@ export function createWalkingLunge(holdLoad: PoseModifier): Drawing {
   return createLoadedGait(step, LUNGE_LENGTH, LUNGE, holdLoad);
 }
 
-export const WALK_STRIDE = createPose(
+const WALK_STRIDE = createPose(
   [0, 88],
   3,
   [aimArm(-24, 14), aimArm(18, 30)],
@@ -61,9 +73,9 @@ export function createWalk(holdLoad: PoseModifier): Drawing {
 export const RUN_STEP_LENGTH = 112;
 
 /** The arms while the near leg is behind. */
-export const RUNNING_ARMS: Limbs = [aimArm(38, 95), aimArm(-58, 85)];
+const RUNNING_ARMS: Limbs = [aimArm(38, 95), aimArm(-58, 85)];
 
-export const RUN_TOE_OFF = createPose([66, 91], 12, RUNNING_ARMS, [plantFoot(14, 58), aimLeg(66, 95, 15)], {
+export const RUN_TOE_OFF = createPose([66, 91], 12, RUNNING_ARMS, [plantFoot(14, 58), aimLeg(74, 98, 15)], {
   nod: -8,
 });
 

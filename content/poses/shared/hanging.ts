@@ -1,10 +1,21 @@
-import type { Keyframe, Point, Pose } from '@/lib/drawings/types';
+import type { Drawing, Keyframe, Point, Pose } from '@/lib/drawings/types';
 
 import { ARM_LENGTH } from '../body';
-import { aimLeg, createShoulderPose, getCosine, getSine, lockLimb, mirrorLimb, pinHand, type Limbs } from '../builders';
-import { BAR_HEIGHT } from '../props/rig';
+import {
+  aimLeg,
+  createShoulderPose,
+  getCosine,
+  getSine,
+  lockLimb,
+  mirrorLimb,
+  pinHand,
+  setArms,
+  setLegs,
+  type Limbs,
+} from '../builders';
+import { BAR_HEIGHT, PULL_UP_BAR } from '../props/rig';
 
-export const STRAIGHT_GRIP = lockLimb(pinHand(0, BAR_HEIGHT));
+const STRAIGHT_GRIP = lockLimb(pinHand(0, BAR_HEIGHT));
 export const BENT_GRIP = pinHand(0, BAR_HEIGHT, { depth: 12, swivel: 15 });
 
 /** On straight arms, swung forwards by `swingAngle` around the bar or the rings. */
@@ -17,7 +28,8 @@ export const HANG = createHang(0, 0, aimLeg(4, 4), { nod: 14 });
 export const KIP_ARCH = createHang(20, 10, aimLeg(-30, 28), { curve: -40, nod: 26 });
 export const KIP_HOLLOW = createHang(-24, -14, aimLeg(42), { curve: 32, nod: -6 });
 export const KIP_RISE = createShoulderPose([-38, 194], -42, BENT_GRIP, aimLeg(48, 8), { curve: 8, nod: 10 });
-export const PULL_UP_TOP = createShoulderPose([-15, 221], -10, BENT_GRIP, aimLeg(16), { nod: -8 });
+export const PULL_UP_MIDPOINT = createShoulderPose([-19, 192], -10, BENT_GRIP, aimLeg(14), { nod: -8 });
+export const PULL_UP_TOP = createShoulderPose([-16, 221], -10, BENT_GRIP, aimLeg(16), { nod: -8 });
 export const PUSH_AWAY = createShoulderPose([-36, 198], -20, BENT_GRIP, aimLeg(42), { curve: 24 });
 
 export const HIP_TO_BAR = createShoulderPose([-54, 216], -76, BENT_GRIP, aimLeg(100), { curve: 16, nod: 20 });
@@ -63,4 +75,20 @@ export function createFrontPull(shoulderHeight: number): Pose {
     mirrorLimb({ ...FRONT_GRIP, depth: 14, swivel: -12 }),
     FRONT_LEGS,
   );
+}
+
+/** A strict pull-up in side view; the head moves back on the way up to clear the bar. */
+export function createStrictPull(legs: Limbs, grip = BENT_GRIP): Drawing {
+  const midpoint = setLegs(setArms(PULL_UP_MIDPOINT, grip), legs);
+  const top = setLegs(setArms(PULL_UP_TOP, grip), legs);
+  return {
+    props: PULL_UP_BAR,
+    still: top,
+    keyframes: [
+      [createHang(-6, 0, legs, { nod: 10 }), 0.5, 0.3],
+      [midpoint, 0.5],
+      [top, 0.5, 0.25],
+      [midpoint, 0.5],
+    ],
+  };
 }

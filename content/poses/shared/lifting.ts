@@ -1,14 +1,38 @@
 import type { Drawing, Keyframe, LimbTarget, Point, Pose, Prop } from '@/lib/drawings/types';
 
 import { ARM_LENGTH, BODY } from '../body';
-import { aimArm, createPose, createRepetition, getArcsine, getSine, lockLimb, mirrorLimb, offsetHand, pinHand, plantFoot, plantToe, setArms, setLegs, shiftPose } from '../builders';
+import {
+  aimArm,
+  createPose,
+  createRepetition,
+  getArcsine,
+  getSine,
+  lockLimb,
+  mirrorLimb,
+  offsetHand,
+  pinHand,
+  plantFoot,
+  plantToe,
+  setArms,
+  setLegs,
+  shiftPose,
+} from '../builders';
 import { BARBELL, BENCH_HEIGHT, createBench, FRONT_BARBELL_SCENE, PLATE_RADIUS } from '../props/equipment';
-import { DIP, FLAT_FOOT, FRONT_STAND, QUARTER_SQUAT, RELAXED_ARM, SQUAT, STAND, UPRIGHT_SQUAT } from './standing';
+import {
+  DIP,
+  FLAT_FOOT,
+  FRONT_STAND,
+  QUARTER_SQUAT,
+  RELAXED_ARM,
+  SQUAT,
+  STAND,
+  UPRIGHT_SQUAT,
+} from './standing';
 
 /** How far outside the shoulders the hands are. */
 const SNATCH_GRIP_DEPTH = 28;
 
-export const FRONT_RACK = offsetHand(10, 6, { depth: 14, swivel: -55 });
+const FRONT_RACK = offsetHand(10, 6, { depth: 14, swivel: -66 });
 export const PRESS_RACK = offsetHand(11, 5, { depth: 12, swivel: -8 });
 export const BACK_RACK = offsetHand(-10, 6, { depth: 24, swivel: 168 });
 
@@ -39,9 +63,9 @@ export const TRIPLE_EXTENSION = createPose([6, 100], -8, RELAXED_ARM, plantFoot(
 function createPullPoses(setup: Pose, depth: number) {
   const highPullArm = offsetHand(16, -22, { depth: Math.max(depth, 18), swivel: 62 });
   return {
-    floor: setArms(setup, lockLimb(pinHand(13, PLATE_RADIUS, { depth, swivel: 55 }))),
-    knee: hangArms(createHinge([-29, 78], 56), 11, depth),
-    hang: hangArms(createHinge([-23, 83], 42), 9, depth),
+    floor: setArms(setup, lockLimb(pinHand(15, PLATE_RADIUS, { depth, swivel: 55 }))),
+    knee: hangArms(createHinge([-32, 76], 59), 13, depth),
+    hang: hangArms(createHinge([-21, 85], 38), 8, depth),
     power: hangArms(createHinge([-7, 84], 10), 10, depth),
     extension: hangArms(TRIPLE_EXTENSION, 18, depth),
     highPull: setArms(TRIPLE_EXTENSION, highPullArm),
@@ -52,8 +76,8 @@ function createPullPoses(setup: Pose, depth: number) {
 
 export type PullPoses = ReturnType<typeof createPullPoses>;
 
-export const CLEAN_PULL = createPullPoses(createHinge([-27, 54], 55), 0);
-export const SNATCH_PULL = createPullPoses(createHinge([-26, 47], 53), SNATCH_GRIP_DEPTH);
+export const CLEAN_PULL = createPullPoses(createHinge([-30, 56], 58), 0);
+export const SNATCH_PULL = createPullPoses(createHinge([-30, 51], 59), SNATCH_GRIP_DEPTH);
 export const DEADLIFT_SETUP = setArms(createHinge([-31, 62], 65), lockLimb(pinHand(11, PLATE_RADIUS)));
 
 export const RACK_STAND = rackBar(STAND);
@@ -111,7 +135,7 @@ export const freeFarArm = (pose: Pose): Pose => ({ ...pose, farArm: aimArm(-32 -
 /** A press on a bench, from `bottomHand` at the chest to straight arms over the shoulders. */
 export function createBenchPress(load: readonly Prop[], bottomHand: LimbTarget): Drawing {
   const top = createPose(
-    [0, BENCH_HEIGHT + 11],
+    [0, BENCH_HEIGHT + 10],
     -90,
     offsetHand(60, -2, { depth: 12, swivel: 40 }),
     plantFoot(42),
@@ -127,7 +151,13 @@ export function createBenchPress(load: readonly Prop[], bottomHand: LimbTarget):
 /** In front view, with the hip at `hipHeight` and the arms `armAngle` from hanging. */
 function createFrontLockout(hipHeight: number, armAngle: number): Pose {
   const depth = FRONT_STAND.hip[1] - hipHeight;
-  return createPose([0, hipHeight], 0, aimArm(armAngle), mirrorLimb(plantToe(25 + depth / 5, 0, 0, { swivel: 48 })), { tilt: depth / 3 });
+  return createPose(
+    [0, hipHeight],
+    0,
+    aimArm(armAngle),
+    mirrorLimb(plantToe(25 + depth / 5, 0, 0, { swivel: 48 })),
+    { tilt: depth / 3 },
+  );
 }
 
 export const SNATCH_ARM_ANGLE = 150;
@@ -138,5 +168,9 @@ export const createSilhouette = (pose: Pose) => shiftPose(pose, -72);
 
 /** Shows the overhead still of `drawing` from the front, where the width of the grip is visible. */
 export function setFrontStill(drawing: Drawing, armAngle: number): Drawing {
-  return { ...drawing, still: createFrontLockout(drawing.still.hip[1], armAngle), stillScene: FRONT_BARBELL_SCENE };
+  return {
+    ...drawing,
+    still: createFrontLockout(drawing.still.hip[1], armAngle),
+    stillScene: FRONT_BARBELL_SCENE,
+  };
 }

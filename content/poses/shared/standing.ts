@@ -1,6 +1,17 @@
 import type { Keyframe, Pose } from '@/lib/drawings/types';
 
-import { aimArm, aimLeg, createPose, liftFoot, mirrorLimb, offsetHand, plantFoot, plantToe, shiftPose, type Limbs } from '../builders';
+import {
+  aimArm,
+  aimLeg,
+  createPose,
+  liftFoot,
+  mirrorLimb,
+  offsetHand,
+  plantFoot,
+  plantToe,
+  shiftPose,
+  type Limbs,
+} from '../builders';
 
 export const FLAT_FOOT = plantFoot(0);
 export const RELAXED_ARM = aimArm(-4, 14);
@@ -55,7 +66,7 @@ export function createLeap(distance: number, rise: number, clearance: number) {
   return { takeoff, flight, keyframes };
 }
 
-export const FRONT_FEET = mirrorLimb(plantToe(24, 0, 0, { swivel: 60 }));
+const FRONT_FEET = mirrorLimb(plantToe(24, 0, 0, { swivel: 60 }));
 export const FRONT_STAND = createPose([0, 93], 0, aimArm(9), FRONT_FEET);
 
 /** In front view, with the toes at ±`toeX` and `height` above the ground. */
