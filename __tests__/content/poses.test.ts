@@ -30,7 +30,9 @@ describe.each(MOVEMENTS.map(({ id }) => id))('%s', (movementId) => {
     expectWithin(frames, 0.001, ({ skeleton }) =>
       getLimbMaximum((name) => {
         const { root, middle, end, middleDepth, endDepth } = skeleton[name];
-        const [upperLength, lowerLength] = limbs[name].isArm ? [BODY.upperArm, BODY.forearm] : [BODY.thigh, BODY.shin];
+        const [upperLength, lowerLength] = limbs[name].isArm
+          ? [BODY.upperArm, BODY.forearm]
+          : [BODY.thigh, BODY.shin];
         return Math.max(
           Math.abs(Math.hypot(getDistance(root, middle), middleDepth) - upperLength),
           Math.abs(Math.hypot(getDistance(middle, end), endDepth - middleDepth) - lowerLength),
@@ -43,7 +45,9 @@ describe.each(MOVEMENTS.map(({ id }) => id))('%s', (movementId) => {
     expectWithin(frames, 0.6, ({ skeleton }) =>
       getLimbMaximum((name) => {
         const target = skeleton.pose[name];
-        return target.kind === 'world' && target.contact !== 'free' ? getDistance(skeleton[name].tip, target.point) : 0;
+        return target.kind === 'world' && target.contact !== 'free'
+          ? getDistance(skeleton[name].tip, target.point)
+          : 0;
       }),
     );
   });
@@ -63,7 +67,8 @@ describe.each(MOVEMENTS.map(({ id }) => id))('%s', (movementId) => {
     expectWithin(frames, 0.01, ({ skeleton }) =>
       getLimbMaximum((name) => {
         const { root, middle, end } = skeleton[name];
-        const crossProduct = (middle[0] - root[0]) * (end[1] - root[1]) - (middle[1] - root[1]) * (end[0] - root[0]);
+        const crossProduct =
+          (middle[0] - root[0]) * (end[1] - root[1]) - (middle[1] - root[1]) * (end[0] - root[0]);
         return limbs[name].isArm ? 0 : crossProduct * limbs[name].bendSign;
       }),
     );
@@ -77,8 +82,18 @@ describe.each(MOVEMENTS.map(({ id }) => id))('%s', (movementId) => {
     const obstacles = (drawing.props ?? [])
       .filter(({ anchor, layer }) => anchor === 'world' && layer === 'back')
       .flatMap(({ shapes: [shape] }) => (shape.kind === 'polygon' ? [getBounds([shape])] : []));
-    const getDepth = ([x, y]) => Math.max(0, ...obstacles.map(({ left, right, bottom, top }) => Math.min(x - left, right - x, y - bottom, top - y)));
-    expectWithin(frames, 0, ({ skeleton }) => Math.max(...getFigureShapes(skeleton).flatMap(({ from, to }) => (from ? [from, to].map(getDepth) : []))));
+    const getDepth = ([x, y]) =>
+      Math.max(
+        0,
+        ...obstacles.map(({ left, right, bottom, top }) =>
+          Math.min(x - left, right - x, y - bottom, top - y),
+        ),
+      );
+    expectWithin(frames, 0, ({ skeleton }) =>
+      Math.max(
+        ...getFigureShapes(skeleton).flatMap(({ from, to }) => (from ? [from, to].map(getDepth) : [])),
+      ),
+    );
   });
 
   it('stays inside the view box', () => {

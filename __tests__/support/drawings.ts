@@ -12,8 +12,14 @@ export function sampleMovement(movementId) {
     segment.durationSec === 0 || segment.isFade
       ? []
       : Array.from({ length: SAMPLES_PER_SEGMENT + 1 }, (_, index) => {
-          const timeSec = segment.startSec + segment.durationSec * Math.min(index / SAMPLES_PER_SEGMENT, 0.9999);
-          return { ...sampleTimeline(timeline, timeSec), segment, timeSec, label: `segment ${segmentIndex}, sample ${index}` };
+          const timeSec =
+            segment.startSec + segment.durationSec * Math.min(index / SAMPLES_PER_SEGMENT, 0.9999);
+          return {
+            ...sampleTimeline(timeline, timeSec),
+            segment,
+            timeSec,
+            label: `segment ${segmentIndex}, sample ${index}`,
+          };
         }),
   );
   return { drawing, timeline, frames };
@@ -23,5 +29,7 @@ export function sampleMovement(movementId) {
 export function getCapsuleDistance(point, { from, to, fromRadius, toRadius }) {
   const projection = (point[0] - from[0]) * (to[0] - from[0]) + (point[1] - from[1]) * (to[1] - from[1]);
   const fraction = Math.min(1, Math.max(0, projection / getDistance(from, to) ** 2 || 0));
-  return getDistance(point, interpolatePoint(from, to, fraction)) - fromRadius - (toRadius - fromRadius) * fraction;
+  return (
+    getDistance(point, interpolatePoint(from, to, fraction)) - fromRadius - (toRadius - fromRadius) * fraction
+  );
 }

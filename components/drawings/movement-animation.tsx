@@ -23,5 +23,7 @@ export function MovementAnimation({ movementId, size }: Props) {
   const isMotionReduced = useReducedMotion();
   const drawing = useMemo(() => findDrawing(movementId), [movementId]);
   if (drawing && !isMotionReduced) return <AnimationLoop key={movementId} drawing={drawing} size={size} />;
-  return <PictureView testID="movement-animation" picture={drawing && renderStill(drawing, 'full')} size={size} />;
+  return (
+    <PictureView testID="movement-animation" picture={drawing && renderStill(drawing, 'full')} size={size} />
+  );
 }
