@@ -3,7 +3,8 @@ import { HERO_WORKOUTS } from '@/content/workouts/benchmarks/heroes';
 import { findMovement } from '@/lib/movements/catalog';
 import { createShareLink } from '@/lib/sharing/link';
 import { LANGUAGES } from '@/lib/text/language';
-import { estimateLineSec, estimateTaskSec } from '@/lib/workout/estimate-duration';
+import { buildTimeline } from '@/lib/timer/build-timeline';
+import { estimateDurationSec, estimateLineSec, estimateTaskSec } from '@/lib/workout/estimate-duration';
 import { formatLine, formatRxLoad } from '@/lib/workout/format-line';
 import { workoutDraftSchema } from '@/lib/workout/schema';
 import { localizeWorkout } from '@/lib/workout/template';
@@ -32,6 +33,17 @@ describe.each(LANGUAGES)('every bundled workout in %s', (language) => {
   test('uses only dictionary movements', () => {
     const lines = drafts.flatMap(({ parts }) => parts.flatMap((part) => part.lines));
     expect(lines.filter((line) => line.lineType !== 'rest' && !findMovement(line.movementId))).toEqual([]);
+  });
+
+  test('compiles to a timeline, whose fixed duration is the estimate', () => {
+    for (const part of drafts.flatMap(({ parts }) => parts)) {
+      const [, ...blocks] = buildTimeline(part).blocks;
+      expect(blocks[0].getSegment(0).lines[0].movementId).toBe(part.lines[0].movementId);
+      if (part.format !== 'amrap' && !part.settings.workSec) continue;
+      expect(blocks.reduce((totalMs, block) => totalMs + block.durationMs, 0)).toBe(
+        estimateDurationSec([part]) * 1000,
+      );
+    }
   });
 
   test('fits in a share link', () => {

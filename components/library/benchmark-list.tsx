@@ -2,8 +2,6 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import { useLanguage } from '@/hooks/use-language';
-import { formatPrescription } from '@/lib/library/format-prescription';
 import type { WorkoutTemplate } from '@/lib/workout/template';
 
 import { BundledWorkoutCard } from './bundled-workout-card';
@@ -17,7 +15,6 @@ export function BenchmarkList({
   introduction: string;
   templates: readonly WorkoutTemplate[];
 }) {
-  const language = useLanguage();
   return (
     <FlatList
       data={templates}
@@ -29,13 +26,7 @@ export function BenchmarkList({
           {introduction}
         </Text>
       }
-      renderItem={({ item }) => (
-        <BundledWorkoutCard
-          testID="library-workout"
-          template={item}
-          description={formatPrescription(item, language)}
-        />
-      )}
+      renderItem={({ item }) => <BundledWorkoutCard testID="library-workout" template={item} />}
     />
   );
 }

@@ -8,7 +8,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
 import { useOpenBundledWorkout } from '@/hooks/use-open-bundled-workout';
-import { getMovementName } from '@/lib/movements/catalog';
+import { formatPrescription } from '@/lib/library/format-prescription';
 import { estimateDurationSec } from '@/lib/workout/estimate-duration';
 import { getFormatName } from '@/lib/workout/format-part';
 import { listMovements } from '@/lib/workout/list-movements';
@@ -18,7 +18,7 @@ const MAX_THUMBNAIL_COUNT = 4;
 
 type Props = {
   template: WorkoutTemplate;
-  /** Replaces the list of movement names. */
+  /** Replaces the prescription. */
   description?: string;
   testID: string;
 };
@@ -27,36 +27,40 @@ export function BundledWorkoutCard({ template, description, testID }: Props) {
   const { t } = useTranslation('library');
   const language = useLanguage();
   const openWorkout = useOpenBundledWorkout();
-  const { title, parts } = template;
+  const draft = localizeWorkout(template, language);
+  const { title, parts } = draft;
+  const formatLabel = parts.map(({ format }) => getFormatName(format, language)).join(' + ');
   const movements = listMovements(parts);
   const hiddenCount = movements.length - MAX_THUMBNAIL_COUNT;
   return (
-    <Card testID={testID} onPress={() => openWorkout(localizeWorkout(template, language))}>
+    <Card testID={testID} onPress={() => openWorkout(draft)}>
       <Row gap="xs" isWrapping>
         <Text variant="cardTitle" style={styles.title}>
           {title}
         </Text>
         <Row gap="xs">
-          <Tag label={parts.map(({ format }) => getFormatName(format, language)).join(' + ')} />
+          {!title.startsWith(formatLabel) && <Tag label={formatLabel} />}
           <Tag
             tone="neutral"
             label={t('estimatedMinutes', { minutes: Math.round(estimateDurationSec(parts) / 60) })}
           />
         </Row>
       </Row>
-      <Row>
+      <Row isWrapping>
         {movements.slice(0, MAX_THUMBNAIL_COUNT).map(({ id }) => (
           <MovementThumbnail key={id} movementId={id} />
         ))}
         {hiddenCount > 0 && <Text variant="chip" color="secondary">{`+${hiddenCount}`}</Text>}
+        <Text variant="footnote" color="secondary" numberOfLines={3} style={styles.description}>
+          {description ?? formatPrescription(draft, language)}
+        </Text>
       </Row>
-      <Text variant="footnote" color="secondary" numberOfLines={2}>
-        {description ?? movements.map((movement) => getMovementName(movement, language)).join(' · ')}
-      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   title: { flexGrow: 1 },
+  // Sits beside the thumbnails when this width is free, and wraps below them otherwise.
+  description: { flexGrow: 1, flexBasis: 150 },
 });

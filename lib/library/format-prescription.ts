@@ -1,15 +1,19 @@
 import type { Language } from '@/lib/text/language';
 import { formatLine } from '@/lib/workout/format-line';
 import { formatPartSettings } from '@/lib/workout/format-part';
-import { localizeWorkout, type WorkoutTemplate } from '@/lib/workout/template';
+import type { WorkoutDraft } from '@/lib/workout/schema';
 
-/** Formats the prescription without its loads, such as `21-15-9 · Thruster, Pull-up`. */
-export function formatPrescription(template: WorkoutTemplate, language: Language): string {
-  return localizeWorkout(template, language)
-    .parts.flatMap((part) => [
-      formatPartSettings(part, language),
+/**
+ * Summarizes a workout without its loads, such as `21-15-9 · Thruster, Pull-up`. A workout of several parts
+ * omits their settings. A non-breaking space keeps each number with the word after it.
+ */
+export function formatPrescription({ parts }: WorkoutDraft, language: Language): string {
+  return parts
+    .flatMap((part) => [
+      parts.length === 1 && formatPartSettings(part, language),
       part.lines.map((line) => formatLine(line, language)).join(', '),
     ])
     .filter(Boolean)
-    .join(' · ');
+    .join(' · ')
+    .replace(/(\d) /g, '$1\u00A0');
 }

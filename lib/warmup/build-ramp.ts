@@ -2,8 +2,8 @@ import { findMovement } from '@/lib/movements/catalog';
 import { isBarbellLift } from '@/lib/movements/equipment';
 import type { Movement } from '@/lib/movements/types';
 import type { ProfileValues } from '@/lib/profile/schema';
+import { getAthleteLoads } from '@/lib/timer/strength-sets';
 import { convertToKg, type LoadUnit } from '@/lib/units/load';
-import { getRxLoads, getScaledLoads } from '@/lib/workout/scaling';
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 
 import type { WarmupDrill } from './schema';
@@ -35,8 +35,7 @@ function listLifts(parts: readonly PartDraft[], profile: ProfileValues): Lift[] 
     part.lines.flatMap((line) => {
       const movement = findMovement(line.movementId);
       const firstSet = { ...line, ...line.setPrescriptions?.[0] };
-      const scaledLoadsKg = getScaledLoads(firstSet, part, profile);
-      const loadsKg = scaledLoadsKg.length > 0 ? scaledLoadsKg : getRxLoads(firstSet, profile.loadCategory);
+      const loadsKg = getAthleteLoads(firstSet, part, profile);
       if (!movement || movement.equipment.length === 0) return [];
       if (loadsKg.length === 0 && !isBarbellLift(movement)) return [];
       const loadPercent = Math.min(firstSet.loadPercent ?? DEFAULT_TARGET_PERCENT, MAX_TARGET_PERCENT);

@@ -13,10 +13,10 @@ export const library: typeof source = {
   race: {
     division: 'Your division',
     divisions: {
-      'Women Open': 'Women Open',
-      'Men Open': 'Men Open',
-      'Women Pro': 'Women Pro',
-      'Men Pro': 'Men Pro',
+      'Women Open': 'Women\nOpen',
+      'Men Open': 'Men\nOpen',
+      'Women Pro': 'Women\nPro',
+      'Men Pro': 'Men\nPro',
     },
     full: 'Full simulation: 8 stations, each after a 1 km run.',
     half: 'Half simulation: half of each station, after a 500 m run.',

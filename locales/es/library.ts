@@ -11,10 +11,10 @@ export const library = {
   race: {
     division: 'Tu división',
     divisions: {
-      'Women Open': 'Open femenil',
-      'Men Open': 'Open varonil',
-      'Women Pro': 'Pro femenil',
-      'Men Pro': 'Pro varonil',
+      'Women Open': 'Open\nfemenil',
+      'Men Open': 'Open\nvaronil',
+      'Women Pro': 'Pro\nfemenil',
+      'Men Pro': 'Pro\nvaronil',
     },
     full: 'Simulacro completo: 8 estaciones, cada una después de correr 1 km.',
     half: 'Medio simulacro: la mitad de cada estación, después de correr 500 m.',

@@ -1,5 +1,5 @@
-import { formatPrescription } from '@/lib/library/format-prescription';
 import { buildRaceSimulation } from '@/lib/library/race-simulation';
+import { formatLine } from '@/lib/workout/format-line';
 
 test.each([
   [
@@ -31,9 +31,8 @@ test.each([
     ],
   ],
 ])('a %s simulation has a %s before each station', (length, run, stations) => {
-  expect(formatPrescription(buildRaceSimulation('Men Open', length), 'en')).toBe(
-    stations.flatMap((station) => [run, station]).join(', '),
-  );
+  const [{ lines }] = buildRaceSimulation('Men Open', length).parts;
+  expect(lines.map((line) => formatLine(line, 'en'))).toEqual(stations.flatMap((station) => [run, station]));
 });
 
 test.each([
