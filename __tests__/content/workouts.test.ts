@@ -40,9 +40,9 @@ describe.each(LANGUAGES)('every bundled workout in %s', (language) => {
       const [, ...blocks] = buildTimeline(part).blocks;
       expect(blocks[0].getSegment(0).lines[0].movementId).toBe(part.lines[0].movementId);
       if (part.format !== 'amrap' && !part.settings.workSec) continue;
-      expect(blocks.reduce((totalMs, block) => totalMs + block.durationMs, 0)).toBe(
-        estimateDurationSec([part]) * 1000,
-      );
+      expect(
+        blocks.reduce((totalMs, block) => totalMs + (block.durationMs ?? block.getSegment(0).durationMs), 0),
+      ).toBe(estimateDurationSec([part]) * 1000);
     }
   });
 
