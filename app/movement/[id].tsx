@@ -1,1 +1,5 @@
-export { MovementScreen as default } from '@/components/movements/movement-screen';
+import { MovementScreen } from '@/components/movements/movement-screen';
+
+export default function WorkoutMovementRoute() {
+  return <MovementScreen pathname="/movement/[id]" />;
+}

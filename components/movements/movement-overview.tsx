@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MovementThumbnail } from '@/components/drawings/movement-thumbnail';
+import { MovementAnimation } from '@/components/drawings/movement-animation';
 import { Column, Row } from '@/components/ui/layout';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -18,7 +18,7 @@ export function MovementOverview({ movement }: { movement: Movement }) {
   return (
     <Column>
       <View style={styles.panel}>
-        <MovementThumbnail movementId={movement.id} size={DRAWING_SIZE} />
+        <MovementAnimation movementId={movement.id} size={DRAWING_SIZE} />
       </View>
       <Row gap="xs" isWrapping>
         <Tag label={t(`groups.${movement.category}`)} />

@@ -54,7 +54,6 @@ export const movements: typeof source = {
   otherNames: 'Also written as: {{names}}',
   steps: 'Steps',
   faults: 'Common faults',
-  correction: 'Correction: {{correction}}',
   scaling: 'Scaling options',
   warmupDrills: 'Warm-up drills',
   plans: 'A plan to get there',

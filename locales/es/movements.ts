@@ -52,7 +52,6 @@ export const movements = {
   otherNames: 'También lo verás como: {{names}}',
   steps: 'Cómo se hace',
   faults: 'Errores comunes',
-  correction: 'Corrección: {{correction}}',
   scaling: 'Cómo escalarlo',
   warmupDrills: 'Para calentar',
   plans: 'Plan para lograrlo',

@@ -1,1 +1,27 @@
-export const plans = {};
+export const plans = {
+  statuses: { inProgress: 'En curso', notStarted: 'Elige tu próxima meta', completed: 'Terminados' },
+  length: '{{weekCount}} semanas · {{dayCount}} días por semana',
+  progress: '{{doneCount}} de {{sessionCount}} sesiones',
+  prerequisites: 'Antes de empezar',
+  sessions: 'Sesiones',
+  week: 'Semana {{number}}',
+  weekOfTotal: 'Semana {{number}} de {{weekCount}}',
+  previousWeek: 'Semana anterior',
+  nextWeek: 'Semana siguiente',
+  continueInWeek: 'Continuar en la semana {{number}}',
+  session: 'Sesión {{number}}',
+  finalTest: 'Prueba final',
+  next: 'Te toca',
+  doneOn: 'Hecha el {{date}}',
+  rest: 'descansa {{duration}}',
+  completed: '¡Terminaste el plan! Practica una vez por semana para conservar lo que ganaste.',
+  guidance:
+    '3 × 8 son 3 series de 8 repeticiones. Haz cada sesión después de calentar y deja un día entre una y otra. Si no completas una semana, repítela; si algo duele, para y consulta a tu coach.',
+  restart: {
+    action: 'Reiniciar plan',
+    title: '¿Reiniciar este plan?',
+    message_one: 'Se desmarcará {{count}} sesión que ya hiciste.',
+    message_other: 'Se desmarcarán las {{count}} sesiones que ya hiciste.',
+    confirm: 'Reiniciar',
+  },
+};

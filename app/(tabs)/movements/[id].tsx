@@ -1,1 +1,5 @@
-export { MovementScreen as default } from '@/components/movements/movement-screen';
+import { MovementScreen } from '@/components/movements/movement-screen';
+
+export default function DictionaryMovementRoute() {
+  return <MovementScreen pathname="/movements/[id]" />;
+}

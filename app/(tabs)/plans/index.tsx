@@ -1,1 +1,1 @@
-export { MissingRecordScreen as default } from '@/components/ui/missing-record-screen';
+export { PlansScreen as default } from '@/components/plans/plans-screen';
