@@ -8,3 +8,6 @@ export const LEG_LENGTH = BODY.thigh + BODY.shin;
 export const ANKLE_HEIGHT = 7.5;
 export const TOE_HEIGHT = 3;
 export const HAND_HEIGHT = 4;
+
+/** Distance from the spine to each shoulder joint in front view. */
+export const SHOULDER_OFFSET = 18;

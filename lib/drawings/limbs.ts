@@ -1,4 +1,4 @@
-import { ANKLE_HEIGHT, BODY, HAND_HEIGHT, TOE_HEIGHT } from '@/content/poses/body';
+import { ANKLE_HEIGHT, BODY, HAND_HEIGHT, SHOULDER_OFFSET, TOE_HEIGHT } from '@/content/poses/body';
 
 import { getProjectedLength, getSpan, solveChain, type Chain, type ChainJoints } from './inverse-kinematics';
 import { getSpineTransform } from './spine';
@@ -44,8 +44,8 @@ export const LIMBS: Record<View, Record<LimbName, Limb>> = {
     farLeg: createLeg(1, 0, BODY.foot),
   },
   front: {
-    nearArm: createArm(1, 18),
-    farArm: createArm(-1, -18),
+    nearArm: createArm(1, SHOULDER_OFFSET),
+    farArm: createArm(-1, -SHOULDER_OFFSET),
     nearLeg: createLeg(1, 8, 8),
     farLeg: createLeg(-1, -8, -8),
   },

@@ -26,8 +26,7 @@ function getAnchorTransform(skeleton: Skeleton, anchor: Anchor): Transform {
       return getSpineTransform(pose, 1);
     case 'hip':
       return { origin: pose.hip, rotation: 0 };
-    case 'nearAnkle':
-      return { origin: nearLeg.end, rotation: nearLeg.footRotation };
+
     case 'nearToe':
       return { origin: nearLeg.tip, rotation: 0 };
     case 'farToe':

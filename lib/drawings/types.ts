@@ -75,16 +75,7 @@ export type Shape =
   | { kind: 'polygon'; points: readonly Point[]; cornerRadius: number };
 
 export type Anchor =
-  | 'world'
-  | 'nearHand'
-  | 'farHand'
-  | 'hands'
-  | 'implement'
-  | 'chest'
-  | 'hip'
-  | 'nearAnkle'
-  | 'nearToe'
-  | 'farToe';
+  'world' | 'nearHand' | 'farHand' | 'hands' | 'implement' | 'chest' | 'hip' | 'nearToe' | 'farToe';
 
 export type AnchoredPoint = readonly [anchor: Anchor, offset: Point];
 

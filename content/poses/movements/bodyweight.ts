@@ -8,7 +8,6 @@ import {
   createRepetition,
   createTravelLoop,
   liftFoot,
-  mirrorLimb,
   offsetHand,
   plantFoot,
   plantPalm,
@@ -90,9 +89,20 @@ export const BODYWEIGHT_DRAWINGS: DrawingTable = {
   }),
   'cossack-squat': () => {
     const arms = offsetHand(-15, -14, { depth: 24, swivel: 175 });
-    const feet = mirrorLimb(plantToe(58, 0, 0, { swivel: 42 }));
-    const center = createPose([0, 81], 0, arms, feet);
-    const createSide = (sign: number) => createPose([35.5 * sign, 40], -4 * sign, arms, feet, { tilt: 22 });
+    const plantSide = (sign: number) => plantToe(58 * sign, 0, 0, { swivel: 42 });
+    const raiseToes = (sign: number) => ({
+      ...plantToe(57 * sign, -55, 6, { swivel: 42 }),
+      isPlanted: false,
+    });
+    const center = createPose([0, 81], 0, arms, [plantSide(1), plantSide(-1)]);
+    const createSide = (sign: number) =>
+      createPose(
+        [36.5 * sign, 40],
+        -4 * sign,
+        arms,
+        sign > 0 ? [plantSide(1), raiseToes(-1)] : [raiseToes(1), plantSide(-1)],
+        { tilt: 22 },
+      );
     return {
       view: 'front',
       still: createSide(1),

@@ -156,7 +156,7 @@ export const CARDIO_DRAWINGS: DrawingTable = {
   'jumping-jack': () => {
     const closed = { ...createFrontJump(0, aimArm(8)), hip: [0, 91] as const };
     const airborne = createFrontJump(7, aimArm(85, 8), 28);
-    const open = { ...createFrontJump(0, aimArm(152, 22), 46), hip: [0, 86] as const };
+    const open = { ...createFrontJump(0, aimArm(168, 44), 46), hip: [0, 86] as const };
     return {
       view: 'front',
       still: setArms(open, aimArm(135, 12), { hip: [0, 90] }),

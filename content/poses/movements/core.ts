@@ -123,12 +123,12 @@ export const CORE_DRAWINGS: DrawingTable = {
   'side-plank': () => {
     const createHold = (hipHeight: number) =>
       createPose(
-        [74, hipHeight],
-        62,
-        [lockLimb(plantPalm(128)), aimArm(182)],
-        [lockLimb(plantToe(0, 50)), aimLeg(56, 0, 0)],
+        [80, hipHeight],
+        75,
+        [pinHand(158, 4.6, { depth: 18, swivel: -28 }), aimArm(182)],
+        [lockLimb(plantToe(0, 50)), aimLeg(69, 0, 0)],
       );
-    return { view: 'front', ...createRepetition(createHold(54), createHold(58), 1.3) };
+    return { view: 'front', ...createRepetition(createHold(39), { ...createHold(42), lean: 78.5 }, 1.3) };
   },
   'shoulder-tap': () => {
     const tap = { ...HIGH_PLANK, nearArm: offsetHand(10, 3, { depth: 18, swivel: -35 }) };
@@ -160,7 +160,7 @@ export const CORE_DRAWINGS: DrawingTable = {
 
   'ghd-sit-up': () => {
     const feet = plantToe(74, -75, 113);
-    const back = createPose([-14, 103], -112, aimArm(300), feet, { curve: -30, nod: -8 });
+    const back = createPose([-14, 103], -130, aimArm(340), feet, { curve: -30, nod: -8 });
     const midpoint = createPose([-14, 105], -58, aimArm(160, 10), feet, { curve: 10, nod: 10 });
     const top = createPose([-16, 105], 32, aimArm(66), feet, { curve: 26, nod: -20 });
     return {

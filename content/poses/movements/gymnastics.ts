@@ -13,7 +13,7 @@ import {
   setLegs,
   shiftPose,
 } from '../builders';
-import { createProp, DUMBBELL_SHAPES } from '../props/equipment';
+import { BELT_DUMBBELL } from '../props/equipment';
 import { BAR_HEIGHT, createDipBars, createPullUpBar, PULL_UP_BAR, WIDE_PULL_UP_BAR } from '../props/rig';
 import { BURPEE_SILHOUETTE, createBurpeePhases } from '../shared/floor';
 import {
@@ -102,8 +102,8 @@ export const GYMNASTICS_DRAWINGS: DrawingTable = {
     still: createFrontPull(212),
   }),
   'weighted-pull-up': () => ({
-    ...createStrictPull(aimLeg(10, 22, -8)),
-    props: [...PULL_UP_BAR, createProp('front', 'nearAnkle', ...DUMBBELL_SHAPES)],
+    ...createStrictPull(aimLeg(8, 24)),
+    props: [...PULL_UP_BAR, BELT_DUMBBELL],
   }),
   'chin-up': () => createStrictPull([aimLeg(10, 70), aimLeg(4, 82)], pinHand(0, BAR_HEIGHT)),
   'l-pull-up': () => createStrictPull(aimLeg(92)),

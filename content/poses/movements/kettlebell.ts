@@ -28,15 +28,17 @@ const holdGoblet = (pose: Pose) => setArms(pose, offsetHand(25, 2, { swivel: 15 
 export const KETTLEBELL_DRAWINGS: DrawingTable = {
   'kettlebell-swing': () => {
     const top = setArms(STAND, aimArm(96), { lean: -5, spin: 98 });
+    const overhead = setArms(STAND, aimArm(172), { spin: 168 });
+    const createSwing = (pose: Pose, durationSec: number): Keyframe[] => [
+      [BACKSWING, 0.3, 0],
+      [HIP_DRIVE, 0.26],
+      [pose, durationSec, 0.05],
+      [HIP_DRIVE, durationSec],
+    ];
     return {
       props: [KETTLEBELL],
       still: top,
-      keyframes: [
-        [BACKSWING, 0.3, 0],
-        [HIP_DRIVE, 0.26],
-        [top, 0.4, 0.05],
-        [HIP_DRIVE, 0.42],
-      ],
+      keyframes: [...createSwing(top, 0.4), ...createSwing(overhead, 0.6)],
     };
   },
   'kettlebell-snatch': () => {

@@ -1,6 +1,6 @@
 import type { DrawingTable, Keyframe, LimbTarget, Point, Pose } from '@/lib/drawings/types';
 
-import { ARM_LENGTH, BODY } from '../body';
+import { ARM_LENGTH, BODY, SHOULDER_OFFSET } from '../body';
 import {
   aimArm,
   aimLeg,
@@ -8,6 +8,7 @@ import {
   createGait,
   createPose,
   createRepetition,
+  getArcsine,
   getCosine,
   getSine,
   liftFoot,
@@ -21,15 +22,25 @@ import {
   swapSides,
   type Limbs,
 } from '../builders';
-import { BARBELL, createLink, createProp } from '../props/equipment';
+import { BARBELL, createLink, createProp, createWall } from '../props/equipment';
 import { createCapsule, createRing } from '../shapes';
 import { createPlank, HIGH_PLANK, KNEELING_LEG, PLANK_TOE_X, QUADRUPED } from '../shared/floor';
 import { createRunningDrill, LUNGE_START } from '../shared/gaits';
 import { PRESS_RACK, PRESS_START } from '../shared/lifting';
 import { createJump, FLAT_FOOT, FRONT_STAND, HAND_ON_HIP, STAND } from '../shared/standing';
 
-/** The path of the hands around the shoulders. */
-const createHandPath = (radius: number) => createProp('far', 'chest', createRing([0, 0], radius + 1.2, 2.4));
+const HAND_CIRCLE = { distance: 48, radius: 13 };
+
+/** In front view; the arms stay straight, and foreshorten to follow the circle. */
+function createArmCirclePose(angle: number): Pose {
+  const x = HAND_CIRCLE.distance + HAND_CIRCLE.radius * getCosine(angle);
+  const y = HAND_CIRCLE.radius * getSine(angle);
+  const span = Math.min(ARM_LENGTH, Math.hypot(x, y));
+  return setArms(
+    FRONT_STAND,
+    aimArm(90 + getArcsine(y / span), 0, { depth: Math.sqrt(ARM_LENGTH ** 2 - span ** 2) }),
+  );
+}
 
 /** Feet at x = 0 and straight legs, with the hands walked out to `nearX` and `farX`. */
 function createWalkout(nearX: number, farX: number, hip: Point, lean: number, pitch: number): Pose {
@@ -93,10 +104,10 @@ export const MOBILITY_DRAWINGS: DrawingTable = {
     };
   },
   'wrist-rock': () => {
-    const arm = lockLimb(plantPalm(44, 0, { fingerLength: -10 }));
+    const arm = lockLimb(plantPalm(42));
     return createRepetition(
-      setArms(QUADRUPED, arm, { hip: [5, 48.7] }),
-      setArms(QUADRUPED, arm, { hip: [-20, 44] }),
+      setArms(QUADRUPED, arm, { hip: [-12, 47.5] }),
+      setArms(QUADRUPED, arm, { hip: [14, 47] }),
       0.9,
       0.4,
     );
@@ -143,12 +154,16 @@ export const MOBILITY_DRAWINGS: DrawingTable = {
   },
 
   'arm-circle': () => ({
-    props: [createHandPath(ARM_LENGTH)],
-    still: setArms(STAND, [aimArm(125), aimArm(85)]),
-    keyframes: [
-      [setArms(STAND, [aimArm(0), aimArm(-25)]), 0],
-      [setArms(STAND, [aimArm(360), aimArm(335)]), 1.5],
-    ],
+    view: 'front',
+    props: [-1, 1].map((sign) =>
+      createProp(
+        'far',
+        'chest',
+        createRing([sign * (SHOULDER_OFFSET + HAND_CIRCLE.distance), 0], HAND_CIRCLE.radius + 2, 4),
+      ),
+    ),
+    still: createArmCirclePose(60),
+    keyframes: Array.from({ length: 12 }, (_, index) => [createArmCirclePose(index * 30), 0.08]),
   }),
   'pvc-pass-through': () => {
     // The offset is past the reach of the arms, which keeps them straight between keyframes.
@@ -183,10 +198,11 @@ export const MOBILITY_DRAWINGS: DrawingTable = {
   },
   'leg-swing': () => {
     const createSwing = (leg: LimbTarget, lean: number) =>
-      createPose([1, 93], lean, [HAND_ON_HIP, aimArm(80, 10)], [leg, FLAT_FOOT]);
+      createPose([1, 93], lean, [HAND_ON_HIP, pinHand(48, 136)], [leg, FLAT_FOOT]);
     const forward = createSwing(aimLeg(82, 4, 15), -6);
     const passing = createSwing(aimLeg(24, 48, -22), 2);
     return {
+      props: [createWall(46, 1)],
       still: forward,
       keyframes: [
         [createSwing(aimLeg(-30, 30, 5), 12), 0.28, 0],

@@ -12,6 +12,8 @@ import {
   pinHand,
   plantFoot,
   setArms,
+  shiftPose,
+  swapLegs,
   type Limbs,
 } from '../builders';
 import { createBackdrop, createLink, createProp, createWall } from '../props/equipment';
@@ -181,24 +183,26 @@ export const OBJECT_DRAWINGS: DrawingTable = {
     };
   },
   'sled-pull': () => {
-    const feet: Limbs = [plantFoot(24), plantFoot(-26)];
-    const createReach = (sledX: number) =>
-      createPose([-22, 70], 42, pinHand(62, 76), feet, { implement: [sledX, 26], nod: -28 });
-    const createPull = (sledX: number) =>
-      createPose([-18, 78], -22, pinHand(4, 96), feet, { implement: [sledX, 26], nod: 16 });
+    const reach = createPose([-22, 70], 42, pinHand(62, 76), [plantFoot(24), plantFoot(-16)], {
+      implement: [140, 26],
+      nod: -28,
+    });
+    const pull = createPose([-20, 78], -22, pinHand(14, 96), [plantFoot(24), plantFoot(-16)], {
+      implement: [88, 26],
+      nod: 16,
+    });
     return {
       props: [
         createSled('implement', 26),
         createLink('held', ['nearHand', [0, 0]], ['implement', [0, 0]], 1.5),
         createLink('far', ['nearHand', [0, 0]], ['world', [-8, 2]], 1.5),
       ],
-      still: createPull(90),
+      still: pull,
       isOneWay: true,
       keyframes: [
-        [createReach(176), 0.5, 0.15],
-        [createPull(130), 0.8, 0.1],
-        [createReach(130), 0.6, 0.1],
-        [createPull(84), 0.8, 0.3],
+        [reach, 0.5, 0.2],
+        [pull, 0.7],
+        [shiftPose(swapLegs(pull), -40), 0.6, 0.3],
       ],
     };
   },

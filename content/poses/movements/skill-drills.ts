@@ -19,6 +19,7 @@ import {
 } from '../builders';
 import { BOX_HEIGHT, createBox, createLink, createWall } from '../props/equipment';
 import { BAR_HEIGHT, createPullUpBar, createRings, PULL_UP_BAR, WIDE_PULL_UP_BAR } from '../props/rig';
+import { KNEELING_LEG } from '../shared/floor';
 import {
   BAR_MUSCLE_UP,
   BAR_SUPPORT,
@@ -104,14 +105,13 @@ export const SKILL_DRAWINGS: DrawingTable = {
     return { props: createRings(), ...createRepetition(createGripHang(166), createGripHang(168), 1.3) };
   },
   'low-ring-transition': () => {
-    const hand = pinHand(0, 100, { depth: 5 });
-    const feet = plantFoot(44);
-    const hang = createShoulderPose([-30, 47], -80, lockLimb(hand), feet, { nod: 15 });
-    const pull = createShoulderPose([-20, 92], -42, hand, feet, { nod: 12 });
-    const catchPose = createShoulderPose([12, 118], 24, hand, feet, { nod: -10 });
+    const gripRing = (height: number) => pinHand(2, height, { depth: 5 });
+    const hang = createPose([-34, 32.5], -25, gripRing(96), KNEELING_LEG, { nod: 15 });
+    const pull = createPose([-10, 49], -12, gripRing(88), KNEELING_LEG, { nod: 8 });
+    const catchPose = createPose([-4, 49], 24, gripRing(76), KNEELING_LEG, { nod: -10 });
     return {
-      props: createRings(),
-      still: pull,
+      props: createRings(40),
+      still: hang,
       keyframes: [
         [hang, 0.7, 0.3],
         [pull, 0.75],

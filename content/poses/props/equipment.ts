@@ -1,6 +1,6 @@
 import type { Anchor, AnchoredPoint, Point, Prop, PropLayer, Scene, Shape } from '@/lib/drawings/types';
 
-import { createCapsule, createDisc, createRectangle, createRing } from '../shapes';
+import { createCapsule, createDisc, createPolyline, createRectangle, createRing } from '../shapes';
 
 export const PLATE_RADIUS = 22.5;
 export const DUMBBELL_RADIUS = 7.5;
@@ -47,11 +47,21 @@ export function createWideBarbell(layer: PropLayer, anchor: Anchor, [x, y]: Poin
 
 export const BARBELL = createBarbell('nearHand', [0, 0]);
 
-export const DUMBBELL_SHAPES = [
-  createCapsule([-10, 0], [10, 0], 2),
-  createRectangle([-17, -DUMBBELL_RADIUS], [-6.5, DUMBBELL_RADIUS]),
-  createRectangle([6.5, -DUMBBELL_RADIUS], [17, DUMBBELL_RADIUS]),
-];
+function createDumbbellShapes([x, y]: Point): Shape[] {
+  const createHead = (left: number) =>
+    createRectangle([left, y - DUMBBELL_RADIUS], [left + 10.5, y + DUMBBELL_RADIUS]);
+  return [createCapsule([x - 10, y], [x + 10, y], 2), createHead(x - 17), createHead(x + 6.5)];
+}
+
+/** Hangs by a chain from a belt at the waist. */
+export const BELT_DUMBBELL = createProp(
+  'held',
+  'hip',
+  ...createPolyline(1.8, [-12, 14], [9, 4], [12, -36]),
+  ...createDumbbellShapes([12, -36]),
+);
+
+const DUMBBELL_SHAPES = createDumbbellShapes([0, 0]);
 export const DUMBBELL = createProp('front', 'nearHand', ...DUMBBELL_SHAPES);
 export const DUMBBELLS = [createProp('far', 'farHand', ...DUMBBELL_SHAPES), DUMBBELL];
 
