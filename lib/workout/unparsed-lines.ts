@@ -8,6 +8,9 @@ import { WORKOUT_LIMITS, type LineDraft, type PartDraft } from './schema';
 const SIMPLE_LINE_PATTERN =
   /^[\s*•-]*([1-9]\d{0,2})\s*(?:(m|mts?|metros|meters)|(cals?|calor[ií][ae]s))?\.?\s+(\D+)$/i;
 
+/** Matches a number, a unit or punctuation, which the search would take for the start of a name. */
+const MEASURE_WORD_PATTERN = /\d|^(kgs?|lbs?|k?m|ft|se[cg]|min|[sx]|\W*)$/i;
+
 /** A text with more words is a sentence, in which a fuzzy match is accidental. */
 const MAX_SEARCH_WORD_COUNT = 3;
 
@@ -19,7 +22,7 @@ function readSimpleLine(text: string): LineDraft | undefined {
 }
 
 function searchLine(text: string): LineDraft | undefined {
-  const words = text.split(/\s+/).filter((word) => !/\d|^(kgs?|lbs?|\W*)$/i.test(word));
+  const words = text.split(/\s+/).filter((word) => !MEASURE_WORD_PATTERN.test(word));
   const isSearchable = words.length > 0 && words.length <= MAX_SEARCH_WORD_COUNT;
   const movement = isSearchable ? searchMovements(words.join(' '))[0] : undefined;
   return movement && { movementId: movement.id, rawName: text, note: text };

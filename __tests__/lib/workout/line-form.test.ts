@@ -90,6 +90,7 @@ test('a rest line drops the movement fields, valid or not', () => {
   expect(submitForm(THRUSTER, changes).data).toEqual({
     rawName: 'thruster',
     lineType: 'rest',
+    loadUnit: 'kg',
     durationSec: 120,
   });
 });
