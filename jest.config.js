@@ -15,6 +15,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       setupFiles: ['<rootDir>/__tests__/support/configure-fast-check.ts'],
       testMatch: [`<rootDir>/__tests__/@(${NODE_TEST_DIRECTORIES})/**/*.test.ts`],
       moduleNameMapper,

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { deleteCachedBackup } from '@/services/backup-files';
+
 import { useServices } from './use-services';
 
 /** Returns a function that wipes the device and opens Onboarding. It can be repeated after a failure. */
@@ -9,6 +11,7 @@ export function useDeleteAllData() {
     // Records go last: while the profile exists, the user can reach Settings and retry.
     await notifications.cancelAllReminders();
     await imageFiles.deleteAllImages();
+    deleteCachedBackup();
     await database.clear();
     if (router.canDismiss()) router.dismissAll();
     router.replace('/onboarding');

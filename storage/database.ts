@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
 import { createCollection, type Collection } from './collection';
+import { profileDefinition } from './definitions/profile';
 import { createDocument, type Document } from './document';
 import { KEY_PREFIX, type RecordDefinition, type UnreadableReason } from './record-format';
 import { createTaskQueue } from './task-queue';
@@ -41,8 +42,12 @@ export function createDatabase(storage: KeyValueStorage) {
     /** Removes every record, including unreadable ones, and empties every store. */
     clear: () =>
       enqueueTask(async () => {
-        const keys = await storage.getAllKeys();
-        await storage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+        const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+        // The profile goes last: after an interruption the user still reaches Settings and can repeat this.
+        const isProfileKey = (key: string) => key.startsWith(`${KEY_PREFIX}${profileDefinition.name}:`);
+        for (const batch of [keys.filter((key) => !isProfileKey(key)), keys.filter(isProfileKey)]) {
+          if (batch.length > 0) await storage.multiRemove(batch);
+        }
         resetCallbacks.forEach((reset) => reset());
         unreadableKeyStore.setState({}, true);
       }),

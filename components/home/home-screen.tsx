@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RecentWorkoutsSection } from '@/components/history/recent-workouts-section';
 import { DailyWorkoutSection } from '@/components/library/daily-workout-section';
 import { MealSummarySection } from '@/components/meals/meal-summary-section';
+import { UnsavedWorkoutsNotice } from '@/components/review/unsaved-workouts-notice';
 import { SessionNotices } from '@/components/session/session-notices';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -22,6 +23,7 @@ export function HomeScreen() {
       }
     >
       <SessionNotices />
+      <UnsavedWorkoutsNotice />
       <UnreadableRecordsNotice />
       <DailyWorkoutSection />
       <WorkoutActions />

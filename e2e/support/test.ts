@@ -75,6 +75,10 @@ export async function runDevCommand(page, name) {
   return page.evaluate((name) => globalThis.pizarronDev[name](), name);
 }
 
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
 /** Locates text on the visible screen; screens lower in a stack stay in the DOM. */
 export function getVisibleText(page, text, options) {
   return page.getByText(text, options).filter({ visible: true });

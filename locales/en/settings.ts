@@ -12,6 +12,8 @@ export const settings: typeof source = {
   },
   sound: {
     title: 'Voice and sound',
+    noVoice:
+      'This device has no Spanish voice, so you will hear beeps only. You can install one in its text-to-speech settings.',
     test: 'Test sound',
     error: "The sound couldn't be played.",
   },

@@ -10,6 +10,8 @@ export const settings = {
   },
   sound: {
     title: 'Voz y sonido',
+    noVoice:
+      'Este dispositivo no tiene voz en español, así que solo oirás pitidos. Puedes instalar una en sus ajustes de texto a voz.',
     test: 'Probar sonido',
     error: 'No se pudo reproducir el sonido.',
   },
