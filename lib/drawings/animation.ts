@@ -3,7 +3,7 @@ import { renderPicture, type Picture } from './picture';
 import { getBounds } from './shape-geometry';
 import { compileTimeline, sampleTimeline, type TimelineSample } from './timeline';
 import type { Drawing } from './types';
-import { fitViewBox, getFramedShapes, shiftBounds } from './view-box';
+import { fitViewBox, getFramedShapes, includeGround, shiftBounds } from './view-box';
 
 /** Positions within each segment at which the view box is measured. */
 const MEASURED_PROGRESS = [0, 0.33, 0.67];
@@ -13,7 +13,7 @@ export function createFrameRenderer(drawing: Drawing): (elapsedSec: number) => P
   const { props, travel } = drawing;
   const timeline = compileTimeline(drawing);
   const getSampleBounds = ({ skeleton, cameraX }: TimelineSample) =>
-    shiftBounds(getBounds(getFramedShapes(skeleton, props)), -cameraX);
+    shiftBounds(includeGround(getBounds(getFramedShapes(skeleton, props))), -cameraX);
   const loopViewBox = fitViewBox(
     timeline.segments.flatMap(({ startSec, durationSec }) =>
       MEASURED_PROGRESS.map((progress) =>

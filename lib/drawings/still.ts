@@ -5,10 +5,7 @@ import { renderPicture, type Picture } from './picture';
 import { getBounds } from './shape-geometry';
 import { solveSkeleton } from './skeleton';
 import type { Drawing } from './types';
-import { fitViewBox, getFramedShapes } from './view-box';
-
-/** The ground stays in view below a figure that is no higher than this and is not hanging. */
-const MAXIMUM_JUMP_HEIGHT = 50;
+import { fitViewBox, getFramedShapes, includeGround } from './view-box';
 
 const thumbnailsById = new Map<string, Picture>();
 
@@ -18,8 +15,9 @@ export function renderStill(drawing: Drawing, detail: Detail): Picture {
   const skeleton = solveSkeleton(still, view);
   const silhouetteShapes = silhouette ? getFigureShapes(solveSkeleton(silhouette, view)) : [];
   const bounds = getBounds([...silhouetteShapes, ...getFramedShapes(skeleton, props)]);
-  const showsGround = bounds.bottom < MAXIMUM_JUMP_HEIGHT && !props?.some((prop) => prop.isCroppable);
-  const viewBox = fitViewBox([showsGround ? { ...bounds, bottom: 0 } : bounds]);
+  // A rig, a strap or a wall already locates a figure that is off the ground.
+  const hasBackdrop = props?.some((prop) => prop.isCroppable);
+  const viewBox = fitViewBox([hasBackdrop ? bounds : includeGround(bounds)]);
   return renderPicture(
     [['figureFar', silhouetteShapes], ...getFigureLayers(skeleton, detail, props), getGroundLayer(viewBox)],
     viewBox,
