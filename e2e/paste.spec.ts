@@ -5,6 +5,7 @@ import {
   recordParseRequests,
   routeToFakeApi,
 } from './support/reading';
+import { getButton } from './support/session';
 import {
   expect,
   expectNoSeriousViolations,
@@ -17,8 +18,6 @@ import {
 
 const AMRAP_TEXT = 'AMRAP 12: 10 wall balls, 10 box jumps';
 const FAILURE_MESSAGE = "Couldn't read this workout";
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function readWithFakeApi(page, mode) {
   await routeToFakeApi(page, mode);

@@ -6,7 +6,7 @@ import express, {
   type RequestHandler,
   type Response,
 } from 'express';
-import helmet from 'helmet';
+import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import type { Logger } from 'pino';
 
 import { ApiError } from './api-error';
@@ -45,10 +45,14 @@ function createRequestLogger(logger: Logger): RequestHandler {
   return (_request, response, next) => {
     const startMs = Date.now();
     response.on('close', () => {
-      const { statusCode: status, locals, writableEnded } = response;
-      const fields = { ...locals, durationMs: Date.now() - startMs };
-      if (writableEnded) logger[status >= 500 ? 'warn' : 'info']({ status, ...fields }, 'Request completed');
-      else logger.info(fields, 'Client disconnected');
+      const { kind, error, reason } = response.locals;
+      const durationMs = Date.now() - startMs;
+      if (!response.writableEnded) return logger.info({ kind, durationMs }, 'Client disconnected');
+      const status = response.statusCode;
+      logger[status >= 500 ? 'warn' : 'info'](
+        { status, kind, error, reason, durationMs },
+        'Request completed',
+      );
     });
     next();
   };
@@ -64,7 +68,8 @@ function createDisconnectSignal(response: Response): AbortSignal {
 export function createApp({ settings, logger, readWorkout }: Dependencies): Express {
   const { corsOrigins, rateLimitPerMinute, trustedProxyCount } = settings;
   const app = express().set('trust proxy', trustedProxyCount).disable('etag').disable('x-powered-by');
-  app.use(helmet());
+  // Helmet's other headers apply to HTML documents, which the API never returns.
+  app.use(strictTransportSecurity(), xContentTypeOptions());
   if (corsOrigins.length > 0)
     app.use(cors({ origin: corsOrigins.includes('*') ? '*' : corsOrigins, maxAge: 3600 }));
 
