@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { createWorkout } from '@/lib/workout/create-workout';
-import { applyEdit, areDraftsEqual, type DraftEdit } from '@/lib/workout/edit-draft';
+import { applyEdit, type DraftEdit } from '@/lib/workout/edit-draft';
 import { createEmptyDraft } from '@/lib/workout/empty-draft';
+import { isSameDraft } from '@/lib/workout/same-draft';
 import type { Workout } from '@/lib/workout/schema';
 import { createId } from '@/services/create-id';
 import { workingCopyDefinition } from '@/storage/definitions/working-copy';
@@ -48,13 +49,13 @@ export function useWorkoutEditor(id: string): { editor?: WorkoutEditor; isLoaded
     workout,
     isStored,
     isDirty: copy.record?.isDirty ?? false,
-    isBlank: !isStored && areDraftsEqual(workout, createEmptyDraft(language)),
+    isBlank: !isStored && isSameDraft(workout, createEmptyDraft(language)),
     editWorkout: (edit) =>
       copy.collection.update(id, (currentCopy) => {
         const baseWorkout = currentCopy?.workout ?? workout;
         const draft = applyEdit(baseWorkout, edit, language);
-        if (areDraftsEqual(draft, baseWorkout)) return currentCopy;
-        if (stored.record && areDraftsEqual(draft, stored.record)) return undefined;
+        if (isSameDraft(draft, baseWorkout)) return currentCopy;
+        if (stored.record && isSameDraft(draft, stored.record)) return undefined;
         return { workout: createWorkout(draft, baseWorkout, createId), isDirty: true };
       }),
     saveChanges: () => saveWorkout(database, workout),

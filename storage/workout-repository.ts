@@ -1,4 +1,4 @@
-import { areDraftsEqual } from '@/lib/workout/edit-draft';
+import { isSameDraft } from '@/lib/workout/same-draft';
 import type { Workout } from '@/lib/workout/schema';
 import { createWorkingCopy } from '@/lib/workout/working-copy';
 
@@ -29,7 +29,7 @@ export function openWorkingCopy(database: Database, workout: Workout): Promise<s
       (copy) =>
         sharedId &&
         copy.workout.sharedId === sharedId &&
-        (copy.isDirty || areDraftsEqual(copy.workout, workout)),
+        (copy.isDirty || isSameDraft(copy.workout, workout)),
     );
     const existingWorkout = (await findStoredWorkout(database, sharedId)) ?? reusableCopy?.workout;
     if (existingWorkout) return existingWorkout.id;

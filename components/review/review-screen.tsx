@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DoubleTapGuard } from '@/components/session/double-tap-guard';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { requestConfirmation } from '@/components/ui/confirmation-dialog';
@@ -32,6 +33,7 @@ export function ReviewScreen({ editor }: EditorProps) {
   const { runWrite } = useStorageWrite();
   const [isReordering, setIsReordering] = useState(false);
   const { workout, isStored, isDirty, isBlank } = editor;
+  const [initialWorkout] = useState(workout);
   const { id, parts, coachWarmup } = workout;
   const canReorder = parts.length > 1 || parts.some((part) => part.lines.length > 1);
   const writeEdit = (edit: DraftEdit) => runWrite(() => editor.editWorkout(edit));
@@ -62,7 +64,11 @@ export function ReviewScreen({ editor }: EditorProps) {
         isReordering ? (
           <Button label={t('common:done')} onPress={() => setIsReordering(false)} />
         ) : (
-          <ReviewFooter editor={editor} />
+          <>
+            <ReviewFooter editor={editor} />
+            {/* Start session appears where Done was. Each edit renews the part ids, which restarts the guard. */}
+            {workout !== initialWorkout && <DoubleTapGuard key={parts[0]?.id} />}
+          </>
         )
       }
     >

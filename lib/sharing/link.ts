@@ -16,3 +16,8 @@ export function createShareLink(draft: WorkoutDraft, origin: string): string | u
     : new URL(`/w#${payload}`, origin).href;
   return link.length <= MAX_LINK_LENGTH ? link : undefined;
 }
+
+/** Returns the payload of the first share link in `text`, such as a pasted message. */
+export function findSharePayload(text: string): string | undefined {
+  return /\/w(?:#|\?payload=)([\w-]{32,})/.exec(text)?.[1];
+}

@@ -18,11 +18,6 @@ export function applyEdit(draft: WorkoutDraft, edit: DraftEdit, language: Langua
   return workoutDraftSchema.parse({ ...editedDraft, title });
 }
 
-/** Compares content only: the schema strips ids and fixes the key order. */
-export function areDraftsEqual(first: WorkoutDraft, second: WorkoutDraft): boolean {
-  return JSON.stringify(workoutDraftSchema.parse(first)) === JSON.stringify(workoutDraftSchema.parse(second));
-}
-
 /** Returns a copy of `items` with the item at `index` moved by `offset`, within the bounds of the array. */
 export function moveItem<Item>(items: readonly Item[], index: number, offset: MoveOffset): Item[] {
   return items

@@ -1,4 +1,5 @@
 import type { Language, LocalizedText } from '@/lib/text/language';
+import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
 import { formatDuration } from '@/lib/units/duration';
 
 import { formatLineName } from './format-line';
@@ -59,11 +60,12 @@ export function formatPartSettings(
   language: Language,
 ): string {
   const terms = TERMS[language];
+  const defaults = format === 'tabata' ? TABATA_DEFAULTS : undefined;
   const {
     timeCapSec,
-    rounds,
-    workSec,
-    restSec,
+    rounds = defaults?.rounds,
+    workSec = defaults?.workSec,
+    restSec = defaults?.restSec,
     repScheme,
     repIncrement,
     repeatCount = 1,

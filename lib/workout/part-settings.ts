@@ -1,3 +1,5 @@
+import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
+
 import { WORKOUT_LIMITS, type PartDraft, type PartSettings, type WorkoutFormat } from './schema';
 
 export type SettingName = keyof PartSettings;
@@ -40,7 +42,7 @@ function convertTiming(settings: PartSettings, format: WorkoutFormat): PartSetti
     case 'emom':
       return { rounds: Math.min(Math.ceil(durationSec / 60), WORKOUT_LIMITS.rounds), workSec: 60 };
     case 'tabata':
-      return { rounds: 8, workSec: 20, restSec: 10 };
+      return TABATA_DEFAULTS;
     case 'intervals':
       return { rounds: settings.rounds ?? setCount, workSec: workSec ?? 40, restSec: restSec ?? 20 };
     case 'strength':

@@ -1,6 +1,7 @@
 import { buildPart, buildWorkout } from '@/__tests__/support/workouts';
 import { detailsFormSchema, getDetailsFormInput } from '@/lib/workout/details-form';
-import { applyEdit, areDraftsEqual, editPart, moveItem } from '@/lib/workout/edit-draft';
+import { applyEdit, editPart, moveItem } from '@/lib/workout/edit-draft';
+import { isSameDraft } from '@/lib/workout/same-draft';
 
 const DERIVED_DRAFT = { title: 'For Time: Thruster, Pull-up', parts: [buildPart()] };
 const changeToAmrap = editPart(0, () => ({ format: 'amrap' }));
@@ -22,8 +23,8 @@ test('a typed title stays until it is cleared', () => {
 });
 
 test('equality ignores ids and undefined fields', () => {
-  expect(areDraftsEqual(buildWorkout(), buildWorkout({ coachWarmup: undefined }))).toBe(true);
-  expect(areDraftsEqual(buildWorkout(), changeToAmrap(buildWorkout()))).toBe(false);
+  expect(isSameDraft(buildWorkout(), buildWorkout({ coachWarmup: undefined }))).toBe(true);
+  expect(isSameDraft(buildWorkout(), changeToAmrap(buildWorkout()))).toBe(false);
 });
 
 test.each([

@@ -10,7 +10,7 @@ test.each([
   ['amrap', { timeCapSec: 240, repeatCount: 3, repeatRestSec: 120 }, '4:00 · 3 blocks · 2:00 between blocks'],
   ['emom', { rounds: 5, workSec: 180 }, '15:00 · every 3:00'],
   ['emom', { workSec: 60, repIncrement: 1 }, '+1 per round · every 1:00 · until failure'],
-  ['tabata', { rounds: 8, workSec: 20, restSec: 10 }, '8 rounds · work 0:20 · rest 0:10'],
+  ['tabata', {}, '8 rounds · work 0:20 · rest 0:10'],
   ['strength', { rounds: 5 }, '5 sets'],
 ])('%s with %j is formatted as "%s"', (format, settings, expected) => {
   expect(formatPartSettings({ format, settings }, 'en')).toBe(expected);
