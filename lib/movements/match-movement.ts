@@ -116,7 +116,8 @@ function matchMisspelledWords(words: readonly string[]): MovementMatch | undefin
   const minLength = MIN_CORRECTABLE_LENGTH[words.length === 1 ? 'alone' : 'inPhrase'];
   const isCorrectable = unknownWord.length >= minLength && !nearMissWords.has(getStem(unknownWord));
   if (!isCorrectable || unknownWords.length > MAX_MISSPELLING_COUNT) return undefined;
-  return suggestSpellings(unknownWord)
+  return [unknownWord, unknownWord.replace(/s$/, '')]
+    .flatMap(suggestSpellings)
     .map((suggestion) =>
       matchMisspelledWords(words.map((word) => (word === unknownWord ? suggestion : word))),
     )

@@ -13,12 +13,15 @@ function isMisspelling(word: string, candidate: string): boolean {
 
 /**
  * Returns a function that lists the entries of `vocabulary` with a word's initial that are one edit or one
- * transposition away from it (two edits for a long word).
+ * transposition away from it (two edits for a long word), nearest first.
  */
 export function createSpellingSuggester(vocabulary: Iterable<string>): (word: string) => string[] {
   const wordsByInitial = new Map<string, string[]>();
   for (const word of new Set(vocabulary)) {
     wordsByInitial.set(word.charAt(0), [...(wordsByInitial.get(word.charAt(0)) ?? []), word]);
   }
-  return (word) => wordsByInitial.get(word.charAt(0))?.filter((entry) => isMisspelling(word, entry)) ?? [];
+  return (word) =>
+    (wordsByInitial.get(word.charAt(0)) ?? [])
+      .filter((entry) => isMisspelling(word, entry))
+      .sort((first, second) => distance(word, first) - distance(word, second));
 }

@@ -7,7 +7,9 @@ import { collectBlocks } from './assembly/collect-blocks';
 import { isPlausibleWorkout } from './assembly/plausibility';
 import { extractUntimedSections } from './assembly/sections';
 import { findWrittenTitle } from './assembly/written-title';
+import { expandBenchmark } from './benchmarks';
 import { cleanText } from './clean-text';
+import { demoteComments } from './statements/commentary';
 import { parseLine } from './statements/parse-line';
 import { isMeasure, type SourceLine } from './tokenizer/token';
 import { tokenizeLine } from './tokenizer/tokenize';
@@ -24,8 +26,8 @@ const limitLength = (text: string) => text.slice(0, WORKOUT_LIMITS.textLength);
 
 /** Reads a coach's text into a valid draft; returns undefined when `text` holds no workout. */
 export function parseWorkoutText(text: string, language: Language): ParsedWorkout | undefined {
-  const lines = cleanText(text).map(tokenizeLine);
-  const { training, coachWarmup } = extractUntimedSections(lines.flatMap(parseLine));
+  const { lines, title } = expandBenchmark(cleanText(text).map(tokenizeLine), language);
+  const { training, coachWarmup } = extractUntimedSections(demoteComments(lines.map(parseLine)));
   const blocks = collectBlocks(training);
   const parts = assembleParts(blocks);
   if (!isPlausibleWorkout(parts, blocks, lines)) return undefined;
@@ -35,7 +37,7 @@ export function parseWorkoutText(text: string, language: Language): ParsedWorkou
     part.lines.some((line) => line.lineType !== 'rest' && !line.movementId),
   );
   const draft: WorkoutDraft = {
-    title: resolveTitle(findWrittenTitle(training, blocks), parts, language),
+    title: resolveTitle(title ?? findWrittenTitle(training, blocks), parts, language),
     parts,
     ...(unparsedLines.length > 0 && { unparsedLines }),
     ...(coachWarmup && { coachWarmup: limitLength(coachWarmup) }),

@@ -21,6 +21,9 @@ export const WORD_SYNONYMS: Record<string, string> = {
   lunge: 'desplante, zancada, estocada',
   deadlift: 'dl',
   power: 'pwr',
+  snatch: 'sn',
+  clean: 'cl, cln',
+  bike: 'bici, bicicleta',
   over: 'sobre',
   up: 'ups',
   'pull up': 'dominada',
@@ -29,15 +32,20 @@ export const WORD_SYNONYMS: Record<string, string> = {
 };
 
 /** Words that say how to perform a movement without making it another one. */
-export const STYLE_WORDS = `alternating, alternate, alt, alternado, alternada, alterno, alterna, alternando, unbroken,
-  ub, tng, touch, go, heavy, light, moderate, easy, hard, fast, slow, pesado, pesada, ligero, ligera, moderado,
-  moderada, suave, fuerte, rapido, rapida, lento, lenta, explosive, explosivo, explosiva, tempo, pause, paused,
-  kipping, butterfly, deficit, unilateral, russian, ruso, american, americano, forward, free, freestanding, elbow,
-  forearm, abmat, bodyweight, erg, machine, maquina, completo, completa, regular, normal, full`;
+export const STYLE_WORDS = `alternating, alternate, alt, alternado, alternada, alterno, alterna, alternando,
+  unbroken, ub, tng, touch, go, heavy, light, moderate, easy, hard, fast, slow, pesado, pesada, ligero,
+  ligera, moderado, moderada, suave, fuerte, rapido, rapida, lento, lenta, explosive, explosivo, explosiva,
+  tempo, pause, paused, kipping, butterfly, deficit, unilateral, russian, ruso, american, americano,
+  forward, free, freestanding, elbow, forearm, abmat, bodyweight, erg, machine, maquina, completo, completa,
+  regular, normal, full, sincronizado, sincronizada, synchronized, synchro, sincro, sync, controlado,
+  controlada, controlled, profundo, profunda, deep, high, low, alto, continuo, continuous, steady, juntos,
+  together, compartido, compartida, shared, tranqui, pausado, pausada, kip, mariposa, stationary, static,
+  estatico, estatica, standing, standard`;
 
 /** Words that select a variant; a name falls back to the base movement when the catalog lacks the variant. */
-export const VARIANT_WORDS = `single, double, dual, doble, one, two, 1, arm, hand, lateral, strict, weighted, peso,
-  goblet`;
+export const VARIANT_WORDS = `single, double, dual, doble, one, two, 1, arm, hand, lateral, strict,
+  weighted, peso, goblet, over, target, facing, plate, disco, medicine, ball, balon, seated, banded, liga,
+  bearhug, hanging, vest, chaleco`;
 
 /** Canonical words for the implement that carries the load. */
 export const IMPLEMENT_WORDS = 'dumbbell, kettlebell, barbell, barra, sandbag';

@@ -1,7 +1,7 @@
 import { WORKOUT_LIMITS, type PartDraft } from '@/lib/workout/schema';
 
 import { isProse } from '../statements/items';
-import { hasStructure } from '../statements/statement';
+import { getSourceLine, hasStructure } from '../statements/statement';
 import { flagTokens, includesTag } from '../tokenizer/token';
 import { applyDirective, hasOwnSets, type Block } from './block';
 import { buildBlockLines } from './block-lines';
@@ -9,6 +9,8 @@ import { buildPart, isRepeated, type BuiltBlock } from './build-part';
 import { applyFooters } from './footers';
 import { inferFormat } from './infer-format';
 import { findNamedImplement } from './loads';
+
+const MIN_REST_BETWEEN_TABATAS_SEC = 30;
 
 /** Turns the movements that are named above their format, as in "Burpees / Sit-ups / 21-15-9", into entries. */
 function promoteCaptions(block: Block): void {
@@ -68,6 +70,29 @@ function removeEmptyBlocks(blocks: readonly Block[]): Block[] {
   return keptBlocks;
 }
 
+/** Gives each movement its own Tabata when the text speaks of several, or rests between them. */
+function splitTabatas(block: Block): Block[] {
+  const { values, entries, directives } = block;
+  if (values.format !== 'tabata' || (values.rounds ?? 8) !== 8) return [block];
+  const isPlural = directives.some((directive) =>
+    /tabatas|each|cada uno|c\/u/i.test(getSourceLine(directive)?.text ?? ''),
+  );
+  const rests = entries.filter(
+    (entry) => entry.kind === 'rest' && (entry.durationSec ?? 0) >= MIN_REST_BETWEEN_TABATAS_SEC,
+  );
+  if (!isPlural && rests.length === 0) return [block];
+  const notes = [...block.notes, ...rests.map(({ tokens }) => ({ kind: 'note' as const, tokens }))];
+  return entries
+    .filter((entry) => entry.kind === 'item')
+    .map((item, index) => ({
+      ...block,
+      values: { ...values },
+      entries: [item],
+      slotCount: 0,
+      notes: index === 0 ? notes : [],
+    }));
+}
+
 const isRoundsFormat = ({ format }: BuiltBlock) => format === 'forTime' || format === 'hyrox';
 const hasOnlyLineType = ({ lines }: BuiltBlock, lineType: string) =>
   lines.every(({ line }) => line.lineType === lineType);
@@ -88,7 +113,7 @@ function continuesPart(lead: BuiltBlock, previous: BuiltBlock, next: BuiltBlock)
 
 /** Builds the parts of a workout from its blocks. `isHyrox` is true when the text's heading names Hyrox. */
 export function assembleParts(allBlocks: readonly Block[]): PartDraft[] {
-  const blocks = removeEmptyBlocks(allBlocks);
+  const blocks = removeEmptyBlocks(allBlocks).flatMap(splitTabatas);
   const groups: { lead: BuiltBlock; members: BuiltBlock[] }[] = [];
   let sectionLines: BuiltBlock['lines'] = [];
   let isHyrox = false;
@@ -107,6 +132,15 @@ export function assembleParts(allBlocks: readonly Block[]): PartDraft[] {
     if (built.format === 'strength') sectionLines = [];
     const group = groups.at(-1);
     const previous = group?.members.at(-1);
+    // Rounds above a series of AMRAPs repeat the whole series, which parts cannot express.
+    if (
+      previous?.format === 'amrap' &&
+      previous.block.values.rounds &&
+      built.format === 'amrap' &&
+      block.boundary === 'none'
+    ) {
+      for (const { tokens, values } of previous.block.directives) if (values.rounds) flagTokens(tokens);
+    }
     if (!group || !previous || !continuesPart(group.lead, previous, built))
       return void groups.push({ lead: built, members: [built] });
     group.members.push(built);

@@ -79,7 +79,9 @@ function hoistRepetition({ values, hints }: Block, lines: readonly SourcedLine[]
   const schemeLines = workLines.filter(({ line }) => line.repScheme);
   const scheme = schemeLines[0]?.line.repScheme;
   const isShared = workLines.every(({ line }) =>
-    line.repScheme ? String(line.repScheme) === String(scheme) : !hasLineQuantity(line),
+    line.repScheme
+      ? String(line.repScheme) === String(scheme)
+      : !hasLineQuantity(line) || schemeLines[0] === workLines[0],
   );
   if (scheme && isShared && !values.repScheme) {
     values.repScheme = scheme;

@@ -29,6 +29,7 @@ const NOTE_TAGS: Tag[] = [
   'movement',
   'alternate',
   'zone',
+  'pace',
   'tempo',
   'pause',
   'bodyweight',
@@ -150,6 +151,9 @@ function getLineNote(
 /** Builds the line of `item`, with its set count as `groupRoundCount`. The values are not yet validated. */
 export function buildLine(item: Item, hasSharedQuantity: boolean): LineDraft {
   const { name, tokens } = item;
+  const nameIndex = name ? tokens.indexOf(name) : -1;
+  // In "10 clock lunges", the word of prose may be part of the name.
+  if (hasTag(tokens[nameIndex - 1], 'filler') && hasTag(tokens[nameIndex - 2], 'count')) flagTokens(tokens);
   const movement = resolveMovement(item);
   const implement = findNamedImplement(tokens) ?? findImplement(movement);
   const { groups, notedTokens, implementCount } = readMeasures(item, {

@@ -18,6 +18,9 @@ function placeHeading(list: BlockList, { tokens, role, durationSec }: Heading): 
   const { section, entries, captions, values } = list.block;
   const hasContent =
     entries.length > 0 ||
+    (list.block.directives.length > 0 &&
+      list.block.boundary !== 'heading' &&
+      list.block.boundary !== 'paragraph') ||
     (captions.some(({ name }) => name?.movement) && (list.block.isClosed || hasStructure(values)));
   if (hasContent) return list.openBlock('heading', { label, role, durationSec });
   // Consecutive headings, such as "A) Fuerza", describe one section.
@@ -26,7 +29,7 @@ function placeHeading(list: BlockList, { tokens, role, durationSec }: Heading): 
   list.block.isClosed = false;
   list.block.section = isSameSection
     ? {
-        label: [section.label, label].filter(Boolean).slice(-2).join(' · ').slice(-60),
+        label: [...new Set([...section.label.split(' · '), label])].filter(Boolean).slice(0, 2).join(' · '),
         role:
           role === 'plain' || (section.role === 'strength' && list.headingLine === tokens[0]?.line)
             ? section.role
@@ -68,6 +71,12 @@ function placeDirective(list: BlockList, directive: Directive, endsLine: boolean
     if (isNested) list.openBlock('none');
     else if (
       isNewStructure &&
+      hasConflict(values, directive.values) &&
+      getSourceLine(list.block.directives.at(-1)) !== line
+    )
+      list.openBlock('paragraph');
+    else if (
+      isNewStructure &&
       endsLine &&
       getSourceLine(captions.at(-1)) === line &&
       captions.at(-1)?.name?.movement
@@ -99,6 +108,7 @@ function placeRest(list: BlockList, rest: Rest): void {
   const { block } = list;
   const { tokens, durationSec } = rest;
   const previousBlock = list.blocks.at(-2);
+  block.isClosed ||= block.entries.length > 0 && rest.scope !== undefined;
   if (block.entries.length > 0 || block.slotCount > 0) list.addEntry(rest);
   else if (durationSec === undefined) block.notes.push({ kind: 'note', tokens });
   else if (previousBlock && block.boundary === 'transition' && block.directives.length === 0)
@@ -114,6 +124,7 @@ function placeNote(list: BlockList, note: Statement): void {
     (lastEntry.comments ??= []).push(note);
   } else {
     list.block.notes.push(note);
+    list.block.isClosed ||= lastEntry !== undefined && !isOnItemLine && hasTag(opener, 'remark', 'level');
   }
 }
 
@@ -159,7 +170,8 @@ export function collectBlocks(statements: readonly Statement[]): Block[] {
           lineEndings.has(statement) ? undefined : getSourceLine(statement),
         );
       case 'transition':
-        if (block.entries.length > 0) list.openBlock('transition');
+        if (block.entries.some(({ lineType }) => lineType !== 'buyIn')) list.openBlock('transition');
+        else if (block.entries.length > 0) list.setLineType(undefined, undefined);
         return;
       case 'blank':
         block.isClosed =

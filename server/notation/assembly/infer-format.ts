@@ -7,6 +7,7 @@ import type { SourcedLine } from './footers';
 import { findImplement } from './loads';
 
 const MAX_STRENGTH_REPS = 12;
+const MAX_HEAVY_REPS = 5;
 
 /** Returns the block's format as written, or else the one that its lines and its section imply. */
 export function inferFormat(
@@ -32,6 +33,8 @@ export function inferFormat(
   if (rounds && hints.has('intervals')) return 'intervals';
   if (isStrengthSection || isMaxLift || hints.has('ownSets')) return 'strength';
   if (isLifting && workLines.every((line) => line.loadPercent ?? line.setPrescriptions)) return 'strength';
+  const isHeavy = isLifting && workLines.every(({ reps }) => reps && reps <= MAX_HEAVY_REPS);
+  if (isHeavy && !totalSec && (isOneMovement || !rounds)) return 'strength';
   if (repScheme && workLines.length === 1) {
     const isEqualSets = new Set(repScheme).size === 1;
     if (isEqualSets || ((isLifting || !movements[0]) && Math.max(...repScheme) <= MAX_STRENGTH_REPS))

@@ -2,7 +2,15 @@ import type { Movement } from '@/lib/movements/types';
 import type { LineDraft } from '@/lib/workout/schema';
 
 import { isQuantity, type Item } from '../statements/statement';
-import { flagTokens, getValue, hasTag, isMeasure, type Token } from '../tokenizer/token';
+import {
+  flagTokens,
+  getText,
+  getValue,
+  hasTag,
+  includesTag,
+  isMeasure,
+  type Token,
+} from '../tokenizer/token';
 import type { Implement } from '../vocabulary/implements';
 import { UNITS } from '../vocabulary/units';
 import { findCustomaryUnit, isBoxHeight } from './loads';
@@ -53,14 +61,19 @@ export function assignRoles(
   const quantityCount = tokens.filter(
     (token) => isQuantity(token) && !hasTag(token, 'times', 'max') && !isHeight(token, movement),
   ).length;
+  const hasPace = includesTag(tokens, 'at', 'pace');
   let hasQuantity = tokens.some((token) => token.tag === 'max');
 
   const getRole = (token: Token, index: number): Role => {
     const previous = tokens[index - 1];
-    const next = tokens[hasTag(tokens[index + 1], 'at', 'link', 'open') ? index + 2 : index + 1];
+    const next = tokens[hasTag(tokens[index + 1], 'at', 'link', 'open', 'x') ? index + 2 : index + 1];
     const isLeading = index < nameIndex;
     const isImplementCount = getValue(token) <= MAX_IMPLEMENT_COUNT && implement?.equipment !== 'barbell';
-    if (isHeight(token, movement)) return 'note';
+    const isPace =
+      isEnduranceMovement(movement?.id) &&
+      hasQuantity &&
+      (hasTag(token, 'percent', 'pair') || (hasPace && !hasTag(token, 'sets', 'times', 'load')));
+    if (isPace || isHeight(token, movement)) return 'note';
     switch (token.tag) {
       case 'load':
       case 'percent':
@@ -98,6 +111,8 @@ export function assignRoles(
         // "50s/35s" is a pair of dumbbells.
         return implement && hasQuantity ? 'load' : 'quantity';
       case 'time':
+        if (implement?.equipment === 'dumbbells' && hasQuantity && /\ds$/i.test(getText([token])))
+          return 'load';
         return token.unit === UNITS.doublePrime &&
           isOnBox &&
           (quantityCount > 1 || (hasSharedQuantity && !isLeading))

@@ -1,8 +1,17 @@
+import { findMovement } from '@/lib/movements/catalog';
 import { WORKOUT_LIMITS } from '@/lib/workout/schema';
 
 import { isPercentBasis, isProse } from '../statements/items';
 import { getSourceLine, hasQuantity, hasStructure, type Item, type Statement } from '../statements/statement';
-import { consumeTokens, flagTokens, getValue, hasTag, includesTag, isMeasure } from '../tokenizer/token';
+import {
+  consumeTokens,
+  createToken,
+  flagTokens,
+  getValue,
+  hasTag,
+  includesTag,
+  isMeasure,
+} from '../tokenizer/token';
 import { hasOwnSets, type Block } from './block';
 import type { BlockList } from './block-list';
 import { findImplement } from './loads';
@@ -24,21 +33,46 @@ function isOnPrescriptionLine({ directives, entries }: Block, item: Item): boole
   );
 }
 
+function isSentence(item: Item): boolean {
+  const wordCount = item.name?.key.split(' ').length ?? 0;
+  const ending = item.name?.line.tokens.at(-1)?.key;
+  return isProse(item) || ending === '!' || wordCount > (ending === '.' ? 2 : MAX_UNKNOWN_NAME_WORD_COUNT);
+}
+
 const addText = (block: Block, { tokens }: Item) => void block.notes.push({ kind: 'text', tokens });
 
+/** Reads a distance without a movement, such as "8 x 400 m", as a run for the athlete to confirm. */
+function placeImpliedRun(list: BlockList, { tokens }: Item): boolean {
+  const distance = tokens[hasTag(tokens[0], 'sets') ? 1 : 0];
+  if (distance?.tag !== 'distance') return false;
+  const name = {
+    ...createToken('movement', '', distance.line, distance.start, distance.end),
+    movement: findMovement('run'),
+  };
+  flagTokens(tokens);
+  list.addEntry({ kind: 'item', name, tokens: [...tokens, name] });
+  return true;
+}
+
 /** Adds measures without a movement, such as "5x3 @ 80%", to the movement above them. */
-function placeMeasures(list: BlockList, item: Item): void {
+function placeMeasures(list: BlockList, item: Item, next: Statement | undefined): void {
   if (!hasQuantity(item) || hasTag(getSourceLine(item)?.tokens[0], 'gender', 'rx')) {
     list.block.footers.push(item);
     list.block.isClosed ||= list.block.entries.length > 0;
     return;
   }
-  if (list.block.entries.length === 0) list.promoteCaptions();
+  const addsSets = includesTag(item.tokens, 'sets', 'percent', 'load');
+  const { entries, captions, isClosed } = list.block;
+  const hasMovementAbove = entries.length > 0 ? !isClosed : captions.some(({ name }) => name?.movement);
+  // "5x5 @ 80%" above "Back squat".
+  if (!hasMovementAbove && next?.kind === 'item' && next.name?.movement && !hasQuantity(next)) {
+    return void next.tokens.unshift(...item.tokens);
+  }
+  if (entries.length === 0 && (addsSets || hasMovementAbove)) list.promoteCaptions();
   const previousBlock = list.block.boundary === 'transition' ? list.blocks.at(-2) : undefined;
   const target = findLastItem(list.block) ?? (previousBlock && findLastItem(previousBlock));
-  const addsSets = includesTag(item.tokens, 'sets', 'percent', 'load');
   if (target && (addsSets || !hasQuantity(target))) target.tokens.push(...item.tokens);
-  else addText(list.block, item);
+  else if (!placeImpliedRun(list, item)) addText(list.block, item);
 }
 
 /** Places a name without a quantity: a caption, a line under a rep scheme or a timer, or a remark. */
@@ -47,10 +81,9 @@ function placeName(list: BlockList, item: Item, next: Statement | undefined): vo
   const { entries, values, slotCount } = block;
   const { name, tokens } = item;
   const hasMeasure = tokens.some(isMeasure);
-  const isExclamation = name?.line.tokens.at(-1)?.key === '!';
-  const isSentence =
-    isProse(item) || isExclamation || (name?.key.split(' ').length ?? 0) > MAX_UNKNOWN_NAME_WORD_COUNT;
-  if (!name?.movement && isSentence) return addText(block, item);
+  const followsCaption =
+    entries.length === 0 && slotCount === 0 && block.captions.some((caption) => caption.name?.movement);
+  if (!name?.movement && (isSentence(item) || followsCaption)) return addText(block, item);
   if (hasMovement(block, item) && hasMeasure) return void block.footers.push(item);
 
   const lastItem = findLastItem(block);
@@ -112,12 +145,17 @@ function isTimedCaption({ tokens, name }: Item, block: Block, next: Statement | 
   );
 }
 
+const isJoinedByPlus = ({ tokens: [first] }: Item) =>
+  first?.line.text.slice(Math.max(0, first.start - 2), first.start).includes('+');
+
 function startsNewBlock(block: Block, item: Item): boolean {
   const lastItem = findLastItem(block);
   if (!lastItem || (block.hints.has('superset') && !block.isClosed)) return false;
   if (!hasOwnSets(item))
     return (
-      hasOwnSets(lastItem) && !hasStructure(block.values) && getSourceLine(lastItem) !== getSourceLine(item)
+      hasOwnSets(lastItem) &&
+      !hasStructure(block.values) &&
+      (!isJoinedByPlus(item) || includesTag(item.tokens, 'scheme'))
     );
   return (
     block.isClosed ||
@@ -133,7 +171,7 @@ export function placeItem(list: BlockList, item: Item, next: Statement | undefin
   if (block.entries.length >= WORKOUT_LIMITS.lineCount) return flagTokens(tokens);
   const lastItem = findLastItem(block);
   const isReference = name && isPercentBasis(name, tokens) && (lastItem ?? block.captions.at(-1));
-  if (!name || isReference) return placeMeasures(list, item);
+  if (!name || isReference) return placeMeasures(list, item, next);
   if (!hasQuantity(item)) return placeName(list, item, next);
 
   if (isTimedCaption(item, block, next)) {

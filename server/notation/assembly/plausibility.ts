@@ -5,6 +5,13 @@ import { includesTag, type SourceLine } from '../tokenizer/token';
 import type { Block } from './block';
 import { hasLineQuantity } from './block-lines';
 
+function hasTiming({ format, settings }: PartDraft): boolean {
+  const { rounds, repScheme, workSec, timeCapSec } = settings;
+  return (
+    format === 'strength' || Boolean(rounds ?? repScheme ?? workSec ?? (format === 'amrap' && timeCapSec))
+  );
+}
+
 /** Tells a workout from a text that only mentions movements and numbers, such as an order or a leaderboard. */
 export function isPlausibleWorkout(
   parts: readonly PartDraft[],
@@ -13,29 +20,27 @@ export function isPlausibleWorkout(
 ): boolean {
   const lines = parts.flatMap((part) => part.lines).filter((line) => line.lineType !== 'rest');
   const knownLines = lines.filter((line) => line.movementId);
+  const items = blocks.flatMap(({ entries }) => entries).filter((entry) => entry.kind === 'item');
   const hasFormat = blocks.some(
     ({ values, entries }) => entries.length > 0 && (values.format ?? values.workSec),
   );
-  const hasSettings = parts.some(
-    ({ format, settings }) => format === 'strength' || Object.keys(settings).length > 0,
-  );
   const isOffTopic = sourceLines.some(({ tokens }) => includesTag(tokens, 'offTopic'));
+  const isAllFlagged = items.every(({ tokens }) => tokens[0]?.line.isFlagged);
+  if (lines.length === 0 || (isOffTopic && (isAllFlagged || knownLines.length === 0))) return false;
 
   if (knownLines.length === 0) {
-    const isCircuit = lines.length > 1 && parts.some(({ settings }) => settings.rounds);
-    const isLift = lines.some((line) => line.loadKg ?? line.loadPercent);
-    return (
-      !isOffTopic &&
-      hasSettings &&
-      lines.length > 0 &&
-      (hasFormat || isLift || (isCircuit && lines.every((line) => line.reps)))
-    );
+    const isCircuit = lines.length > 1 && lines.every((line) => line.reps);
+    const hasTrainingUnit = lines.some((line) => line.loadKg ?? line.loadPercent ?? line.distanceM);
+    return parts.some(hasTiming) ? hasFormat || hasTrainingUnit || isCircuit : hasFormat && isCircuit;
   }
-  if (hasSettings || (hasFormat && knownLines.some(hasLineQuantity))) return true;
-  const isSingleSentence =
+  const measuredCount = knownLines.filter(hasLineQuantity).length;
+  const isUnderHeading = blocks.some(({ section }) => section.role === 'conditioning') && !isOffTopic;
+  if (parts.some(hasTiming) || (measuredCount > 0 && (hasFormat || isUnderHeading))) return true;
+
+  const isConversation =
     lines.length === 1 &&
     !lines[0]?.distanceM &&
-    blocks.some(({ entries }) => entries.some((entry) => entry.kind === 'item' && isProse(entry))) &&
+    items.some(isProse) &&
     blocks.some(({ notes }) => notes.length > 0);
-  return !isOffTopic && !isSingleSentence && knownLines.filter(hasLineQuantity).length * 2 > lines.length;
+  return !isOffTopic && !isConversation && !isAllFlagged && measuredCount * 2 > lines.length;
 }

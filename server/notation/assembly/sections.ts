@@ -1,9 +1,9 @@
 import { getSourceLine, hasStructure, type Heading, type Statement } from '../statements/statement';
-import { consumeTokens, includesTag, type Token } from '../tokenizer/token';
+import { consumeTokens, includesTag, type SourceLine } from '../tokenizer/token';
 
 /** Returns the source text that `statements` span, one entry per line. */
 export function listSpannedText(statements: readonly Statement[]): string[] {
-  const spans = new Map<Token['line'], { start: number; end: number }>();
+  const spans = new Map<SourceLine, { start: number; end: number }>();
   for (const { line, start, end } of statements.flatMap(({ tokens }) => tokens)) {
     const span = spans.get(line) ?? { start, end };
     spans.set(line, { start: Math.min(span.start, start), end: Math.max(span.end, end) });
@@ -12,20 +12,20 @@ export function listSpannedText(statements: readonly Statement[]): string[] {
 }
 
 /** Returns whether `statement` starts training that no warm-up or cool-down would hold without a heading. */
-function startsTraining(statement: Statement, previous: Statement | undefined): boolean {
+function startsTraining(statement: Statement): boolean {
   if (statement.kind === 'item') {
     return (
       includesTag(statement.tokens, 'sets', 'repMax') && statement.name?.movement?.equipment[0] === 'barbell'
     );
   }
-  return statement.kind === 'directive' && hasStructure(statement.values) && previous?.kind !== 'transition';
+  return statement.kind === 'directive' && hasStructure(statement.values);
 }
 
 /** Returns the index after the warm-up, cool-down or other level whose `heading` is at `startIndex`. */
 function findSectionEnd(statements: readonly Statement[], startIndex: number, heading: Heading): number {
   let trainingIndex: number | undefined;
   let hasContent = false;
-  let hasItem = false;
+  let lastItemLine: SourceLine | undefined;
   for (let index = startIndex + 1, statement; (statement = statements[index]); index++) {
     const isOnHeadingLine = getSourceLine(statement) === getSourceLine(heading);
     const isNextPart =
@@ -37,15 +37,15 @@ function findSectionEnd(statements: readonly Statement[], startIndex: number, he
       return trainingStatement?.kind === 'item' ? (trainingIndex ?? index) : index;
     }
     if (
-      (hasItem || (hasContent && statement.kind === 'item')) &&
-      heading.role !== 'otherLevel' &&
-      startsTraining(statement, statements[index - 1])
+      (lastItemLine || (hasContent && statement.kind === 'item')) &&
+      heading.role !== 'aside' &&
+      startsTraining(statement)
     ) {
       // A section that is written on its heading's line ends with that line.
-      if (getSourceLine(statements[index - 1]) === getSourceLine(heading)) return index;
+      if (lastItemLine === getSourceLine(heading)) return index;
       trainingIndex ??= index;
     }
-    hasItem ||= statement.kind === 'item';
+    if (statement.kind === 'item') lastItemLine = getSourceLine(statement);
     hasContent ||= statement.kind !== 'blank' && (!isOnHeadingLine || statement.kind !== 'text');
   }
   return trainingIndex ?? statements.length;
@@ -59,7 +59,7 @@ export function extractUntimedSections(statements: readonly Statement[]) {
   const training: Statement[] = [];
   const warmup: Statement[] = [];
   for (let index = 0, statement; (statement = statements[index]);) {
-    if (statement.kind !== 'heading' || !['warmup', 'cooldown', 'otherLevel'].includes(statement.role)) {
+    if (statement.kind !== 'heading' || !['warmup', 'cooldown', 'aside'].includes(statement.role)) {
       training.push(statement);
       index++;
       continue;

@@ -1,7 +1,7 @@
 import type { LineDraft, PartSettings, WorkoutFormat } from '@/lib/workout/schema';
 
 import type { DirectiveValues } from '../statements/statement';
-import { consumeTokens, flagTokens, includesTag } from '../tokenizer/token';
+import { consumeTokens, flagTokens, getValue, includesTag } from '../tokenizer/token';
 import { listValueNames, type Block } from './block';
 import { hasLineQuantity } from './block-lines';
 import type { SourcedLine } from './footers';
@@ -66,15 +66,16 @@ const resolveAmrap: TimingResolver = ({ values, section }, lines) => {
   };
 };
 
-const resolveEmom: TimingResolver = ({ values, section, slotCount, hints }, lines) => {
+const resolveEmom: TimingResolver = ({ values, section, slotCount, hints, notes }, lines) => {
   const { intervalSec, rounds: cycleCount, repScheme, timeCapSec } = values;
   const workSec = intervalSec ?? EMOM_INTERVAL_SEC;
   const usedNames: Timing['usedNames'] = ['intervalSec', 'rounds', 'totalSec'];
   if (hints.has('deathBy')) {
-    return {
-      settings: { workSec, timeCapSec, repIncrement: lines[0]?.reps ?? 1 },
-      usedNames: ['intervalSec', 'timeCapSec'],
-    };
+    // The reps of the first interval are also the increment; the rest of the text only explains the rule.
+    const repIncrement = values.repIncrement ?? lines[0]?.reps ?? 1;
+    for (const line of lines) if (line.reps === repIncrement) line.reps = undefined;
+    for (const { tokens } of notes) consumeTokens(tokens);
+    return { settings: { workSec, timeCapSec, repIncrement }, usedNames: ['intervalSec', 'timeCapSec'] };
   }
   const totalSec = values.totalSec ?? (cycleCount ? undefined : section.durationSec);
   if (totalSec) {
@@ -102,8 +103,13 @@ function resolveWorkRest(
   lines: LineDraft[],
   defaults?: typeof TABATA,
 ): Timing {
+  // In "10 rounds: 30 s, rest 30 s", the duration is that of a round.
+  const roundSec = values.rounds && !values.workSec && !defaults ? values.totalSec : undefined;
   const workSec =
-    values.workSec ?? defaults?.workSec ?? (lines.length === 1 ? takeSharedDuration(lines) : undefined);
+    values.workSec ??
+    defaults?.workSec ??
+    roundSec ??
+    (lines.length === 1 ? takeSharedDuration(lines) : undefined);
   const restSec = values.restSec ?? defaults?.restSec;
   if (!workSec)
     return {
@@ -115,7 +121,7 @@ function resolveWorkRest(
   const isRotating =
     hints.has('alternate') || lines.every((line) => line.durationSec === workSec || !hasLineQuantity(line));
   const stationCount = slotCount || (isRotating ? lines.length : 1);
-  const totalCount = values.totalSec && values.totalSec / cycleSec;
+  const totalCount = values.totalSec && !roundSec ? values.totalSec / cycleSec : undefined;
   const writtenCount = values.rounds ?? 0;
   const countsCircuits =
     !totalCount &&
@@ -159,7 +165,10 @@ export function resolveSettings(
   for (const { values, tokens } of block.directives) {
     const names = listValueNames(values);
     if (names.every((name) => acceptedNames.includes(name))) consumeTokens(tokens);
-    if (isDoubtful && names.length > 0) flagTokens(tokens);
+    const hasSeveralDurations = tokens.some(
+      (token) => token.tag === 'time' && (token.values.length > 2 || getValue(token, 1) < getValue(token)),
+    );
+    if ((isDoubtful && names.length > 0) || hasSeveralDurations) flagTokens(tokens);
     const isRange = tokens.some((token) => token.separator === '-' && token.tag !== 'scheme');
     const dividesInterval =
       format === 'emom' &&

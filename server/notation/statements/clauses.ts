@@ -23,12 +23,12 @@ function findRemarkEnd(tokens: readonly Token[], startIndex: number): number {
       hasTag(token, ...FORMAT_TAGS) ||
       (token.tag === 'time' && hasTag(tokens[index + 1], ...FORMAT_TAGS)) ||
       (token.tag === 'roundCount' && hasTag(tokens[index + 1], 'link', 'colon', 'forTime'));
-    const startsSetting = hasTag(token, 'cap', 'rx') && hasTag(tokens[index - 1], ...SEPARATOR_TAGS);
-    if (
-      depth < 0 ||
-      (depth === 0 && (token.tag === 'stop' || startsSetting || (isCondition && startsWorkout)))
-    )
-      return index;
+    const startsSetting =
+      hasTag(token, 'cap', 'rx') &&
+      hasTag(tokens[index - 1], ...SEPARATOR_TAGS) &&
+      tokens.slice(index + 1, index + 3).some(isMeasure);
+    const endsRemark = token.tag === 'stop' || startsSetting || (isCondition && startsWorkout);
+    if (depth < 0 || (depth === 0 && endsRemark && !hasTag(tokens[startIndex], 'open'))) return index;
   }
   return tokens.length;
 }
@@ -37,16 +37,29 @@ function findRemarkEnd(tokens: readonly Token[], startIndex: number): number {
  * Returns the index after the parenthesis at `startIndex` when it comments on a line, as in "(5 each leg)", and
  * `startIndex` when it holds a load or a setting.
  */
-function findCommentEnd(tokens: readonly Token[], startIndex: number): number {
+function findCommentEnd(tokens: readonly Token[], startIndex: number, followsMeasure: boolean): number {
   let endIndex = startIndex + 1;
   while (endIndex < tokens.length && !hasTag(tokens[endIndex], 'open', 'close')) endIndex++;
   const content = tokens.slice(startIndex + 1, endIndex);
   const isComment =
     !hasTag(content[0], 'load', 'pair') &&
-    (includesTag(content, 'movement') ||
-      (includesTag(content, 'name', 'manner') &&
-        !includesTag(content, 'load', 'pair', 'percent', 'cap', 'rest')));
-  return isComment ? endIndex + Number(hasTag(tokens[endIndex], 'close')) : startIndex;
+    (includesTag(content, 'movement')
+      ? followsMeasure
+      : includesTag(content, 'name', 'manner', 'pace', 'filler', 'bodyweight') &&
+        !includesTag(content, 'load', 'pair', 'percent', 'cap', 'rest', 'sets', ...FORMAT_TAGS));
+  if (!isComment) return startIndex;
+  const closeIndex = findRemarkEnd(tokens, startIndex);
+  return closeIndex + Number(hasTag(tokens[closeIndex], 'close'));
+}
+
+/** The slashes of "70%/3" and of the pace "2:00/500 m" separate nothing. */
+function isSeparator(tokens: readonly Token[], index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const isRatio = hasTag(previous, 'percent')
+    ? hasTag(next, 'count', 'sum')
+    : hasTag(previous, 'time') && hasTag(next, 'distance', 'unit');
+  const isTight = (previous?.end ?? 0) + 1 === next?.start;
+  return hasTag(token, ...SEPARATOR_TAGS) && !(hasTag(token, 'slash') && isRatio && isTight);
 }
 
 /** Splits a line into remarks, the statements that a rule matches, and the clauses between them. */
@@ -54,7 +67,7 @@ export function splitClauses(tokens: readonly Token[]): (Statement | Clause)[] {
   const results: (Statement | Clause)[] = [];
   let clause: Clause = { kind: 'clause', tokens: [], separator: undefined };
   let index = 0;
-  const positions = { lineStart: true, clauseStart: true, beforeMovement: true };
+  const positions = { lineStart: true, clauseStart: true, beforeMovement: true, beforeName: true };
   let hasMeasure = false;
   let hasName = false;
 
@@ -68,7 +81,8 @@ export function splitClauses(tokens: readonly Token[]): (Statement | Clause)[] {
   for (let token; (token = tokens[index]); positions.lineStart = false) {
     let noteEnd = index;
     if (hasTag(token, 'remark', 'level', 'condition', 'boilerplate')) noteEnd = findRemarkEnd(tokens, index);
-    else if (token.tag === 'open' && hasMeasure && hasName) noteEnd = findCommentEnd(tokens, index);
+    else if (token.tag === 'open' && (hasName || hasTag(clause.tokens.at(-1), 'count')))
+      noteEnd = findCommentEnd(tokens, index, hasMeasure);
     const match = findRules(tokens, index).find(isApplicable);
 
     if (match) {
@@ -76,21 +90,23 @@ export function splitClauses(tokens: readonly Token[]): (Statement | Clause)[] {
       results.push(match.rule.build(match.tokens, match.tokens.filter(isMeasure)));
       index += match.tokens.length;
       if (hasTag(token, 'then', ...FORMAT_TAGS)) hasMeasure = hasName = false;
-      positions.beforeMovement ||= token.tag === 'then';
+      if (token.tag === 'then') positions.beforeMovement = positions.beforeName = true;
     } else if (noteEnd > index) {
       endClause();
       const noteTokens = tokens.slice(index, noteEnd);
       if (token.tag === 'boilerplate') consumeTokens(noteTokens);
       else results.push({ kind: 'note', tokens: noteTokens });
       index = noteEnd;
-    } else if (hasTag(token, ...SEPARATOR_TAGS)) {
+    } else if (isSeparator(tokens, index)) {
       endClause(token);
       positions.beforeMovement ||= token.tag === 'stop';
+      positions.beforeName ||= positions.beforeMovement && token.tag !== 'and';
       index++;
     } else {
       clause.tokens.push(token);
       positions.clauseStart &&= hasTag(token, ...INTRODUCTION_TAGS);
       positions.beforeMovement &&= token.tag !== 'movement';
+      positions.beforeName &&= !hasTag(token, 'movement', 'name');
       hasMeasure ||= isMeasure(token);
       hasName ||= hasTag(token, 'movement', 'name');
       index++;

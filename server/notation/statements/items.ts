@@ -29,7 +29,13 @@ export function isPercentBasis(name: Token, tokens: readonly Token[]): boolean {
 }
 
 /** Returns whether the item is part of a sentence rather than a line of a board. */
-export const isProse = ({ tokens }: Item) => includesTag(tokens, 'filler', 'team', 'offTopic', 'logistics');
+export const isProse = ({ tokens }: Item) =>
+  includesTag(tokens, 'filler', 'increase', 'team', 'offTopic', 'logistics');
+
+/** Returns whether `name` only introduces `movement`, as "sprint" does in "sprint on the bike". */
+function isProvisionalName(name: Token, { movement }: Token): boolean {
+  return name.tag === 'implement' || (name.key.startsWith('sprint') && movement?.category === 'cardio');
+}
 
 /** Splits a clause into one item per movement. Each token goes to exactly one item. */
 export function splitItems(tokens: readonly Token[]): Item[] {
@@ -38,22 +44,27 @@ export function splitItems(tokens: readonly Token[]): Item[] {
   let isQuantityFirst = false;
 
   for (const token of tokens) {
-    const isName = hasTag(token, 'movement', 'name');
-    const previousIndex = isName ? skipBridge(item.tokens) : -1;
+    const previousIndex = skipBridge(item.tokens);
     const previous = item.tokens[previousIndex];
     item.tokens.push(token);
-    if (!isName) continue;
+    // "20 m de trineo" names a movement by its implement.
+    const isImplementName = token.tag === 'implement' && !item.name && hasTag(previous, 'distance', 'time');
+    if (!hasTag(token, 'movement', 'name') && !isImplementName) continue;
 
     const followsQuantity =
       isQuantity(previous) || hasTag(previous, 'sets') || (hasTag(previous, 'pair') && !item.name);
-    if (!item.name || (token.movement && !item.name.movement && !isQuantityFirst)) {
+    if (
+      !item.name ||
+      (token.movement && !(followsQuantity && item.name.movement) && isProvisionalName(item.name, token)) ||
+      (token.movement && !item.name.movement && !isQuantityFirst)
+    ) {
       // Unknown words in the middle of a sentence name no movement.
       if (token.movement || !previous || followsQuantity || (isMeasure(previous) && hasQuantity(item)))
         item.name = token;
       isQuantityFirst = followsQuantity;
     } else if (
       token.movement
-        ? !isPercentBasis(token, item.tokens)
+        ? !isPercentBasis(token, item.tokens) && !hasTag(previous, 'between')
         : followsQuantity && isQuantityFirst && hasTag(previous, 'count')
     ) {
       isQuantityFirst &&= followsQuantity;

@@ -1,4 +1,4 @@
-import { getValue, hasTag, type Tag, type Token } from '../tokenizer/token';
+import { flagTokens, getValue, hasTag, includesTag, type Tag, type Token } from '../tokenizer/token';
 import { UNITS } from '../vocabulary/units';
 import type { Rule } from './rules';
 import type { Heading, Marker, SectionRole } from './statement';
@@ -8,7 +8,8 @@ const SECTION_ROLES: Partial<Record<Tag, SectionRole>> = {
   cooldown: 'cooldown',
   strengthSection: 'strength',
   section: 'conditioning',
-  level: 'otherLevel',
+  level: 'aside',
+  remark: 'aside',
 };
 /** The tags that a single letter from A to H can have. */
 const LETTER = 'link|name|every|gender';
@@ -18,8 +19,14 @@ const isMinuteWord = (token: Token) => token.unit === UNITS.minute || token.unit
 const isSingleNumber = (tokens: Token[]) => !tokens.some((token) => token.tag === 'count' && token.separator);
 const isMinuteLabel = (tokens: Token[]) => tokens.some(isMinuteWord) && isSingleNumber(tokens);
 
+/** "Level 2" heads a version of its own, unless its line gives that level's loads or movements. */
+const isLevelHeading = ([level]: Token[]) =>
+  !includesTag(level?.line.tokens ?? [], 'movement', 'load', 'pair');
+
 function buildHeading(tokens: Token[], [duration]: Token[]): Heading {
-  const role = tokens.map(({ tag }) => SECTION_ROLES[tag]).find(Boolean) ?? 'plain';
+  const isNumberedLevel = hasTag(tokens[0], 'level') && hasTag(tokens[1], 'count');
+  if (isNumberedLevel) flagTokens(tokens);
+  const role = (!isNumberedLevel && tokens.map(({ tag }) => SECTION_ROLES[tag]).find(Boolean)) || 'plain';
   return {
     kind: 'heading',
     tokens,
@@ -41,9 +48,16 @@ export const LAYOUT_RULES: readonly Rule[] = [
   { pattern: 'section|strengthSection open|dash? time close? =end|colon', build: buildHeading },
   { pattern: 'section|strengthSection unit? count|pair =end|colon|dash', build: buildHeading },
   { pattern: 'section|strengthSection =colon', build: buildHeading },
-  { pattern: 'section|strengthSection', position: 'beforeMovement', build: buildHeading },
+  { pattern: 'section|strengthSection', position: 'beforeName', build: buildHeading },
+  { pattern: 'name section|strengthSection =end|open|colon', position: 'clauseStart', build: buildHeading },
   { pattern: 'warmup|cooldown !name|manner|then', position: 'clauseStart', build: buildHeading },
-  { pattern: 'level colon? =end', position: 'lineStart', build: buildHeading },
+  {
+    pattern: 'level count =end|colon|time|amrap|emom',
+    position: 'lineStart',
+    isMatch: isLevelHeading,
+    build: buildHeading,
+  },
+  { pattern: 'level|remark colon? =end', position: 'lineStart', build: buildHeading },
   { pattern: 'part count !movement', build: buildHeading },
   { pattern: `part ${LETTER}`, isMatch: ([, label]) => isLetter(label), build: buildHeading },
   { pattern: 'ordinal part', build: buildHeading },
@@ -52,8 +66,20 @@ export const LAYOUT_RULES: readonly Rule[] = [
   createMarkerRule('minute', 'unit count colon', { isMatch: isMinuteLabel }),
   createMarkerRule('minute', 'ordinal|odd|even unit', { isMatch: isMinuteLabel }),
   createMarkerRule('minute', 'unit odd|even', { isMatch: isMinuteLabel }),
-  createMarkerRule('minute', 'odd|even =colon|dash|count|calories|distance|time|max|rest'),
+  createMarkerRule('minute', 'odd|even =colon|dash'),
+  createMarkerRule('minute', 'odd|even =count|pair|calories|distance|time|max|rest', {
+    position: 'clauseStart',
+  }),
+  createMarkerRule('minute', 'condition colon|dash|close', {
+    position: 'lineStart',
+    isMatch: ([word]) => word?.key === 'o',
+  }),
   createMarkerRule('station', 'station count'),
+  createMarkerRule('station', `count ${LETTER} =end|colon|close|stop`, {
+    position: 'lineStart',
+    isMatch: ([, letter]) => isLetter(letter),
+  }),
+  createMarkerRule('station', 'intervals count =colon'),
   createMarkerRule('station', 'zone', { position: 'lineStart' }),
   createMarkerRule('number', 'count stop|close|colon !end', {
     position: 'clauseStart',
@@ -70,7 +96,7 @@ export const LAYOUT_RULES: readonly Rule[] = [
   }),
 
   {
-    pattern: 'buyIn|cashOut !name',
+    pattern: 'buyIn|cashOut !name|remark',
     build: (tokens) => ({
       kind: 'lineType',
       tokens,

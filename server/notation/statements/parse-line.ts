@@ -14,6 +14,8 @@ import { hasQuantity, isQuantity, type DirectiveValues, type Item, type Statemen
 /** `lastItem` is the item that a clause without a movement continues, as in "10 thrusters, 95 lb". */
 type LineState = { statements: Statement[]; lastItem: Item | undefined; hasTimer: boolean };
 
+const MIN_TOTAL_SEC = 240;
+const MIN_SCORE_SEC = 120;
 const WHOLE_PART_WORDS = /^(?:tod[oa]s?|ambos|all|both|whole|peso|weight|carga|load|rx)$/;
 
 function getLadderIncrement({ values }: Token, tokens: readonly Token[]): number | undefined {
@@ -47,7 +49,8 @@ function readPartValues(
   ) {
     return getValue(token) === 1 ? {} : { rounds: getValue(token) };
   }
-  if (token.tag === 'times' && isAlone && (!previous || !isMeasure(previous)))
+  const headsList = !name?.movement && !lastItem && token.line.text[token.end] === ':';
+  if (token.tag === 'times' && (isAlone || headsList) && (!previous || !isMeasure(previous)))
     return { rounds: getValue(token) };
   if (token.tag !== 'time' || hasTag(previous, 'sets')) return undefined;
 
@@ -55,8 +58,10 @@ function readPartValues(
     (other) => other !== token && other.tag !== 'max' && isQuantity(other),
   );
   const isTotal = hasTag(previous, 'during', 'x')
-    ? !name || hasOtherQuantity || hasTimer
-    : includesTag(tokens, 'repMax', 'find') ||
+    ? !name || hasOtherQuantity || hasTimer || (!name.movement && getValue(token) >= MIN_TOTAL_SEC)
+    : [item, name ? undefined : lastItem].some(
+        (owner) => owner && includesTag(owner.tokens, 'repMax', 'find'),
+      ) ||
       (isAlone && !includesTag(tokens, 'name')) ||
       (hasTag(next, 'link') && isQuantity(tokens[index + 2]) && !hasTag(tokens[index + 2], 'max'));
   return isTotal ? { totalSec: Math.round(getValue(token)) } : undefined;
@@ -87,6 +92,17 @@ function adoptSetCount(item: Item, { statements }: LineState): void {
   item.tokens.unshift(count);
 }
 
+/** Returns whether `item` is an alternative ("12 cal bike/ski") or a description ("@Rx: 1 disco de 45 lb"). */
+function continuesItem(lastItem: Item, separator: Token, { name, tokens }: Item): boolean {
+  if (separator.tag === 'colon') return !name?.movement && hasTag(lastItem.tokens.at(-1), 'gender', 'rx');
+  return (
+    separator.tag === 'slash' &&
+    !tokens.some(isMeasure) &&
+    !includesTag(tokens, 'max') &&
+    includesTag(lastItem.tokens, 'calories', 'count', 'distance', 'max')
+  );
+}
+
 function addItem(item: Item, { separator }: Clause, state: LineState): void {
   const { statements } = state;
   const { tokens, name } = item;
@@ -97,25 +113,28 @@ function addItem(item: Item, { separator }: Clause, state: LineState): void {
   extractDirectives(item, state);
 
   const { lastItem } = state;
-  const previous = statements.at(-1);
+  const previousIndex = statements.length - (statements.at(-1)?.kind === 'note' ? 2 : 1);
+  const previous = statements[previousIndex];
   const hasMeasure = tokens.some((token) => isMeasure(token) || token.tag === 'max');
   if (!name) {
     const isText = !hasMeasure || includesTag(tokens, 'name');
-    if (lastItem && (!isText || includesTag(tokens, 'gender', 'manner', 'alternate')))
-      lastItem.tokens.push(...tokens);
-    else if (tokens.length > 0) statements.push(isText ? { kind: 'text', tokens } : item);
-  } else if (
-    lastItem &&
-    separator?.tag === 'slash' &&
-    !hasMeasure &&
-    includesTag(lastItem.tokens, 'calories', 'count', 'distance', 'max')
-  ) {
-    // "12 cal bike/ski" offers an alternative.
+    if (lastItem && (!isText || includesTag(tokens, 'gender', 'manner', 'pace', 'alternate', 'load')))
+      return void lastItem.tokens.push(...tokens);
+    // "barbell: 60/40 kg"
+    if (!isText && previous?.kind === 'text' && includesTag(previous.tokens, 'implement'))
+      tokens.unshift(...(statements.splice(previousIndex, 1)[0]?.tokens ?? []));
+    if (tokens.length > 0) statements.push(isText ? { kind: 'text', tokens } : item);
+  } else if (lastItem && separator && continuesItem(lastItem, separator, item)) {
     lastItem.tokens.push(separator, ...tokens);
   } else {
     // "10 - burpees"
-    if (previous?.kind === 'item' && !previous.name && !hasQuantity(item)) {
-      statements.pop();
+    if (
+      previous?.kind === 'item' &&
+      !previous.name &&
+      !hasQuantity(item) &&
+      (name.movement || previous.tokens.length === 1)
+    ) {
+      statements.splice(previousIndex, 1);
       tokens.unshift(...previous.tokens);
     }
     statements.push(item);
@@ -125,19 +144,67 @@ function addItem(item: Item, { separator }: Clause, state: LineState): void {
 
 /** A line such as "16:42", "5 + 27" or "Ana 7+12 Rx" is an athlete's score. */
 function isScoreLine(tokens: readonly Token[]): boolean {
+  const isPersonName = hasTag(tokens[0], 'name') && !tokens[0]?.key.includes(' ');
   const isScore = (token: Token) =>
-    token.tag === 'sum' || (token.tag === 'time' && /\d:(?!00|30)/.test(token.key) && getValue(token) > 120);
+    token.tag === 'sum' ||
+    (token.tag === 'time' &&
+      getValue(token) > MIN_SCORE_SEC &&
+      (isPersonName ? /:/ : /:(?!00|30)/).test(token.key));
   const isScoreContext = (token: Token) =>
-    hasTag(token, 'name', 'calendar', 'rx', 'level', 'colon', 'dash', 'comma', 'slash', 'open', 'close');
+    hasTag(
+      token,
+      'name',
+      'unit',
+      'calendar',
+      'rx',
+      'level',
+      'colon',
+      'dash',
+      'comma',
+      'slash',
+      'open',
+      'close',
+    );
   return tokens.some(isScore) && tokens.every((token) => isScore(token) || isScoreContext(token));
 }
 
-export function parseLine({ tokens, isHeading }: SourceLine): Statement[] {
+/** A footnote is a remark, unless it opens with a setting, a load or a line, or names a timer. */
+function isRemarkFootnote(tokens: readonly Token[]): boolean {
+  const startsWithProse = hasTag(
+    tokens[0],
+    'name',
+    'filler',
+    'link',
+    'then',
+    'manner',
+    'remark',
+    'condition',
+  );
+  return (
+    startsWithProse &&
+    tokens.length > 3 &&
+    !includesTag(tokens, 'sets') &&
+    !includesTag(
+      tokens.slice(0, 4),
+      'amrap',
+      'emom',
+      'tabata',
+      'roundCount',
+      'load',
+      'pair',
+      'during',
+      'section',
+    )
+  );
+}
+
+export function parseLine({ tokens, style }: SourceLine): Statement[] {
   if (tokens.length === 0) return [{ kind: 'blank', tokens }];
-  if (isScoreLine(tokens)) return [{ kind: 'note', tokens }];
+  if (isScoreLine(tokens) || (style === 'footnote' && isRemarkFootnote(tokens)))
+    return [{ kind: 'note', tokens }];
 
   const state: LineState = { statements: [], lastItem: undefined, hasTimer: false };
-  if (isHeading) state.statements.push({ kind: 'heading', tokens: [], role: 'plain' });
+  if (style === 'heading') state.statements.push({ kind: 'heading', tokens: [], role: 'plain' });
   for (const clause of splitClauses(tokens)) {
     if (clause.kind !== 'clause') {
       const format = clause.kind === 'directive' ? clause.values.format : undefined;

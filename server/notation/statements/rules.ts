@@ -3,9 +3,9 @@ import { getValue, hasTag, includesTag, isMeasure, type Token } from '../tokeniz
 import { UNITS } from '../vocabulary/units';
 import type { Directive, DirectiveValues, Hint, Rest, Statement } from './statement';
 
-/** `position` restricts a rule to the start of a line or of a clause, or to before the line's first movement. */
+/** `position` restricts a rule to the start of a line or of a clause, or to the opening of a sentence. */
 export type Rule = PatternRule & {
-  position?: 'lineStart' | 'clauseStart' | 'beforeMovement';
+  position?: 'lineStart' | 'clauseStart' | 'beforeMovement' | 'beforeName';
   build: (tokens: Token[], measures: Token[]) => Statement;
 };
 
@@ -20,13 +20,17 @@ function readSeconds(token: Token | undefined, index = 0): number {
 }
 
 /** Unitless work and rest fill a half minute ("40/20") or are "30/15"; a pair of loads rarely does. */
+function fillsCycle(work: number, rest: number): boolean {
+  return (
+    work <= 90 && (work % 10 === 0 || work % 15 === 0) && ((work + rest) % 30 === 0 || work + rest === 45)
+  );
+}
+
 function isWorkRestPair(tokens: Token[]): boolean {
   const pair = tokens.find((token) => hasTag(token, 'pair', 'timePair'));
   const [work = 0, rest = 0] = pair?.values ?? [];
   if (pair?.unit) return pair.unit !== UNITS.doublePrime || (work % 5 === 0 && rest % 5 === 0);
-  return (
-    work <= 90 && (work % 10 === 0 || work % 15 === 0) && ((work + rest) % 30 === 0 || work + rest === 45)
-  );
+  return fillsCycle(work, rest);
 }
 
 function createRule(
@@ -82,6 +86,10 @@ const getWorkRest = (pair: Token | undefined) => ({
   workSec: readSeconds(pair),
   restSec: readSeconds(pair, 1),
 });
+const getSplitWorkRest = ([work, rest]: Token[]) => ({
+  workSec: readSeconds(work),
+  restSec: readSeconds(rest),
+});
 const getTimeCap = ([cap]: Token[]) => ({ timeCapSec: readMinutes(cap) });
 const getWork = ([work]: Token[]) => ({ workSec: readSeconds(work) });
 
@@ -106,6 +114,15 @@ export const DIRECTIVE_RULES: readonly Rule[] = [
     totalSec: readMinutes(total),
   })),
   createRule('every time', ([interval]) => ({ format: 'emom', intervalSec: readMinutes(interval) })),
+  createRule('every count =times|x|during', ([interval]) => ({
+    format: 'emom',
+    intervalSec: readSeconds(interval),
+  })),
+  createRule('every sets count', ([interval, count]) => ({
+    format: 'emom',
+    intervalSec: readSeconds(interval),
+    rounds: getValue(count),
+  })),
   createRule('deathBy', () => ({ format: 'emom' }), { hint: 'deathBy' }),
   createRule('tabata colon|link|open? pair', ([pair]) => ({ format: 'tabata', ...getWorkRest(pair) })),
   createRule('tabata', () => ({ format: 'tabata' })),
@@ -121,9 +138,18 @@ export const DIRECTIVE_RULES: readonly Rule[] = [
   createRule('time max =end|stop|close|comma', getTimeCap, { position: 'clauseStart' }),
 
   createRule('work colon? time', getWork),
+  createRule('time manner slash|comma|x|and|during? time manner', getSplitWorkRest, {
+    isMatch: (tokens) => /easy|slow|suave|lent/.test(tokens.at(-1)?.key ?? ''),
+  }),
+  createRule('time x time !rest|link', getSplitWorkRest, { position: 'beforeMovement' }),
+  createRule('sets count|time !movement|name|work|rest', getSplitWorkRest, {
+    position: 'beforeMovement',
+    isMatch: ([work, rest]) =>
+      getValue(work) >= 20 && getValue(work) >= getValue(rest) && fillsCycle(getValue(work), getValue(rest)),
+  }),
   createRule('time|count link? work', getWork),
   ...REST_PATTERNS.map((pattern) => ({ pattern, build: buildRest })),
-  { pattern: `time ${BETWEEN}`, position: 'clauseStart', build: buildRest },
+  { pattern: `time manner? ${BETWEEN}`, position: 'clauseStart', build: buildRest },
   { pattern: 'rest unit? =end|stop|comma|slash|close', position: 'clauseStart', build: buildRest },
   createRule('pair|timePair close? x|during? =times|roundCount|time', ([pair]) => getWorkRest(pair), {
     isMatch: isWorkRestPair,
@@ -142,6 +168,12 @@ export const DIRECTIVE_RULES: readonly Rule[] = [
 
   { pattern: 'x roundCount', build: buildRounds },
   { pattern: 'roundCount', build: buildRounds },
+  createRule('count part', ([count]) => ({ rounds: getValue(count) }), {
+    isMatch: ([, word]) => /^blo/.test(word?.key ?? ''),
+  }),
+  createRule('increase|and link? count|reps during|every|manner unit', ([increment]) => ({
+    repIncrement: getValue(increment),
+  })),
   {
     pattern: 'unit colon? count =end|comma|stop',
     isMatch: ([word]) => word?.unit?.dimension === 'roundCount' && word.key.endsWith('s'),

@@ -6,9 +6,13 @@ const THOUSANDS = String.raw`[1-9]\d?[.,]\d{3}(?!\d)`;
 
 /** The first pattern that matches at a position gives the tag. */
 const LEXEME_PATTERNS: readonly (readonly [Tag, string])[] = [
+  // The "x" and the "m" of "25xBurpees" and "400mRun".
+  ['word', String.raw`(?<=\d)(?:x|m(?=[bcfhlrsw]\p{L}{2}))`],
   // Abbreviations such as T2B and S2OH are words.
   ['word', String.raw`[cgkst]2(?:oh|[beor])s?(?!\p{L})|\p{L}+(?:'\p{L}+)?`],
-  ['clock', String.raw`(?:\d{1,2}|(?<![\p{L}\d)'"])):[0-5]\d(?::[0-5]\d)?(?!\d)`],
+  // A tempo such as 3-1-X-1 or 31X1.
+  ['manner', String.raw`\d-\d-x-\d|[2-5][1-4]x[0-3](?!\d)`],
+  ['clock', String.raw`(?:\d{1,2}(?::[0-5]\d){1,2}|(?<![\p{L}\d)'"]):\d\d)(?!\d)`],
   ['number', String.raw`${THOUSANDS}|\d+(?:[.,]\d{1,2}(?!\d))?|(?<!\S)\.\d+`],
   ['quoted', String.raw`(?<![^ (:])"(?:\p{L}[^"\d]{0,50})?[\d.]{0,5}"`],
   ['ellipsis', String.raw`\.{2,}`],

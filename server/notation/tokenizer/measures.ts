@@ -7,6 +7,7 @@ type Amount = { value: number; unit: Unit | undefined; nextIndex: number };
 const TIMED_KEYWORDS: Tag[] = ['amrap', 'emom', 'every', 'cap', 'rest'];
 const RANGE_WORDS = new Set(['a', 'to', 'o', 'or']);
 const MAX_MINUTE_COUNT = 60;
+const MIN_WINDOW_SEC = 180;
 
 const isAdjacent = (tokens: readonly Token[], index: number) =>
   tokens[index - 1]?.end === tokens[index]?.start;
@@ -45,8 +46,11 @@ function readAmount(tokens: readonly Token[], index: number): Amount | undefined
   }
   if (hasTag(token, 'numberWord') && !unit) {
     const isCount =
-      hasTag(tokens[nextIndex], 'movement', 'implement') || (value > 2 && !isNameAt(tokens, nextIndex));
-    if (!isCount) return undefined;
+      hasTag(tokens[nextIndex], 'movement', 'implement') ||
+      (value > 1 &&
+        (hasTag(tokens[index - 1], 'x', ...TIMED_KEYWORDS) ||
+          hasTag(tokens[index - 2], 'unit', ...TIMED_KEYWORDS)));
+    if (!isCount || (value === 1 && hasTag(tokens[index - 1], 'filler'))) return undefined;
   }
   if (unit === UNITS.m && value <= MAX_MINUTE_COUNT && !isNameAt(tokens, nextIndex)) {
     const neighbors = [
@@ -100,10 +104,22 @@ function readSeries(tokens: readonly Token[], index: number, first: Amount): Amo
 function isDate(token: Token): boolean {
   const [first = 0, second = 0, third = 0] = token.values;
   const hasLeadingZero = /(^|[/-])0\d/.test(token.line.text.slice(token.start, token.end));
-  if (token.values.length !== 3) return token.values.length === 2 && hasLeadingZero;
+  if (token.values.length !== 3) return hasLeadingZero && (token.start > 0 || token.values.length === 2);
   const isDayAndMonth = Math.min(first, second) <= 12 && Math.max(first, second) <= 31;
   const isYear = third > 2000 || (token.separator === '/' && third > 22 && third < 40);
-  return hasLeadingZero || first > 2000 || (isDayAndMonth && isYear && third - second !== second - first);
+  return hasLeadingZero || first > 2000 || (isDayAndMonth && isYear && third !== 3 * first);
+}
+
+/** "0:00-8:00" and "10:00-18:00" are windows on a running clock, unlike the range "1:30-2:00". */
+function isClockWindow({ tag, key, separator, values }: Token): boolean {
+  const [startSec = 0, endSec = 0] = values;
+  return (
+    tag === 'time' &&
+    separator === '-' &&
+    key.includes(':') &&
+    values.length === 2 &&
+    endSec - startSec >= MIN_WINDOW_SEC
+  );
 }
 
 function getMeasureTag(token: Token): Tag {
@@ -127,6 +143,8 @@ export function tagMeasures(tokens: readonly Token[]): Token[] {
     followsName ||= hasTag(token, 'movement', 'name', 'remark');
     const first = readCompoundAmount(tokens, index);
     if (!first) {
+      // "RM" without a number is a 1RM.
+      if (token.unit === UNITS.repMax) Object.assign(token, { tag: 'repMax', values: [1], isConsumed: true });
       if (token.tag === 'numberWord') Object.assign(token, { tag: 'filler', values: [] });
       return true;
     }
@@ -140,6 +158,8 @@ export function tagMeasures(tokens: readonly Token[]): Token[] {
     token.unit = last.unit;
     token.separator = amounts.length > 1 ? tokens[first.nextIndex]?.key.replace(/\w+/, '-') : undefined;
     token.tag = getMeasureTag(token);
+    if (isClockWindow(token))
+      Object.assign(token, { values: [last.value - first.value], separator: undefined });
     return true;
   });
 }

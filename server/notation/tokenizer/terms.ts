@@ -17,7 +17,7 @@ const root: TrieNode = { children: new Map() };
 const suggestKeywords = createSpellingSuggester(splitList(CORRECTABLE_KEYWORDS));
 
 function splitKeys(text: string): string[] {
-  return splitLexemes({ text, isHeading: false, tokens: [], isFlagged: false }).map(({ key }) => key);
+  return splitLexemes({ text, style: 'plain', tokens: [], isFlagged: false }).map(({ key }) => key);
 }
 
 /** A later term replaces the tag of an earlier one and keeps its unit: "in" is a keyword and a unit. */
@@ -98,7 +98,7 @@ export function tagTerms(lexemes: readonly Token[]): Token[] {
     }
     token.tag = term?.tag ?? token.tag;
     token.unit = term?.unit;
-    token.values = term?.values ?? token.values;
+    if (term) token.values = term.values ?? [];
     nextIndex = lastIndex + 1;
     return true;
   });

@@ -5,12 +5,13 @@ import { tagMeasures } from './measures';
 import { tagNames } from './names';
 import { createRuleMatcher, type PatternRule } from './patterns';
 import { tagTerms } from './terms';
-import { getValue, hasTag, isMeasure, type SourceLine, type Tag, type Token } from './token';
+import { getText, getValue, hasTag, isMeasure, type SourceLine, type Tag, type Token } from './token';
 
 const MAX_PAUSE_SEC = 10;
 
 /** A tempo such as 31X1 has two digits of at most 5 before the "x"; "tempo 5x3" and "10x1" are sets. */
 const hasTempoDigits = (tokens: Token[]) => /^[2-5][0-4]$/.test(tokens.find(isMeasure)?.key ?? '');
+const isRatio = (tokens: Token[]) => /^\d:\d$/.test(getText(tokens));
 const isShortPause = (tokens: Token[]) => getValue(tokens.find(isMeasure)) <= MAX_PAUSE_SEC;
 
 /** Each match becomes one token with `tag` and the values of its first measure. */
@@ -24,11 +25,17 @@ const COMPOUND_RULES: readonly (PatternRule & { tag: Tag })[] = [
   { pattern: 'identifier time !movement|amrap|emom', tag: 'calendar' },
   { pattern: 'effort colon|link|at? count|pair|scheme', tag: 'manner' },
   { pattern: 'tempo colon|link|at? count x count', tag: 'manner', isMatch: hasTempoDigits },
-  { pattern: 'at count x count', tag: 'manner', isMatch: hasTempoDigits },
+  { pattern: 'at|open count x count', tag: 'manner', isMatch: hasTempoDigits },
   { pattern: 'tempo colon|link|at? count|scheme !x|movement', tag: 'manner' },
   { pattern: 'pause link|during? time', tag: 'manner', isMatch: isShortPause },
   { pattern: 'time link? pause', tag: 'manner', isMatch: isShortPause },
-  { pattern: 'count|pair|percent x|link? filler? bodyweight !movement', tag: 'manner' },
+  { pattern: 'count|pair|percent|roundCount x|link? filler? bodyweight !movement', tag: 'manner' },
+  { pattern: 'count colon count =close|end|comma|stop', tag: 'manner', isMatch: isRatio },
+  {
+    pattern: 'link count',
+    tag: 'calendar',
+    isMatch: ([letter, count]) => letter?.key === 'w' && letter.end === count?.start,
+  },
   { pattern: 'zone count', tag: 'zone' },
   { pattern: 'team link count !movement', tag: 'team' },
   { pattern: 'team count =colon', tag: 'team' },
@@ -62,8 +69,8 @@ function tagCompounds(tokens: readonly Token[]): Token[] {
   });
 }
 
-export function tokenizeLine({ text, isHeading }: CleanLine): SourceLine {
-  const line: SourceLine = { text, isHeading, tokens: [], isFlagged: false };
+export function tokenizeLine({ text, style }: CleanLine): SourceLine {
+  const line: SourceLine = { text, style, tokens: [], isFlagged: false };
   line.tokens = tagCompounds(tagMeasures(tagNames(tagTerms(splitLexemes(line)))));
   return line;
 }
