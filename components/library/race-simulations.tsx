@@ -46,7 +46,12 @@ export function RaceSimulations({ division, onChangeDivision }: Props) {
               title={formatLineName(line, language)}
               trailing={
                 <Text variant="footnote" color="secondary">
-                  {[formatLineQuantity(line, language), formatRxLoad(line)].filter(Boolean).join(' · ')}
+                  {[
+                    line.reps ? t('race.reps', { reps: line.reps }) : formatLineQuantity(line, language),
+                    formatRxLoad(line),
+                  ]
+                    .filter(Boolean)
+                    .join(' · ')}
                 </Text>
               }
             />

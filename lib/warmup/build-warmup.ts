@@ -5,14 +5,16 @@ import type { Workout, WorkoutDraft } from '@/lib/workout/schema';
 import { buildRamp } from './build-ramp';
 import { getWarmupMinutes } from './duration';
 import type { WarmupDrill } from './schema';
-import { selectDrills } from './select-drills';
+import { selectDrills, type DrillStage } from './select-drills';
 
 const FULL_WARMUP_MINUTES = 6;
-const SHORT_TIMING = { drillSec: 30, rampSetSec: 30, pulseDrillCount: 1 };
+const SHORT_TIMING = { drillSec: 30, rampSetSec: 30 };
 /** A ramp set includes the time to change the load. */
-const FULL_TIMING = { drillSec: 40, rampSetSec: 60, pulseDrillCount: 2 };
+const FULL_TIMING = { drillSec: 40, rampSetSec: 60 };
 /** Of the time before the ramp. */
 const MIN_PULSE_SHARE = 0.25;
+const TARGET_PULSE_DRILL_SEC = 70;
+const DURATION_STEP_SEC = 5;
 
 /**
  * Returns the warm-up for the movements of `workout`: pulse, mobility, technique, then sets that rise to the
@@ -23,8 +25,7 @@ export function buildWarmup(
   profile: ProfileValues,
 ): WarmupDrill[] {
   const minutes = getWarmupMinutes(workout);
-  const { drillSec, rampSetSec, pulseDrillCount } =
-    minutes < FULL_WARMUP_MINUTES ? SHORT_TIMING : FULL_TIMING;
+  const { drillSec, rampSetSec } = minutes < FULL_WARMUP_MINUTES ? SHORT_TIMING : FULL_TIMING;
   const rampSets = buildRamp(workout.parts, Math.max(2, Math.floor(minutes / 3)), profile);
   const unloadedSec = minutes * 60 - rampSets.length * rampSetSec;
   const drillCount = Math.floor((unloadedSec * (1 - MIN_PULSE_SHARE)) / drillSec);
@@ -33,18 +34,22 @@ export function buildWarmup(
     level: profile.level,
     excludedIds: rampSets.map((set) => set.movementId),
   };
-  const stageCounts = [
-    ['pulse', pulseDrillCount],
-    ['mobility', Math.floor(drillCount / 2)],
-    ['technique', Math.ceil(drillCount / 2)],
-  ] as const;
-  const drills = stageCounts.flatMap(([stage, count]) =>
-    selectDrills(stage, count, criteria).map(({ id, reps }) => ({ movementId: id, stage, reps })),
-  );
-  // The opening pulse drill takes the time that the other drills leave.
-  const openingSec = unloadedSec - (drills.length - 1) * drillSec;
+  const listDrills = (stage: DrillStage, count: number) =>
+    selectDrills(stage, count, criteria).map(({ id, reps }) => ({ movementId: id, stage, reps }));
+  const drills = [
+    ...listDrills('mobility', Math.floor(drillCount / 2)),
+    ...listDrills('technique', Math.ceil(drillCount / 2)),
+  ];
+  const pulseSec = unloadedSec - drills.length * drillSec;
+  const pulseDrills = listDrills('pulse', Math.ceil(pulseSec / TARGET_PULSE_DRILL_SEC));
+  const getPulseOffsetSec = (index: number) =>
+    Math.round((pulseSec * index) / pulseDrills.length / DURATION_STEP_SEC) * DURATION_STEP_SEC;
   return [
-    ...drills.map((drill, index) => ({ ...drill, durationSec: index === 0 ? openingSec : drillSec })),
+    ...pulseDrills.map((drill, index) => ({
+      ...drill,
+      durationSec: getPulseOffsetSec(index + 1) - getPulseOffsetSec(index),
+    })),
+    ...drills.map((drill) => ({ ...drill, durationSec: drillSec })),
     ...rampSets.map((set) => ({ ...set, durationSec: rampSetSec })),
   ];
 }

@@ -4,11 +4,11 @@ import { hasEquipmentFor } from '@/lib/movements/equipment';
 import type { Movement } from '@/lib/movements/types';
 import type { Level } from '@/lib/profile/schema';
 
-type DrillStage = keyof typeof WARMUP_DOSES;
+export type DrillStage = keyof typeof WARMUP_DOSES;
 
 /** Equipment-free drills that complete a stage when the day's movements ask for too few. */
 const GENERAL_DRILL_IDS: Record<DrillStage, readonly string[]> = {
-  pulse: ['jumping-jack', 'high-knee'],
+  pulse: ['jumping-jack', 'high-knee', 'butt-kick'],
   mobility: ['lunge-with-rotation', 'arm-circle', 'inchworm', 'leg-swing', 'cat-cow', 'ankle-rock'],
   technique: [
     'air-squat',

@@ -21,6 +21,7 @@ export const library: typeof source = {
     full: 'Full simulation: 8 stations, each after a 1 km run.',
     half: 'Half simulation: half of each station, after a 500 m run.',
     stations: 'Race stations',
+    reps: '{{reps}} reps',
     rulebook: "Before you race, confirm the loads in your event's rulebook.",
   },
 };

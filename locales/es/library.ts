@@ -19,6 +19,7 @@ export const library = {
     full: 'Simulacro completo: 8 estaciones, cada una después de correr 1 km.',
     half: 'Medio simulacro: la mitad de cada estación, después de correr 500 m.',
     stations: 'Estaciones de la carrera',
+    reps: '{{reps}} reps',
     rulebook: 'Antes de competir, confirma las cargas en el reglamento de tu evento.',
   },
 };

@@ -42,7 +42,7 @@ test('any workout gets 6 to 12 minutes of distinct drills, in stage order, with 
       expect(warmupDrillSchema.array().parse(drills)).toEqual(buildDrills(parts, profile));
       expect(sumDurations(drills)).toBeGreaterThanOrEqual(360);
       expect(sumDurations(drills)).toBeLessThanOrEqual(720);
-      expect(drills.filter(({ durationSec }) => durationSec < 30 || durationSec > 180)).toEqual([]);
+      expect(drills.filter(({ durationSec }) => durationSec < 30 || durationSec > 120)).toEqual([]);
 
       const stageIndexes = drills.map(({ stage }) => WARMUP_STAGES.indexOf(stage));
       expect(stageIndexes).toEqual([...stageIndexes].sort());
