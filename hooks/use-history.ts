@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { listHistoryEntries } from '@/lib/history/entries';
@@ -30,6 +30,5 @@ export function useHistoryEntries() {
       .then(() => setIsLoaded(true), handleError);
   }, [areResultsLoaded, index, workoutCollection, handleError]);
 
-  const entries = useMemo(() => listHistoryEntries(index, workouts.values()), [index, workouts]);
-  return { index, entries, isLoaded };
+  return { index, entries: listHistoryEntries(index, workouts), isLoaded };
 }

@@ -18,6 +18,8 @@ import type { HistoryIndex } from '@/lib/history/history-index';
 import { EntryCard } from './entry-card';
 import { MonthGrid } from './month-grid';
 
+/** FlashList lays out every row that it is given, so the list receives one more page at each scroll end. */
+const PAGE_SIZE = 200;
 const VIEWS = ['list', 'calendar', 'saved'] as const;
 const ENTRY_TYPE_BY_VIEW = { list: undefined, calendar: 'result', saved: 'workout' } as const;
 
@@ -35,15 +37,15 @@ export function HistoryBrowser({
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   /** The month or the local date that the calendar lists. */
   const [period = getMonth(today), setPeriod] = useState<string>();
+  const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
   const listRef = useRef<FlashListRef<HistoryRow>>(null);
   useEffect(() => listRef.current?.scrollToTop(), [query, view]);
 
   const matchingEntries = filterEntries(entries, query, ENTRY_TYPE_BY_VIEW[view]);
-  const rows = insertDateRows(
+  const listedEntries =
     view === 'calendar'
       ? matchingEntries.filter(({ localDate }) => localDate.startsWith(period))
-      : matchingEntries,
-  );
+      : matchingEntries;
   const emptyKey = query.trim() && matchingEntries.length === 0 ? 'filtered' : view;
 
   return (
@@ -59,7 +61,9 @@ export function HistoryBrowser({
       </Column>
       <FlashList
         ref={listRef}
-        data={rows}
+        data={insertDateRows(listedEntries.slice(0, entryLimit))}
+        onEndReached={() => listedEntries.length > entryLimit && setEntryLimit(entryLimit + PAGE_SIZE)}
+        onEndReachedThreshold={3}
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
         maintainVisibleContentPosition={{ disabled: true }}

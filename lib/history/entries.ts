@@ -23,12 +23,21 @@ const getWorkoutEntry = memoizeByIdentity((workout: Workout): HistoryEntry => {
   return { type: 'workout', id, date, localDate: getLocalDate(date), titleKey: getTextKey(title), workout };
 });
 
-/** Returns every result and every workout without a result, newest first. */
-export function listHistoryEntries(index: HistoryIndex, workouts: Iterable<Workout>): HistoryEntry[] {
-  const unloggedWorkouts = [...workouts].filter((workout) => !index.workoutIds.has(workout.id));
-  return [...index.results.map(getResultEntry), ...unloggedWorkouts.map(getWorkoutEntry)].sort(
-    (first, second) => compareByDate(second, first),
-  );
+const getEntryLister = memoizeByIdentity((index: HistoryIndex) =>
+  memoizeByIdentity((workouts: ReadonlyMap<string, Workout>) => {
+    const unloggedWorkouts = [...workouts.values()].filter((workout) => !index.workoutIds.has(workout.id));
+    return [...index.results.map(getResultEntry), ...unloggedWorkouts.map(getWorkoutEntry)].sort(
+      (first, second) => compareByDate(second, first),
+    );
+  }),
+);
+
+/** Returns every result and every workout without a result, newest first. Screens share the same array. */
+export function listHistoryEntries(
+  index: HistoryIndex,
+  workouts: ReadonlyMap<string, Workout>,
+): readonly HistoryEntry[] {
+  return getEntryLister(index)(workouts);
 }
 
 /** Keeps the entries of `type` whose title contains every word of `query`, ignoring case, accents and spacing. */

@@ -18,7 +18,10 @@ describe('entries', () => {
   ];
   const records = new Map(results.map((result) => [result.id, result]));
   const index = getHistoryIndex(records);
-  const entries = listHistoryEntries(index, [loggedWorkout, savedWorkout]);
+  const entries = listHistoryEntries(
+    index,
+    new Map([loggedWorkout, savedWorkout].map((workout) => [workout.id, workout])),
+  );
 
   test('results and workouts without a result are listed newest first under their local date', () => {
     expect(insertDateRows(entries).map((row) => row.id)).toEqual([
