@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import { getButton, getHistoryEntries } from './support/results';
+import { getHistoryEntries } from './support/results';
 import {
   expect,
   expectNoSeriousViolations,
+  getButton,
   failStorageWrites,
   openApp,
   readRecords,

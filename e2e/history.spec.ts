@@ -1,8 +1,16 @@
 import { AMRAP_PART, buildResult, keyRecords, STRENGTH_PART } from '@/__tests__/support/results';
 import { buildWorkout } from '@/__tests__/support/workouts';
 
-import { getAttemptSummary, getButton, getField, getHistoryEntries, submitResult } from './support/results';
-import { expect, expectNoSeriousViolations, openApp, readRecords, runDevCommand, test } from './support/test';
+import { getAttemptSummary, getField, getHistoryEntries, submitResult } from './support/results';
+import {
+  expect,
+  expectNoSeriousViolations,
+  getButton,
+  openApp,
+  readRecords,
+  runDevCommand,
+  test,
+} from './support/test';
 
 const FRAN_RESULTS = [buildResult({ day: 2, timeSec: 510 }), buildResult({ day: 4, timeSec: 475 })];
 
@@ -101,4 +109,33 @@ test('loads are converted for a profile in pounds, and notes stay text', async (
   await openHistory(page, { path: `/history/${result.id}`, results: [result], profile: { loadUnit: 'lb' } });
   await expect(getAttemptSummary(page)).toContainText('220 lb');
   await expect(page.getByText(notes).first()).toBeVisible();
+});
+
+test('a workout with one logged part stays reachable from that result', async ({ page }) => {
+  const workout = buildWorkout({ parts: [STRENGTH_PART, AMRAP_PART] });
+  const result = buildResult({ workoutId: workout.id, partSnapshot: STRENGTH_PART, loadKg: 100 });
+  await openHistory(page, { path: `/history/${result.id}`, results: [result], workouts: [workout] });
+  await getButton(page, 'View full workout').click();
+  await expect(page).toHaveURL(`/workout/${workout.id}`);
+});
+
+test('See all on Home opens the list, also after a result was opened', async ({ page }) => {
+  await openHistory(page, { path: '/', workouts: [buildWorkout()] });
+  await getHistoryEntries(page).last().click();
+  await expect(getAttemptSummary(page)).toContainText('8:30');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await getButton(page, 'See all').click();
+  await expect(getField(page, 'Filter by title')).toBeVisible();
+});
+
+test('a long history scrolls to its oldest result', async ({ page }) => {
+  const results = Array.from({ length: 450 }, () => buildResult({ timeSec: 500 }));
+  await openHistory(page, { results: [...results, buildResult({ day: 1, workoutTitle: 'Oldest' })] });
+  await getHistoryEntries(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    expect(await page.getByText('Oldest').isVisible()).toBe(true);
+  }).toPass();
+  await getField(page, 'Filter by title').fill('fran');
+  await expect(page.getByText('Tuesday, January 5')).toBeInViewport();
 });

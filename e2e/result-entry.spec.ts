@@ -9,10 +9,11 @@ import {
 } from '@/__tests__/support/results';
 import { buildPart, buildWorkout } from '@/__tests__/support/workouts';
 
-import { getAttemptSummary, getButton, getField, getHistoryEntries, submitResult } from './support/results';
+import { getAttemptSummary, getField, getHistoryEntries, submitResult } from './support/results';
 import {
   expect,
   expectNoSeriousViolations,
+  getButton,
   failStorageWrites,
   getVisibleText,
   openApp,

@@ -13,8 +13,8 @@ export function useRepeatResult() {
   const { database } = useServices();
   const openReview = useOpenReview();
   return async (result: Result): Promise<void> => {
-    const { format, lines } = result.partSnapshot;
-    if (format === 'free' && lines.length === 0) return router.navigate('/free-timer');
+    const { lines, note } = result.partSnapshot;
+    if (lines.length === 0 && !note) return router.navigate('/free-timer');
     const storedWorkout = await database.getCollection(workoutDefinition).load(result.workoutId);
     const workout = getRepeatWorkout(result, storedWorkout, new Date().toISOString(), createId);
     if (workout === storedWorkout) router.navigate({ pathname: '/workout/[id]', params: { id: workout.id } });

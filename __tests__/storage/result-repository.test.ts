@@ -1,9 +1,11 @@
 import { createFaultyStorage } from '@/__tests__/support/faulty-storage';
-import { buildPendingResult, buildResult } from '@/__tests__/support/results';
+import { buildPendingResult, buildResult, FREE_PART } from '@/__tests__/support/results';
+import { buildWorkout } from '@/__tests__/support/workouts';
 import { createDatabase } from '@/storage/database';
 import { pendingResultDefinition } from '@/storage/definitions/pending-result';
 import { resultDefinition } from '@/storage/definitions/result';
-import { saveResult } from '@/storage/result-repository';
+import { workoutDefinition } from '@/storage/definitions/workout';
+import { deleteResult, saveResult } from '@/storage/result-repository';
 
 const pendingResult = buildPendingResult({ timeSec: 510 });
 const result = buildResult({ id: pendingResult.id, timeSec: 510 });
@@ -45,4 +47,16 @@ test('an edit is one write, and its failure keeps the previous values', async ()
   fault.remainingWriteCount = 1;
   await saveResult(database, editedResult);
   expect(await readAfterRestart(resultDefinition)).toEqual([editedResult]);
+});
+
+test('deleting a result keeps its workout, unless that is an empty free timer', async () => {
+  const { database, readAfterRestart } = createFixture();
+  const writtenWorkout = buildWorkout({ source: 'free' });
+  for (const workout of [writtenWorkout, buildWorkout({ source: 'free', parts: [FREE_PART] })]) {
+    await database.getCollection(workoutDefinition).save(workout.id, workout);
+    await saveResult(database, { ...result, workoutId: workout.id });
+    await deleteResult(database, result.id);
+  }
+  expect(await readAfterRestart(resultDefinition)).toEqual([]);
+  expect(await readAfterRestart(workoutDefinition)).toEqual([writtenWorkout]);
 });

@@ -7,12 +7,12 @@ import { AttemptSummary } from '@/components/results/attempt-summary';
 import { Column } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
 import { Tag } from '@/components/ui/tag';
-import { PartCard } from '@/components/workout/part-card';
 import { spacing } from '@/constants/theme';
 import type { Attempt } from '@/lib/results/records';
 
 import { AttemptBreakdown } from './attempt-breakdown';
 import { AttemptCard } from './attempt-card';
+import { PrescriptionSection } from './prescription-section';
 
 type Props = { attempt: Attempt; attempts: readonly Attempt[]; onSelect: (resultId: string) => void };
 
@@ -20,7 +20,7 @@ type Props = { attempt: Attempt; attempts: readonly Attempt[]; onSelect: (result
 export function AttemptList({ attempt, attempts, onSelect }: Props) {
   const { t } = useTranslation('history');
   const listRef = useRef<FlashListRef<Attempt>>(null);
-  const part = attempt.result.partSnapshot;
+  const listedAttempts = attempts.length > 1 ? attempts.toReversed() : [];
 
   function selectAttempt({ result }: Attempt) {
     onSelect(result.id);
@@ -30,7 +30,7 @@ export function AttemptList({ attempt, attempts, onSelect }: Props) {
   return (
     <FlashList
       ref={listRef}
-      data={attempts.toReversed()}
+      data={listedAttempts}
       keyExtractor={({ result }) => result.id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
@@ -38,16 +38,13 @@ export function AttemptList({ attempt, attempts, onSelect }: Props) {
         <Column gap="lg">
           <AttemptSummary attempt={attempt} attempts={attempts} />
           <AttemptBreakdown attempt={attempt} attempts={attempts} />
-          {part.lines.length > 0 && (
-            <Section label={t('detail.prescription')}>
-              {/* Loads that the current profile would scale are not a record of this attempt. */}
-              <PartCard part={{ ...part, isLoadFixed: true }} />
-            </Section>
+          <PrescriptionSection result={attempt.result} />
+          {listedAttempts.length > 0 && (
+            <Section
+              label={t('detail.attempts')}
+              trailing={<Tag tone="neutral" label={String(attempts.length)} />}
+            />
           )}
-          <Section
-            label={t('detail.attempts')}
-            trailing={<Tag tone="neutral" label={String(attempts.length)} />}
-          />
         </Column>
       }
       renderItem={({ item }) => (

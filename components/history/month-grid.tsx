@@ -17,7 +17,7 @@ type Props = {
   /** `YYYY-MM`. */
   month: string;
   selectedDate: string | undefined;
-  /** The dates to fill and count. When it is undefined, the selected date is filled. */
+  /** The dates to fill and count. The selected date is then filled in another colour. */
   trainingDates?: ReadonlySet<string>;
   /** Reserves six weeks, so that the month buttons of a bottom sheet do not move. */
   hasFixedHeight?: boolean;
@@ -44,7 +44,7 @@ export function MonthGrid({
     const date = formatDate(localDate, 'long', language);
     const isSelected = localDate === selectedDate;
     const isTrainingDay = trainingDates?.has(localDate);
-    const isFilled = isTrainingDay ?? isSelected;
+    const isFilled = isSelected || isTrainingDay;
     const isToday = localDate === today;
     return (
       <Touchable
@@ -54,9 +54,16 @@ export function MonthGrid({
         aria-label={isTrainingDay ? t('calendar.trainingDay', { date }) : date}
         disabled={localDate > today}
         onPress={() => onSelectDate(localDate)}
-        style={[styles.cell, isSelected && styles.selectedCell]}
+        style={styles.cell}
       >
-        <View style={[styles.day, isToday && styles.today, isFilled && styles.filledDay]}>
+        <View
+          style={[
+            styles.day,
+            isToday && styles.today,
+            isFilled && styles.filledDay,
+            isSelected && trainingDates && styles.contrastingDay,
+          ]}
+        >
           <Text
             variant="label"
             color={isFilled ? 'inverse' : isToday ? 'accent' : 'body'}
@@ -122,17 +129,10 @@ const styles = StyleSheet.create({
   fixedHeight: { minHeight: MAX_WEEK_COUNT * sizes.touchTarget },
   week: { flexDirection: 'row' },
   column: { flex: 1 },
-  cell: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    padding: 1,
-    borderWidth: spacing.xxs,
-    borderColor: colors.screen,
-    borderRadius: radii.card,
-  },
-  selectedCell: { borderColor: colors.accent },
-  day: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.tag },
+  cell: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xxs },
+  day: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
   filledDay: { backgroundColor: colors.accent },
+  contrastingDay: { backgroundColor: colors.title },
   today: { backgroundColor: colors.accentTint },
   todayText: { textDecorationLine: 'underline' },
 });

@@ -12,23 +12,26 @@ import { Screen } from '@/components/ui/screen';
 import { goBack } from '@/components/ui/screen-header';
 import { useHistoryIndex } from '@/hooks/use-history';
 import { useRepeatResult } from '@/hooks/use-repeat-result';
+import { useServices } from '@/hooks/use-services';
 import { useRecord } from '@/hooks/use-storage';
 import { useStorageWrite } from '@/hooks/use-storage-write';
 import { showToast } from '@/services/toast';
 import { resultDefinition } from '@/storage/definitions/result';
+import { deleteResult } from '@/storage/result-repository';
 
 import { AttemptList } from './attempt-list';
 
 export function ResultDetailScreen({ id }: { id: string }) {
   const { t } = useTranslation(['history', 'results', 'common']);
-  const { collection, record: result } = useRecord(resultDefinition, id);
+  const { database } = useServices();
+  const { record: result } = useRecord(resultDefinition, id);
   const { index, isLoaded } = useHistoryIndex();
   const { runWrite } = useStorageWrite();
   const repeatResult = useRepeatResult();
   // Keeps "not found" from showing while the screen closes.
   const [isDeleting, setIsDeleting] = useState(false);
 
-  async function deleteResult() {
+  async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
       title: t('results:delete.title'),
       message: t('results:delete.message'),
@@ -37,7 +40,7 @@ export function ResultDetailScreen({ id }: { id: string }) {
     });
     if (!isConfirmed) return;
     setIsDeleting(true);
-    if (!(await runWrite(() => collection.remove(id)))) return setIsDeleting(false);
+    if (!(await runWrite(() => deleteResult(database, id)))) return setIsDeleting(false);
     showToast('success', t('results:delete.done'));
     goBack();
   }
@@ -48,7 +51,9 @@ export function ResultDetailScreen({ id }: { id: string }) {
     <Screen
       title={result.workoutTitle}
       isScrollable={false}
-      headerActions={<IconButton icon="delete" label={t('results:delete.action')} onPress={deleteResult} />}
+      headerActions={
+        <IconButton icon="delete" label={t('results:delete.action')} onPress={confirmDeletion} />
+      }
       footer={
         <Row>
           <Button

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { Tag } from '@/components/ui/tag';
+import { hasMovements } from '@/lib/results/attempt-group';
 import type { Attempt } from '@/lib/results/records';
 
-/** The Rx status and, for a personal record, the amber badge. A free session has neither. */
+/** The Rx status and, for a personal record, the amber badge. A free timer has neither. */
 export function ResultBadges({ attempt: { result, isPR } }: { attempt: Attempt }) {
   const { t } = useTranslation('results');
-  if (result.partSnapshot.format === 'free') return null;
+  if (!hasMovements(result.partSnapshot)) return null;
   return (
     <>
       <Tag tone={result.rx ? 'accent' : 'neutral'} label={t(result.rx ? 'rx' : 'scaled')} />

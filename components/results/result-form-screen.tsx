@@ -14,6 +14,7 @@ import { useProfile } from '@/hooks/use-profile';
 import { useServices } from '@/hooks/use-services';
 import { useStorageWrite } from '@/hooks/use-storage-write';
 import { useToday } from '@/hooks/use-today';
+import { hasMovements } from '@/lib/results/attempt-group';
 import { createResultFormSchema, listScoreModes, type ResultFormOutput } from '@/lib/results/form';
 import { applyResultForm, getResultFormInput } from '@/lib/results/form-values';
 import { MAX_RESULT_NOTES_LENGTH, type Result } from '@/lib/results/schema';
@@ -113,7 +114,7 @@ export function ResultFormScreen({
         />
       )}
       <ScoreFields key={mode} control={control} mode={mode} part={part} unit={unit} />
-      {part.format !== 'free' && (
+      {hasMovements(part) && (
         <ChoiceField
           control={control}
           name="rx"
@@ -125,6 +126,7 @@ export function ResultFormScreen({
         />
       )}
       <DateField control={control} />
+      {mode === 'time' && <SplitFields control={control} part={part} />}
       <TextField
         multiline
         control={control}
@@ -133,7 +135,6 @@ export function ResultFormScreen({
         placeholder={t('fields.notesPlaceholder')}
         errorValues={{ max: MAX_RESULT_NOTES_LENGTH }}
       />
-      {mode === 'time' && <SplitFields control={control} part={part} />}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Section } from '@/components/ui/section';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
-import { listSplitLines } from '@/lib/results/prescription';
+import { listWorkLines } from '@/lib/results/prescription';
 import { formatLineName } from '@/lib/workout/format-line';
 import type { PartDraft } from '@/lib/workout/schema';
 
@@ -17,7 +17,7 @@ export function SplitFields({ control, part }: { control: ResultFormControl; par
   const language = useLanguage();
   const { fields } = useFieldArray({ control, name: 'splits' });
   if (fields.length === 0) return null;
-  const names = listSplitLines(part).map((line) => formatLineName(line, language));
+  const names = listWorkLines(part).map((line) => formatLineName(line, language));
   return (
     <Section label={t('fields.splits')}>
       <View style={styles.grid}>

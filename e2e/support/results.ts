@@ -1,8 +1,4 @@
-import { expect } from './test';
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { expect, getButton } from './test';
 
 export function getField(page, name) {
   return page.getByRole('textbox', { name, exact: true });

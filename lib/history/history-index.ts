@@ -24,10 +24,10 @@ function createHistoryIndex(records: ReadonlyMap<string, Result>): HistoryIndex 
   }
   const rankingsById = new Map<string, { attempt: Attempt; attempts: Attempt[] }>();
 
-  /** Ranks a prescription on first use. Free sessions are unrelated to each other and are not ranked. */
+  /** Ranks a prescription on first use. */
   function getRanking(result: Result) {
     const { id, workoutTitle, partSnapshot } = result;
-    if (!rankingsById.has(id) && partSnapshot.format !== 'free') {
+    if (!rankingsById.has(id)) {
       const candidates = resultsByTitleKey.get(getResultTitleKey(result)) ?? [];
       const attempts = rankAttempts(findMatchingResults(candidates, workoutTitle, partSnapshot));
       for (const attempt of attempts) rankingsById.set(attempt.result.id, { attempt, attempts });

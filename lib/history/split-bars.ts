@@ -1,4 +1,4 @@
-import { listSplitLines } from '@/lib/results/prescription';
+import { listWorkLines } from '@/lib/results/prescription';
 import type { Result } from '@/lib/results/schema';
 import type { LineDraft } from '@/lib/workout/schema';
 
@@ -14,7 +14,7 @@ type SplitBar = {
 /** Returns one bar per recorded Hyrox split, round or lap. */
 export function listSplitBars({ partSnapshot, hyroxSplits, roundSplits = [] }: Result): SplitBar[] {
   const splitsSec = hyroxSplits?.length ? hyroxSplits : roundSplits;
-  const lines = splitsSec === hyroxSplits ? listSplitLines(partSnapshot) : [];
+  const lines = splitsSec === hyroxSplits ? listWorkLines(partSnapshot) : [];
   const longestSec = Math.max(...splitsSec);
   return splitsSec
     .map((durationSec, index) => ({

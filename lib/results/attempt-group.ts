@@ -42,8 +42,17 @@ const getPartSignature = memoizeByIdentity(({ format, settings, lines }: PartDra
   ]),
 );
 
-/** Returns the results, Rx and scaled, whose title and prescription match `workoutTitle` and `part`. */
+/** False for a free timer of any format: nothing says what was trained. */
+export function hasMovements(part: PartDraft): boolean {
+  return part.lines.length > 0;
+}
+
+/**
+ * Returns the results, Rx and scaled, whose title and prescription match `workoutTitle` and `part`. A part
+ * without movements matches nothing.
+ */
 export function findMatchingResults(results: Iterable<Result>, workoutTitle: string, part: PartDraft) {
+  if (!hasMovements(part)) return [];
   const titleKey = getTextKey(workoutTitle);
   const signature = getPartSignature(part);
   return [...results].filter(

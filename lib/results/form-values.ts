@@ -12,7 +12,7 @@ import {
   type ScoreMode,
 } from './form';
 import { getTopLoadKg } from './loads';
-import { listSetReps, listSplitLines } from './prescription';
+import { listWorkLines } from './prescription';
 import type { Result, ResultValues } from './schema';
 
 function getScoreMode({ partSnapshot, isCapped, completedSets, loadKg, reps }: Result): ScoreMode {
@@ -30,10 +30,10 @@ export function getResultFormInput(result: Result, loadUnit: LoadUnit): ResultFo
   const { partSnapshot, rx, localDate, notes } = result;
   const formatTime = (timeSec?: number) => (timeSec ? formatDuration(timeSec) : '');
   const formatLoadValue = (loadKg?: number) => (loadKg ? String(convertFromKg(loadKg, loadUnit)) : '');
-  const splitCount = partSnapshot.format === 'hyrox' ? listSplitLines(partSnapshot).length : 0;
+  const splitCount = partSnapshot.format === 'hyrox' ? listWorkLines(partSnapshot).length : 0;
   const sets = result.completedSets?.length
     ? result.completedSets
-    : listSetReps(partSnapshot).map((reps) => ({ reps, loadKg: result.loadKg }));
+    : listWorkLines(partSnapshot).map(({ reps }) => ({ reps, loadKg: result.loadKg }));
   return {
     mode: getScoreMode(result),
     time: formatTime(result.timeSec),

@@ -4,6 +4,7 @@ import { convertFromKg, formatLoad, type LoadUnit } from '@/lib/units/load';
 import { formatPartSettings, getFormatName } from '@/lib/workout/format-part';
 import type { PartDraft } from '@/lib/workout/schema';
 
+import { hasMovements } from './attempt-group';
 import { compareScores, getScore, splitAmrapScore, type Score, type ScoredValues } from './score';
 
 export type ScoreDisplayOptions = { language: Language; loadUnit: LoadUnit };
@@ -53,7 +54,8 @@ export function formatResult(attempt: ScoredValues, options: ScoreDisplayOptions
   const score = getScore(attempt);
   if (score) return formatScore(score, options);
   const { partSnapshot, timeSec } = attempt;
-  return partSnapshot.format === 'free' && timeSec ? formatDuration(timeSec) : TERMS[options.language].done;
+  const isFree = partSnapshot.format === 'free' || !hasMovements(partSnapshot);
+  return isFree && timeSec ? formatDuration(timeSec) : TERMS[options.language].done;
 }
 
 /** Formats a strength set, such as `5 reps · 100 kg`. */
@@ -82,6 +84,7 @@ export function formatScoreChange(
   score: Score,
   previousScore: Score,
   { language, loadUnit }: ScoreDisplayOptions,
+  repsPerRound?: number,
 ): string {
   const terms = TERMS[language];
   const formatRepChange = (difference: number) =>
@@ -102,7 +105,10 @@ export function formatScoreChange(
       const repChange = current.reps - previous.reps;
       if (roundChange === 0) return formatRepChange(repChange);
       const roundText = formatSigned(roundChange, (count) => formatCount(count, terms.round));
-      return repChange === 0 ? roundText : `${roundText}, ${formatRepChange(repChange)}`;
+      if (repChange === 0) return roundText;
+      return repsPerRound
+        ? formatRepChange(roundChange * repsPerRound + repChange)
+        : `${roundText}, ${formatRepChange(repChange)}`;
     }
     default:
       return formatRepChange(score.value - previousScore.value);

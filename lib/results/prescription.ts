@@ -1,12 +1,14 @@
 import type { ProfileValues } from '@/lib/profile/schema';
+import { buildTimeline } from '@/lib/timer/build-timeline';
+import { listUpcomingWork } from '@/lib/timer/upcoming-segments';
 import { getRxLoads, getScaledLoads } from '@/lib/workout/scaling';
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 
 /** Covers the rounding between units: 43 kg is the Rx load of 95 lb. */
 const RX_LOAD_TOLERANCE_KG = 0.5;
 
-const isLineType = (lineType: LineDraft['lineType']) => (line: LineDraft) =>
-  (line.lineType ?? 'work') === lineType;
+/** Bounds the splits or sets that the form offers. */
+const MAX_WORK_LINE_COUNT = 64;
 
 /** Returns false when the athlete's load for any line is below its lighter Rx load. */
 export function hasRxLoads(part: PartDraft, profile: ProfileValues): boolean {
@@ -26,7 +28,7 @@ export function getTotalTimeCapSec({ settings }: PartDraft): number | undefined 
 function countReps(lines: LineDraft[], roundCount: number, repScheme?: number[]): number | undefined {
   const schemeRepCount = repScheme?.reduce((total, reps) => total + reps) ?? NaN;
   const repCounts = lines.map((line) => {
-    if (!isLineType('work')(line) || line.note || line.isMaxEffort || line.repScheme) return NaN;
+    if ((line.lineType ?? 'work') !== 'work' || line.note || line.isMaxEffort || line.repScheme) return NaN;
     if (line.distanceM || line.durationSec) return NaN;
     const reps = line.reps ?? line.calories;
     return (reps ? reps * roundCount : schemeRepCount) * (line.groupRoundCount ?? 1);
@@ -47,19 +49,9 @@ export function getTotalRepCount({ settings, lines }: PartDraft): number | undef
   return countReps(lines, rounds, repScheme);
 }
 
-/** Returns the runs and stations of a Hyrox part in the order performed: one line per split. */
-export function listSplitLines({ settings, lines }: PartDraft): LineDraft[] {
-  return [
-    ...lines.filter(isLineType('buyIn')),
-    ...Array.from({ length: settings.rounds ?? 1 }, () => lines.filter(isLineType('work'))).flat(),
-    ...lines.filter(isLineType('cashOut')),
-  ];
-}
-
-/** Returns the prescribed reps of each set of a strength part's first movement. */
-export function listSetReps({ settings, lines }: PartDraft): (number | undefined)[] {
-  const line = lines.find(isLineType('work'));
-  return (
-    line?.repScheme ?? settings.repScheme ?? Array.from({ length: settings.rounds ?? 1 }, () => line?.reps)
-  );
+/** Returns the lines of the timer's work segments, in order. An open-ended part contributes its first round. */
+export function listWorkLines(part: PartDraft): LineDraft[] {
+  return listUpcomingWork(buildTimeline(part), { blockIndex: 0, segmentIndex: 0 }, MAX_WORK_LINE_COUNT)
+    .filter(({ round }) => round?.count !== Infinity || round.number === 1)
+    .flatMap((segment) => segment.lines);
 }

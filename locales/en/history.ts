@@ -43,6 +43,7 @@ export const history: typeof source = {
     progress: 'Progress',
     chartLabel: 'Chart of {{attemptCount}} attempts, from {{first}} to {{last}}',
     prescription: 'What you did',
+    openWorkout: 'View full workout',
     attempts: 'Attempts',
     splits: 'Splits',
     sets: 'Sets',

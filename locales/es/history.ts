@@ -41,6 +41,7 @@ export const history = {
     progress: 'Progreso',
     chartLabel: 'Gráfica de {{attemptCount}} intentos, de {{first}} a {{last}}',
     prescription: 'Lo que hiciste',
+    openWorkout: 'Ver entrenamiento completo',
     attempts: 'Intentos',
     splits: 'Parciales',
     sets: 'Series',

@@ -33,6 +33,11 @@ test.each([
   );
 });
 
+test('an AMRAP change is counted in reps when the size of a round is known', () => {
+  const [score, previousScore] = [6002, 5015].map((value) => ({ type: 'roundsAndReps', value }));
+  expect(formatScoreChange(score, previousScore, DISPLAY, 20)).toBe('+7 reps');
+});
+
 test('sets convert to the unit, and a part description does not repeat its format', () => {
   expect(formatSet({ reps: 5, loadKg: 100 }, 'lb')).toBe('5 reps · 220 lb');
   expect(formatSet({ reps: 0 }, 'kg')).toBe('0 reps');

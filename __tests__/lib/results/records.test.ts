@@ -51,6 +51,7 @@ test('a load and its rounding in the other unit are a tie', () => {
 test('free sessions, unscored attempts and different score scales never compete', () => {
   expect(listPRFlags([{ timeSec: 90 }, { timeSec: 70 }, { timeSec: 200 }], FREE_PART)).not.toContain(true);
   expect(listPRFlags([{}, { reps: 10 }, { loadKg: 60 }, {}], EMOM_PART)).not.toContain(true);
+  expect(listPRFlags([{ timeSec: 90 }, { timeSec: 70 }], buildPart({ lines: [] }))).not.toContain(true);
   expect(listPRFlags([{}, { rounds: 1 }], AMRAP_PART)).not.toContain(true);
   expect(listPRFlags([{ timeSec: 300 }, {}])).not.toContain(true);
 });
