@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { ClockText } from '@/components/timer/clock-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ChipGroup } from '@/components/ui/chip';
@@ -10,6 +12,7 @@ import { ListRow, RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
 import { useDocument } from '@/hooks/use-storage';
@@ -32,9 +35,13 @@ import { freeTimerSettingsDefinition } from '@/storage/definitions/free-timer-se
 import { sessionDefinition } from '@/storage/definitions/session';
 import { startSessionIfIdle } from '@/storage/session-writes';
 
+/** The font size of the duration, as a fraction of the column width. */
+const PREVIEW_FONT_RATIO = 0.2;
+
 export function FreeTimerScreen() {
   const { t } = useTranslation('session');
   const language = useLanguage();
+  const { width } = useWindowDimensions();
   const { database, cueAudio } = useServices();
   const { runWrite } = useStorageWrite();
   const { document, value: storedSettings, isLoaded } = useDocument(freeTimerSettingsDefinition);
@@ -89,11 +96,11 @@ export function FreeTimerScreen() {
         value={format}
         onChange={setFormat}
       />
-      <Card>
-        <Text variant="display" align="center">
+      <Card style={styles.preview}>
+        <ClockText fontSize={Math.min(width, sizes.columnWidth) * PREVIEW_FONT_RATIO}>
           {formatDuration(getFreeTimerDurationSec(format, settings))}
-        </Text>
-        <Text color="secondary" align="center">
+        </ClockText>
+        <Text color="inverse" align="center">
           {t(`free.descriptions.${format}`)}
         </Text>
       </Card>
@@ -125,3 +132,12 @@ export function FreeTimerScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: {
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingTop: spacing.xs,
+    backgroundColor: colors.phaseReady,
+  },
+});

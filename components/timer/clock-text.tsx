@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, fontFamilies, tabularFigures } from '@/constants/theme';
 
 /** The natural line height of the clock font, in em. */
-const LINE_HEIGHT_EM = 1.2;
+export const LINE_HEIGHT_EM = 1.2;
 
 /** Text in the clock font. `fontSize` is derived from the window, so the system font scale does not apply. */
 export function ClockText({ fontSize, style, ...props }: TextProps & { fontSize: number }) {

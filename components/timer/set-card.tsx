@@ -12,7 +12,8 @@ import { Column, Row } from '@/components/ui/layout';
 import { RevealViewContext } from '@/components/ui/screen-scroll-view';
 import { Text } from '@/components/ui/text';
 import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
-import { getMaxSetLoad, getSetFormInput, type StrengthSet } from '@/lib/timer/strength-sets';
+import { getMaxLoad } from '@/lib/results/loads';
+import { getSetFormInput, type StrengthSet } from '@/lib/timer/strength-sets';
 import type { SetValues } from '@/lib/timer/types';
 import type { LoadUnit } from '@/lib/units/load';
 
@@ -74,7 +75,7 @@ function ActiveSetRow({ set, control, unit, onCompleteSet }: SetForm & { set: St
       </Row>
       {errorKey ? (
         <Text role="alert" variant="footnote" color="dangerOnTint">
-          {t(errorKey, { max: getMaxSetLoad(unit), unit, defaultValue: errorKey })}
+          {t(errorKey, { max: getMaxLoad(unit), unit, defaultValue: errorKey })}
         </Text>
       ) : null}
     </View>

@@ -7,7 +7,7 @@ import { colors, tabularFigures } from '@/constants/theme';
 import { useClock } from '@/hooks/use-timer-state';
 import { formatDuration } from '@/lib/units/duration';
 
-import { ClockText } from './clock-text';
+import { ClockText, LINE_HEIGHT_EM } from './clock-text';
 import type { TimerProps } from './timer-props';
 
 // Only the components of this file re-render on a tick.
@@ -30,7 +30,7 @@ export function TimerClock({ step, state, width }: TimerProps & { width: number 
         { marginTop: -fontSize * TOP_BEARING_EM, marginBottom: -fontSize * BOTTOM_BEARING_EM },
       ]}
     >
-      <ClockText role="timer" fontSize={fontSize}>
+      <ClockText role="timer" fontSize={fontSize} style={{ height: fontSize * LINE_HEIGHT_EM }}>
         {text}
       </ClockText>
     </View>

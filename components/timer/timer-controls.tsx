@@ -41,13 +41,11 @@ export function TimerControls({ step, state, isSingleRow, onCompleteSet }: Props
   }
 
   const isPaused = state.status === 'paused';
-  const pauseControl = isPaused
-    ? createControl('play-arrow', t('resume'), 'resume')
-    : createControl('pause', t('pause'), 'pause');
+  const pauseControl = createControl('pause', t('pause'), 'pause');
   const advanceControl = getAdvanceControl();
   const Layout = isSingleRow ? Row : Column;
   return (
-    <Layout style={styles.controls}>
+    <Layout style={[styles.controls, isSingleRow && styles.singleRow]}>
       <Row isFlexible={isSingleRow}>
         <SecondaryTimerButton
           {...createControl('undo', t('undo'), 'undo')}
@@ -55,11 +53,16 @@ export function TimerControls({ step, state, isSingleRow, onCompleteSet }: Props
         />
         <SecondaryTimerButton
           {...(advanceControl ? pauseControl : createControl('skip-next', t('next'), 'skip'))}
+          disabled={isPaused}
         />
         <SecondaryTimerButton {...createControl('stop', t('finish'), 'finish')} />
       </Row>
       <Column isFlexible={isSingleRow}>
-        <PrimaryTimerButton {...(advanceControl ?? pauseControl)} disabled={advanceControl && isPaused} />
+        <PrimaryTimerButton
+          {...(isPaused
+            ? createControl('play-arrow', t('resume'), 'resume')
+            : (advanceControl ?? pauseControl))}
+        />
       </Column>
     </Layout>
   );
@@ -67,4 +70,5 @@ export function TimerControls({ step, state, isSingleRow, onCompleteSet }: Props
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  singleRow: { paddingTop: 0, paddingBottom: spacing.sm },
 });

@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,7 +8,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column } from '@/components/ui/layout';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { Text } from '@/components/ui/text';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 
 import { SoundButton } from './sound-button';
@@ -23,8 +24,10 @@ const PHASE_COLORS = { ready: colors.phaseReady, work: colors.phaseWork, rest: c
 const CLOCK_WIDTH_RATIOS = { portrait: 0.91, landscape: 0.81 };
 /** Sizes as fractions of the shorter window side. */
 const RING_RATIO = 0.18;
-const LINE_FONT_RATIO = 0.085;
+const COMPACT_RING_RATIO = 0.13;
 const SUMMARY_FONT_RATIO = 0.064;
+/** The smaller of the two products is the font size of a movement. */
+const LINE_FONT_RATIOS = { width: 0.095, height: 0.047 };
 /** Above this aspect ratio the clock leaves no room for a list. */
 const COMPACT_ASPECT_RATIO = 1.5;
 
@@ -41,6 +44,7 @@ export function TimerLayout({ onClose, onCompleteSet, hasLines = true, children,
   const { step, state } = timerProps;
   const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isFocused = useIsFocused();
   const isLandscape = width > height;
   const isCompact = width > height * COMPACT_ASPECT_RATIO;
   const shortSide = Math.min(width, height);
@@ -51,6 +55,7 @@ export function TimerLayout({ onClose, onCompleteSet, hasLines = true, children,
 
   return (
     <SafeAreaView testID="timer-screen" style={[styles.flexible, { backgroundColor }]}>
+      {isFocused && <StatusBar style="light" hidden={isCompact} />}
       <KeyboardAvoidingView behavior="padding" style={styles.flexible}>
         <View style={styles.header}>
           <TimerIconButton
@@ -60,7 +65,7 @@ export function TimerLayout({ onClose, onCompleteSet, hasLines = true, children,
           />
           {isCompact ? (
             <>
-              <TimerStatus {...timerProps} isCompact ringSize={shortSide * RING_RATIO - spacing.md} />
+              <TimerStatus {...timerProps} isCompact ringSize={shortSide * COMPACT_RING_RATIO} />
               <TimerLineSummary {...timerProps} fontSize={shortSide * SUMMARY_FONT_RATIO} />
             </>
           ) : (
@@ -94,7 +99,7 @@ export function TimerLayout({ onClose, onCompleteSet, hasLines = true, children,
                 {hasLines && (
                   <TimerLines
                     {...timerProps}
-                    fontSize={Math.min(shortSide, sizes.columnWidth) * LINE_FONT_RATIO}
+                    fontSize={Math.min(width * LINE_FONT_RATIOS.width, height * LINE_FONT_RATIOS.height)}
                   />
                 )}
                 {children}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MovementAnimation } from '@/components/drawings/movement-animation';
 import { MovementThumbnail } from '@/components/drawings/movement-thumbnail';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -17,16 +18,18 @@ import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 import { ClockText } from './clock-text';
 import type { TimerProps } from './timer-props';
 
-/** Font sizes relative to a line in progress. */
+/** Sizes relative to the font size of a line in progress. */
 const SINGLE_LINE_SCALE = 1.25;
 const NEXT_LINE_SCALE = 0.8;
 const LOAD_SCALE = 0.75;
+const THUMBNAIL_SCALE = 1.45;
+const ANIMATION_SCALE = 4.2;
 /** A longer list has smaller text and no thumbnails, so that it fits without scrolling. */
 const MAX_FULL_SIZE_LINE_COUNT = 4;
 
-type LineProps = { line: LineDraft; part: PartDraft; fontSize: number; hasThumbnail: boolean };
+type LineProps = { line: LineDraft; part: PartDraft; fontSize: number; drawing?: 'thumbnail' | 'animation' };
 
-function TimerLine({ line, part, fontSize, hasThumbnail }: LineProps) {
+function TimerLine({ line, part, fontSize, drawing }: LineProps) {
   const { t } = useTranslation('session');
   const language = useLanguage();
   const load = formatAthleteLoad(line, part, useProfile().profile);
@@ -34,15 +37,19 @@ function TimerLine({ line, part, fontSize, hasThumbnail }: LineProps) {
   const { groupRoundCount = 1, note } = line;
   return (
     <Row gap="md">
-      {hasThumbnail && id ? (
+      {drawing && id ? (
         <Touchable
           aria-label={t('lines.showMovement', { name: formatLineName(line, language) })}
           onPress={() => router.navigate({ pathname: '/movement/[id]', params: { id } })}
         >
-          <MovementThumbnail
-            movementId={id}
-            size={Math.max(sizes.touchTarget, Math.round(fontSize * 1.45))}
-          />
+          {drawing === 'animation' ? (
+            <MovementAnimation movementId={id} size={Math.round(fontSize * ANIMATION_SCALE)} />
+          ) : (
+            <MovementThumbnail
+              movementId={id}
+              size={Math.max(sizes.touchTarget, Math.round(fontSize * THUMBNAIL_SCALE))}
+            />
+          )}
         </Touchable>
       ) : null}
       <View style={styles.flexible}>
@@ -66,17 +73,22 @@ function TimerLine({ line, part, fontSize, hasThumbnail }: LineProps) {
 export function TimerLines({ step, state, fontSize }: TimerProps & { fontSize: number }) {
   const { t } = useTranslation('session');
   const { currentLines, nextLines } = getVisibleLines(step.timeline, state);
+  const drawing = step.isWarmup ? 'animation' : 'thumbnail';
 
   function renderLines(lines: readonly LineDraft[], isMain: boolean) {
     const isFullSize = isMain && lines.length <= MAX_FULL_SIZE_LINE_COUNT;
-    const scale = !isFullSize ? NEXT_LINE_SCALE : lines.length === 1 ? SINGLE_LINE_SCALE : 1;
+    const scale = !isFullSize
+      ? NEXT_LINE_SCALE
+      : lines.length === 1 && !step.isWarmup
+        ? SINGLE_LINE_SCALE
+        : 1;
     return lines.map((line, index) => (
       <TimerLine
         key={index}
         line={line}
         part={step.part}
         fontSize={fontSize * scale}
-        hasThumbnail={isFullSize}
+        drawing={isFullSize ? drawing : undefined}
       />
     ));
   }

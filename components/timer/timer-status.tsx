@@ -3,35 +3,49 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { useLanguage } from '@/hooks/use-language';
 import { countBlockRounds } from '@/lib/timer/result-values';
+import { listUpcomingWork } from '@/lib/timer/upcoming-segments';
+import { formatLineName } from '@/lib/workout/format-line';
 
 import { ClockText } from './clock-text';
 import { RoundRing, TotalTime } from './timer-clock';
 import type { TimerProps } from './timer-props';
 
+const MAX_COUNTED_SEGMENTS = 200;
+
 /** Returns the number inside the ring and the sentence that explains it. */
 function useRoundCounter({ step, state }: TimerProps): { count?: number; label?: string } {
   const { t } = useTranslation('session', { keyPrefix: 'status' });
   const { format, lines } = step.part;
-  const { round, section } = state.segment;
+  const language = useLanguage();
+  // Between sets, the athlete loads the bar for the next one.
+  const isBetweenSets = format === 'strength' && state.segment.phase === 'rest';
+  const segment = (isBetweenSets && listUpcomingWork(step.timeline, state, 1)[0]) || state.segment;
+  const { round, section } = segment;
+  const describeOrdinal = (unit: string, number: number, total: number) => ({
+    count: number,
+    label: total < Infinity ? t('ordinalOf', { unit, number, total }) : `${unit} ${number}`,
+  });
+
   if (!round) return { label: section && t(section) };
-  if (step.isWarmup) {
-    const number = state.segmentIndex + 1;
-    return { count: number, label: t('ordinalOf', { unit: t('drill'), number, total: lines.length }) };
-  }
+  if (step.isWarmup) return describeOrdinal(t('drill'), state.segmentIndex + 1, lines.length);
   if (format === 'amrap') {
     const count = countBlockRounds(state);
     return { count, label: t('completedRounds', { count }) };
   }
   if (format === 'hyrox' || (format === 'forTime' && round.count === 1)) {
-    const number = state.completedSegments.length + 1;
-    return { count: number, label: lines.length > 1 ? `${t('segment')} ${number}` : undefined };
+    const number = state.completedSegments.length + (segment.phase === 'work' ? 1 : 0);
+    const remainingCount = listUpcomingWork(step.timeline, state, MAX_COUNTED_SEGMENTS).length;
+    const total = remainingCount < MAX_COUNTED_SEGMENTS ? number + remainingCount : Infinity;
+    return total > 1 ? describeOrdinal(t('segment'), number, total) : {};
   }
-  const unit = t(format === 'strength' ? 'set' : format === 'free' ? 'lap' : 'round');
-  const { number, count: total } = round;
+  if (format !== 'strength')
+    return describeOrdinal(t(format === 'free' ? 'lap' : 'round'), round.number, round.count);
+  const { count, label } = describeOrdinal(t('set'), round.number, round.count);
   return {
-    count: number,
-    label: total < Infinity ? t('ordinalOf', { unit, number, total }) : `${unit} ${number}`,
+    count,
+    label: [label, ...segment.lines.map((line) => formatLineName(line, language))].join(' · '),
   };
 }
 
@@ -52,7 +66,7 @@ export function TimerStatus({
   return (
     <Row gap="md">
       <RoundRing {...props} size={ringSize} count={count} />
-      <View style={!isCompact && styles.flexible}>
+      <View style={isCompact ? styles.compact : styles.flexible}>
         <Row style={styles.heading}>
           <ClockText testID="timer-phase" aria-live="polite" fontSize={ringSize / 2} style={styles.phase}>
             {t(`phase.${status === 'paused' || status === 'finished' ? status : segment.phase}`)}
@@ -60,7 +74,12 @@ export function TimerStatus({
           {!isCompact && <TotalTime {...props} />}
         </Row>
         {details.length > 0 && (
-          <Text variant={isCompact ? 'label' : 'header'} color="inverse" maxFontSizeMultiplier={1.2}>
+          <Text
+            variant={isCompact ? 'label' : 'header'}
+            color="inverse"
+            numberOfLines={isCompact ? 1 : 2}
+            maxFontSizeMultiplier={1.2}
+          >
             {details.join(' · ')}
           </Text>
         )}
@@ -71,6 +90,7 @@ export function TimerStatus({
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
+  compact: { maxWidth: 200 },
   heading: { justifyContent: 'space-between' },
   phase: { textTransform: 'uppercase' },
 });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { WORKOUT_LIMITS } from '@/lib/workout/schema';
 
 /** Two taps closer than this are one tap that registered twice. */
-export const DOUBLE_TAP_WINDOW_MS = 700;
+const DOUBLE_TAP_WINDOW_MS = 700;
 const CLOCK_RESET_THRESHOLD_MS = 1000;
 
 const ADVANCE_EVENT_TYPES = ['skipLeadIn', 'skip', 'completeRound', 'completeSet', 'split'] as const;
@@ -45,10 +45,12 @@ export function hasUndoableEvent(events: readonly TimerEvent[]): boolean {
   return applyUndoEvents(events).some(isUndoableEvent);
 }
 
-/** Advance events share one button, so the second tap of a pair can have another type than the first. */
+/** `resume` and the advance events share one button, so the two taps of a pair can differ in type. */
 export function isDoubleTap(previousEvent: TimerEvent | undefined, event: TimerEvent): boolean {
   if (!previousEvent || Math.abs(event.atMs - previousEvent.atMs) >= DOUBLE_TAP_WINDOW_MS) return false;
-  return previousEvent.type === event.type || (isAdvanceEvent(previousEvent) && isAdvanceEvent(event));
+  const sharesButton =
+    isAdvanceEvent(event) && (isAdvanceEvent(previousEvent) || previousEvent.type === 'resume');
+  return sharesButton || previousEvent.type === event.type;
 }
 
 /** Returns the events that keep a running timer's position when the system clock was set backwards. */

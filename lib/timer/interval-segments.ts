@@ -9,9 +9,9 @@ const DEFAULT_INTERVAL_SEC = 60;
 
 /** Returns the lines of each alternating interval. A work line without `intervalIndex` is in every work slot. */
 function listSlots({ format, lines }: PartDraft): LineDraft[][] {
+  if (!lines.some(isWorkLine)) return [[]];
   const indexes = [...new Set(lines.flatMap((line) => line.intervalIndex ?? []))];
-  if (format === 'tabata' && indexes.length === 0 && lines.some(isWorkLine))
-    return lines.filter(isWorkLine).map((line) => [line]);
+  if (format === 'tabata' && indexes.length === 0) return lines.filter(isWorkLine).map((line) => [line]);
 
   const unassignedLines = lines.filter((line) => line.intervalIndex === undefined);
   const sharedLines = unassignedLines.filter(isWorkLine);
@@ -46,8 +46,11 @@ export function getIntervalsDurationMs(part: PartDraft): number {
 /** Generates the fixed-length intervals of an EMOM, a Tabata or an intervals part. */
 export function* generateIntervalSegments(part: PartDraft): Generator<Segment> {
   const { slots, workSec, restSec, count } = getIntervalPlan(part);
-  // A Tabata with eight rounds per movement completes one movement before the next.
-  const isSequential = part.format === 'tabata' && count === TABATA_DEFAULTS.rounds * slots.length;
+  // A Tabata with eight rounds per movement and no written slots completes one movement before the next.
+  const isSequential =
+    part.format === 'tabata' &&
+    count === TABATA_DEFAULTS.rounds * slots.length &&
+    part.lines.every((line) => line.intervalIndex === undefined);
   const roundsPerSlot = isSequential ? TABATA_DEFAULTS.rounds : 1;
 
   for (let index = 0; index < count; index++) {

@@ -1,3 +1,4 @@
+import { getTopLoadKg } from '@/lib/results/loads';
 import type { ResultValues } from '@/lib/results/schema';
 
 import { getElapsedMs } from './timer-state';
@@ -50,8 +51,7 @@ function getStrengthValues({ completedSegments }: TimerState): ResultValues {
   const sets = completedSegments
     .filter(({ segment }) => segment.completionEvent === 'completeSet')
     .map(({ reps, loadKg }) => ({ reps, loadKg }));
-  const liftedLoadsKg = sets.map(({ reps, loadKg = 0 }) => (reps === 0 ? 0 : loadKg));
-  return { completedSets: omitEmpty(sets), loadKg: Math.max(0, ...liftedLoadsKg) || undefined };
+  return { completedSets: omitEmpty(sets), loadKg: getTopLoadKg(sets) };
 }
 
 /** Returns the values that a finished timer measured, which prefill Result entry. */

@@ -1,6 +1,7 @@
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 
 import { getRoundLines, getSchemeLength, isWorkLine } from './round-lines';
+import { MAX_TIMER_DURATION_MS } from './timer-state';
 import type { Segment } from './types';
 
 const DEFAULT_SET_REST_SEC = 120;
@@ -122,8 +123,12 @@ export function* generateRoundSegments(part: PartDraft): Generator<Segment> {
   }
 }
 
-/** Returns the duration of a part for which `hasTimedLines` is true; Infinity when it is open-ended. */
+/** Returns the duration of a part for which `hasTimedLines` is true; Infinity when it outlasts the timer. */
 export function getTimedRoundsDurationMs(part: PartDraft): number {
-  if (getRoundCount(part) === Infinity) return Infinity;
-  return [...generateRoundSegments(part)].reduce((totalMs, { durationMs = 0 }) => totalMs + durationMs, 0);
+  let totalMs = 0;
+  for (const { durationMs = Infinity } of generateRoundSegments(part)) {
+    totalMs += durationMs;
+    if (totalMs > MAX_TIMER_DURATION_MS) return Infinity;
+  }
+  return totalMs;
 }

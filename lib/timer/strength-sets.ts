@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ProfileValues } from '@/lib/profile/schema';
+import { getMaxLoad } from '@/lib/results/loads';
 import { createNumberFieldSchema } from '@/lib/text/decimal';
 import { convertFromKg, convertToKg, type LoadUnit } from '@/lib/units/load';
 import { getRxLoads, getScaledLoads } from '@/lib/workout/scaling';
@@ -67,8 +68,6 @@ export function getSetFormInput({ reps, loadKg }: SetValues, unit: LoadUnit) {
   return { reps: String(reps ?? ''), load: loadKg === undefined ? '' : String(convertFromKg(loadKg, unit)) };
 }
 
-export const getMaxSetLoad = (unit: LoadUnit) => Math.floor(WORKOUT_LIMITS.loadKg / convertToKg(1, unit));
-
 export function createSetFormSchema(unit: LoadUnit) {
   return z
     .object({
@@ -78,7 +77,7 @@ export function createSetFormSchema(unit: LoadUnit) {
         isInteger: true,
         message: 'session:sets.repsError',
       }),
-      load: createNumberFieldSchema({ min: 0, max: getMaxSetLoad(unit), message: 'session:sets.loadError' }),
+      load: createNumberFieldSchema({ min: 0, max: getMaxLoad(unit), message: 'session:sets.loadError' }),
     })
     .transform(({ reps, load }): SetValues => ({ reps, loadKg: load && convertToKg(load, unit) }));
 }
