@@ -1,11 +1,10 @@
+import { getButton } from './results';
 import { openStoredWorkout } from './review';
 import { expect, runDevCommand } from './test';
 
 const TAP_GUARD_MS = 500;
 
 const pagesWithPausedClock = new WeakSet();
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 export const getClock = (page) => page.getByRole('timer');
 
@@ -41,4 +40,22 @@ export async function startWorkout(page, workout, { time, ...options } = {}) {
 /** Returns the text of each cue played since the previous call; a cue that only beeps is an empty string. */
 export async function takeCueTexts(page) {
   return (await runDevCommand(page, 'takePlayedCues')).map(({ text }) => text);
+}
+
+/** Lets `seconds` of page time pass with every timer firing, then taps the button `name`, if given. */
+export async function runClock(page, seconds, name) {
+  await page.clock.runFor(seconds * 1000);
+  if (name) await tapButton(page, name);
+}
+
+/** Hides the page for `seconds`, during which no timer fires. */
+export async function suspendPage(page, seconds) {
+  const setVisibility = (value) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  await setVisibility('hidden');
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + seconds * 1000);
+  await setVisibility('visible');
 }
