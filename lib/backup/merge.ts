@@ -1,5 +1,5 @@
 import { DEFAULT_PROFILE_VALUES, profileSchema, type Profile } from '@/lib/profile/schema';
-import { areDraftsEqual } from '@/lib/workout/edit-draft';
+import { isSameDraft } from '@/lib/workout/same-draft';
 import type { Workout } from '@/lib/workout/schema';
 
 /**
@@ -30,7 +30,7 @@ export function findDuplicateWorkoutIds(
   const localIdsByBackupId = new Map<string, string>();
   for (const [id, workout] of backupWorkouts) {
     const localWorkout = localWorkoutsBySharedId.get(workout.sharedId);
-    if (localWorkout && !localWorkouts.has(id) && areDraftsEqual(localWorkout, workout))
+    if (localWorkout && !localWorkouts.has(id) && isSameDraft(localWorkout, workout))
       localIdsByBackupId.set(id, localWorkout.id);
   }
   return localIdsByBackupId;

@@ -1,6 +1,6 @@
 import type { Result } from '@/lib/results/schema';
 import { createWorkout } from '@/lib/workout/create-workout';
-import { areDraftsEqual } from '@/lib/workout/edit-draft';
+import { isSameDraft } from '@/lib/workout/same-draft';
 import type { Workout } from '@/lib/workout/schema';
 
 /**
@@ -14,6 +14,6 @@ export function getRepeatWorkout(
   createId: () => string,
 ): Workout {
   const draft = { title: result.workoutTitle, parts: [result.partSnapshot] };
-  if (storedWorkout && areDraftsEqual(storedWorkout, { ...storedWorkout, ...draft })) return storedWorkout;
+  if (storedWorkout && isSameDraft(storedWorkout, { ...storedWorkout, ...draft })) return storedWorkout;
   return createWorkout(draft, { source: 'free', createdAt }, createId);
 }
