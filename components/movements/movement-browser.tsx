@@ -23,6 +23,9 @@ import { MovementCard } from './movement-card';
 /** FlashList otherwise follows the first visible row when results are reordered, which hides the best match. */
 const SCROLL_ANCHORING = { disabled: true };
 
+/** Mounting rows dominates a keystroke, so off-screen rows are rendered only once the list scrolls. */
+const DRAW_DISTANCE = { atTop: 40, scrolled: 250 };
+
 const getItemKey = (item: BrowserItem) => (typeof item === 'string' ? `heading:${item}` : item.id);
 const getItemType = (item: BrowserItem) => (typeof item === 'string' ? 'heading' : 'movement');
 
@@ -34,6 +37,7 @@ export function MovementBrowser({ initialQuery = '', onSelect }: Props) {
   const listRef = useRef<FlashListRef<BrowserItem>>(null);
   const [query, setQuery] = useState(initialQuery);
   const [filter, setFilter] = useState<MovementFilter>('all');
+  const [isScrolled, setIsScrolled] = useState(false);
 
   function changeQuery(nextQuery: string) {
     setQuery(nextQuery);
@@ -77,6 +81,8 @@ export function MovementBrowser({ initialQuery = '', onSelect }: Props) {
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}

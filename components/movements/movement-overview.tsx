@@ -15,15 +15,19 @@ const DRAWING_SIZE = 232;
 export function MovementOverview({ movement }: { movement: Movement }) {
   const { t } = useTranslation('movements');
   const otherNames = listOtherNames(movement, useLanguage());
+  const categoryLabel = t(`groups.${movement.category}`);
+  const equipmentLabels = movement.equipment
+    .map((equipment) => t(`equipment.${equipment}`))
+    .filter((label) => label !== categoryLabel);
   return (
     <Column>
       <View style={styles.panel}>
         <MovementAnimation movementId={movement.id} size={DRAWING_SIZE} />
       </View>
       <Row gap="xs" isWrapping>
-        <Tag label={t(`groups.${movement.category}`)} />
-        {movement.equipment.map((equipment) => (
-          <Tag key={equipment} tone="neutral" icon="fitness-center" label={t(`equipment.${equipment}`)} />
+        <Tag label={categoryLabel} />
+        {equipmentLabels.map((label) => (
+          <Tag key={label} tone="neutral" label={label} />
         ))}
         {movement.equipment.length === 0 && <Tag tone="neutral" label={t('equipment.none')} />}
       </Row>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ListFocusBoundary } from '@/components/ui/list-focus-boundary';
 import { Screen } from '@/components/ui/screen';
 
 import { MovementBrowser } from './movement-browser';
@@ -9,9 +10,11 @@ export function MovementsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('tabs.movements')} hasBackButton={false} isScrollable={false}>
-      <MovementBrowser
-        onSelect={({ id }) => router.navigate({ pathname: '/movements/[id]', params: { id } })}
-      />
+      <ListFocusBoundary>
+        <MovementBrowser
+          onSelect={({ id }) => router.navigate({ pathname: '/movements/[id]', params: { id } })}
+        />
+      </ListFocusBoundary>
     </Screen>
   );
 }

@@ -1,69 +1,44 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/layout';
 import { RowGroup } from '@/components/ui/row-group';
-import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
-import { useServices } from '@/hooks/use-services';
-import { useStorageWrite } from '@/hooks/use-storage-write';
-import { formatDate } from '@/lib/dates/local-date';
-import type { PlanSession, SkillPlan } from '@/lib/plans/types';
-import { completePlanSession, reopenPlanSession } from '@/storage/plan-progress-repository';
+import type { PlanSummary } from '@/lib/plans/progress';
+import type { PlanSession } from '@/lib/plans/types';
 
 import { ExerciseRow } from './exercise-row';
+import { SessionCheckbox } from './session-checkbox';
 
-type Props = { plan: SkillPlan; session: PlanSession; doneAt: string | undefined; isNext: boolean };
-
-export function SessionCard({ plan, session, doneAt, isNext }: Props) {
+/** A session that was completed before the card mounted starts collapsed, which keeps the next one in view. */
+export function SessionCard({ summary, session }: { summary: PlanSummary; session: PlanSession }) {
   const { t } = useTranslation('plans');
   const language = useLanguage();
-  const { database } = useServices();
-  const { runWrite } = useStorageWrite();
-  const isDone = doneAt !== undefined;
-
-  function toggleSession() {
-    return isDone
-      ? reopenPlanSession(database, plan.id, session.index)
-      : completePlanSession(database, {
-          planId: plan.id,
-          sessionIndex: session.index,
-          doneAt: new Date().toISOString(),
-        });
-  }
-
+  const isDone = summary.doneAtByIndex.has(session.index);
+  const [isCollapsed, setIsCollapsed] = useState(isDone);
+  const isExpanded = !isDone || !isCollapsed;
   return (
     <RowGroup>
-      <Touchable
-        role="checkbox"
-        aria-checked={isDone}
-        onPress={() => runWrite(toggleSession)}
-        style={[styles.header, isNext && styles.nextHeader]}
-      >
-        <Icon
-          name={isDone ? 'check-box' : 'check-box-outline-blank'}
-          size={26}
-          color={isDone ? 'success' : 'accent'}
-        />
-        <Text variant="cardTitle" style={styles.title}>
-          {session.isFinalTest ? t('finalTest') : t('session', { number: session.index + 1 })}
-        </Text>
-        {isNext && <Tag icon="play-arrow" label={t('next')} />}
+      <Row>
+        <SessionCheckbox summary={summary} session={session} />
         {isDone && (
-          <Text variant="footnote" color="secondary">
-            {t('doneOn', { date: formatDate(doneAt, 'short', language) })}
-          </Text>
+          <IconButton
+            icon={isExpanded ? 'expand-less' : 'expand-more'}
+            label={t('exercises', { number: session.index + 1 })}
+            aria-expanded={isExpanded}
+            onPress={() => setIsCollapsed(isExpanded)}
+          />
         )}
-      </Touchable>
-      {session.exercises.map((exercise, index) => (
-        <ExerciseRow key={index} exercise={exercise} />
-      ))}
-      {session.isFinalTest && (
+      </Row>
+      {isExpanded &&
+        session.exercises.map((exercise, index) => <ExerciseRow key={index} exercise={exercise} />)}
+      {isExpanded && session.isFinalTest && (
         <Text variant="footnote" style={styles.criterion}>
-          {plan.finalTest[language]}
+          {summary.plan.finalTest[language]}
         </Text>
       )}
     </RowGroup>
@@ -71,14 +46,5 @@ export function SessionCard({ plan, session, doneAt, isNext }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: sizes.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-  },
-  nextHeader: { backgroundColor: colors.accentTint },
-  title: { flex: 1 },
   criterion: { padding: spacing.md },
 });

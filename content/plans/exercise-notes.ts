@@ -77,5 +77,5 @@ export const EXERCISE_NOTES = {
   halfHeight: { es: 'Hasta media altura', en: 'To half height' },
 
   easyPace: { es: 'A paso cómodo', en: 'At an easy pace' },
-  racePace: { es: 'A paso de carrera', en: 'At race pace' },
+  racePace: { es: 'A ritmo de competencia', en: 'At race pace' },
 } satisfies Record<string, LocalizedText>;

@@ -16,11 +16,17 @@ function isSpellingVariant(firstName: string, secondName: string): boolean {
   );
 }
 
-/** Returns other ways in which boards write `movement`, without plurals and misspellings of a listed name. */
+function containsAllWords(candidate: string, name: string): boolean {
+  const candidateWords = tokenizeText(candidate).words;
+  return tokenizeText(name).words.every((word) => candidateWords.includes(word));
+}
+
+/** Returns other ways in which boards write `movement`, without respellings or extensions of a listed name. */
 export function listOtherNames(movement: Movement, language: Language): string[] {
   const names = [getMovementName(movement, language)];
   for (const candidate of [movement.nameEn, movement.nameEs, ...movement.aliases]) {
-    if (!names.some((name) => isSpellingVariant(candidate, name))) names.push(candidate);
+    if (!names.some((name) => isSpellingVariant(candidate, name) || containsAllWords(candidate, name)))
+      names.push(candidate);
   }
   return names.slice(1, MAX_NAME_COUNT + 1).map((name) => name.toLowerCase());
 }

@@ -12,6 +12,7 @@ export const plans: typeof source = {
   nextWeek: 'Next week',
   continueInWeek: 'Continue in week {{number}}',
   session: 'Session {{number}}',
+  exercises: 'Exercises of session {{number}}',
   finalTest: 'Final test',
   next: 'Up next',
   doneOn: 'Done {{date}}',

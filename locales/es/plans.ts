@@ -10,6 +10,7 @@ export const plans = {
   nextWeek: 'Semana siguiente',
   continueInWeek: 'Continuar en la semana {{number}}',
   session: 'Sesión {{number}}',
+  exercises: 'Ejercicios de la sesión {{number}}',
   finalTest: 'Prueba final',
   next: 'Te toca',
   doneOn: 'Hecha el {{date}}',

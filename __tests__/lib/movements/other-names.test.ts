@@ -6,8 +6,8 @@ test('lists the name in the other language before the aliases', () => {
   expect(listOtherNames(movement, 'en')).toEqual(['peso muerto', 'dl']);
 });
 
-test('omits plurals, misspellings and spacing variants, but keeps similar abbreviations', () => {
-  const aliases = ['toe to bar', 'toes to bars', 'teos to bar', 't2b', 'ttb'];
+test('omits plurals, misspellings and extensions of a name, but keeps similar abbreviations', () => {
+  const aliases = ['toe to bar', 'toes to bars', 'teos to bar', 'strict toes-to-bar', 't2b', 'ttb'];
   expect(listOtherNames({ nameEs: 'Toes-to-bar', nameEn: 'Toes-to-bar', aliases }, 'es')).toEqual([
     't2b',
     'ttb',
