@@ -32,7 +32,7 @@ const MARKUP_REPLACEMENTS: readonly Replacement[] = [
   [/\[([^[\]\n]{1,80})\]\(http[^)\s]{1,300}\)/gi, '$1'],
   [/^\W{0,4}https?:\S+ ?\n/gim, ''],
   [/<\/?[a-z][^<>\n]{0,200}>|https?:\/\/\S+/gi, ''],
-  [/(\d) ?\* ?(?=\d+(?![^*\n]{0,80}\*))(?<!\*[^*\n]{1,80}\* ?)/g, '$1x'],
+  [/(?<=\d)(?:\*| \* )(?=\d)/g, 'x'],
   [/\*{1,2}([^*\s](?:[^*\n]{0,200}[^*\s])?)\*{1,2}/g, '$1'],
   // WhatsApp shows ~text~ as struck out.
   [/~[^~\s][^~\n]{0,80}[^~\s]~/g, ''],
@@ -47,6 +47,7 @@ const MARKUP_REPLACEMENTS: readonly Replacement[] = [
 const NUMBER_REPLACEMENTS: readonly Replacement[] = [
   [/\b(\d) {1,2}1[/⁄]2(?=[ -]?(?:pood|mil|km|min|body))/gi, '$1.5'],
   [/\b(?:1[/⁄]2|medi[oa]|half(?: an?)?)(?=[ -]?(?:pood|mil|km|kil[oó]m|min|hora|hour|body))/gi, '0.5'],
+  [/\b4 time\b/gi, 'for time'],
   [/\b1[/⁄]4(?=[ -]?mil)/gi, '0.25'],
   [/(\b2 ?x ?[\d.,]{1,5} ?[a-z#]{0,3}) ?\/ ?2 ?x ?/gi, '$1/'],
   [/\b(\d{1,2}) min(?:utos?)? y medio/gi, '$1:30'],
@@ -60,8 +61,8 @@ const SEPARATED_SCHEME = /(?<![\d/x.,-])\d{1,2}(,|, | )\d{1,2}(?:\1\d{1,2}){1,30
 const ELIDED_SCHEME =
   /(?<![\d/.-])(\d{1,3})(?:-(\d{1,3})(?:-\d{1,3}){0,5}[ ,-]{0,2}\.{2,4}[ ,-]{0,2}(?:hasta |to )?(\d{1,3})|(?:-| (?:al?|to|down to|hasta) )(1))(?![\d/:%-]|[.,]\d)/gi;
 const MAX_ELIDED_STEP_COUNT = 30;
-const LEADING_DECORATION = /^(?:[ •*>#=~+|-]|\.(?!\d|\.*$))+/;
-const TRAILING_DECORATION = /(?<![ •*=~|-])[ •*=~|-]+$/;
+const LEADING_DECORATION = /^(?:[ •*>#=|-]|\+(?!\d)|\.(?!\d|\.*$))+/;
+const TRAILING_DECORATION = /(?<![ •*=|-])[ •*=|-]+$/;
 
 /** `style` is `heading` for a Markdown heading, and `footnote` after a lone asterisk. */
 export type CleanLine = { text: string; style: 'heading' | 'footnote' | 'plain' };

@@ -11,7 +11,8 @@ import { expandBenchmark } from './benchmarks';
 import { cleanText } from './clean-text';
 import { demoteComments } from './statements/commentary';
 import { parseLine } from './statements/parse-line';
-import { isMeasure, type SourceLine } from './tokenizer/token';
+import type { Statement } from './statements/statement';
+import { hasTag, includesTag, isMeasure, type SourceLine } from './tokenizer/token';
 import { tokenizeLine } from './tokenizer/tokenize';
 
 /** `isComplete` is false when the draft has an unknown movement or an unparsed line. */
@@ -21,13 +22,24 @@ function isUnparsed({ isFlagged, tokens }: SourceLine): boolean {
   return isFlagged || tokens.some((token) => isMeasure(token) && !token.isConsumed);
 }
 
+/** A level or a condition that heads the first movements ("WOD principiantes: ...") starts no remark. */
+function parseStatements(lines: readonly SourceLine[]): Statement[] {
+  const firstLine = lines.find(({ tokens }) => includesTag(tokens, 'movement'));
+  const heading =
+    firstLine?.tokens.slice(0, firstLine.tokens.findIndex(({ tag }) => tag === 'colon') + 1) ?? [];
+  if (!includesTag(heading, 'movement')) {
+    for (const token of heading) if (hasTag(token, 'level', 'condition')) token.tag = 'filler';
+  }
+  return demoteComments(lines.map(parseLine));
+}
+
 /** Clean-up can lengthen a text, for example where it spells out an ellipsis. */
 const limitLength = (text: string) => text.slice(0, WORKOUT_LIMITS.textLength);
 
 /** Reads a coach's text into a valid draft; returns undefined when `text` holds no workout. */
 export function parseWorkoutText(text: string, language: Language): ParsedWorkout | undefined {
   const { lines, title } = expandBenchmark(cleanText(text).map(tokenizeLine), language);
-  const { training, coachWarmup } = extractUntimedSections(demoteComments(lines.map(parseLine)));
+  const { training, coachWarmup } = extractUntimedSections(parseStatements(lines));
   const blocks = collectBlocks(training);
   const parts = assembleParts(blocks);
   if (!isPlausibleWorkout(parts, blocks, lines)) return undefined;

@@ -117,7 +117,7 @@ export const BODYWEIGHT_CATALOG: readonly CatalogEntry[] = [
       'burpee bjo',
       'burpee bj over',
       'burpee over the box',
-      'burpee box get-over',
+      'burpee box get over',
     ],
     equipment: ['box'],
     patterns: ['cardio', 'jump'],

@@ -1,5 +1,6 @@
 import type { LineDraft } from '@/lib/workout/schema';
 
+import { isFormatObject, isProse } from '../statements/items';
 import { getSourceLine, hasQuantity, type Rest } from '../statements/statement';
 import { consumeTokens, flagTokens, includesTag } from '../tokenizer/token';
 import { applyDirective, hasOwnSets, type Block, type Entry } from './block';
@@ -30,10 +31,23 @@ function demoteLeadingNames(block: Block): void {
     const isCaption =
       index < firstIndex &&
       entry.kind === 'item' &&
+      !isFormatObject(entry) &&
       (!entry.name?.movement || laterMovements.has(entry.name.movement));
     if (isCaption) block.captions.push(entry);
     return !isCaption;
   });
+}
+
+/** A movement above the lines is a heading only when it shares a word with one of them. */
+function flagUnusedCaptions({ captions }: Block, lines: readonly SourcedLine[]): void {
+  for (const caption of captions) {
+    const words = caption.name?.movement?.id.split('-');
+    if (!words) continue;
+    const isHeading = lines.some(({ line }) =>
+      words.some((word) => (line.movementId ?? line.rawName.toLowerCase()).includes(word)),
+    );
+    if (!isHeading && !isProse(caption)) flagTokens(caption.tokens);
+  }
 }
 
 /** Returns whether a rest is a line of its own, the part's rest between rounds, or a remark. */
@@ -107,12 +121,15 @@ export function buildBlockLines(block: Block, precedesPart: boolean): SourcedLin
     consumeTokens(tokens);
     return [{ entry, line: { rawName: '', lineType: 'rest', durationSec } }];
   });
+  flagUnusedCaptions(block, lines);
   hoistRepetition(block, lines);
   shareComplexLoads(lines);
 
   const isTimed =
     hasSharedQuantity || values.repScheme || values.format === 'emom' || block.hints.has('ownSets');
   for (const { line, entry } of lines) {
+    const setCount = line.groupRoundCount ?? values.rounds ?? (line.repScheme ?? values.repScheme)?.length;
+    if (line.setPrescriptions && line.setPrescriptions.length !== setCount) flagTokens(entry.tokens);
     if (!isTimed && lines.length > 1 && entry.kind === 'item' && !hasLineQuantity(line))
       flagTokens(entry.tokens);
   }

@@ -81,11 +81,18 @@ function readMeasures(item: Item, context: ItemContext) {
     }
     const load = role === 'load' ? readLoads(token, context.implement) : undefined;
     const pair = hasGender && group.load?.[0] && load?.[0] && pairLoads(group.load[0], load[0]);
-    if (group[role] !== undefined && !pair) groups.push((group = { tokens: [] }));
+    // "3x5 @ 70%, 75%, 80%"
+    const extendsLoads =
+      load &&
+      group.load &&
+      group.load.length < (group.sets ?? 0) &&
+      token.line === group.tokens[0]?.line &&
+      group.tokens[0].tag === 'sets';
+    if (group[role] !== undefined && !pair && !extendsLoads) groups.push((group = { tokens: [] }));
     group.tokens.push(token);
     if (role === 'sets') group.sets = getValue(token);
     else if (role === 'quantity') group.quantity = readQuantity(token, context.movement);
-    else group.load = pair ? [pair] : load;
+    else group.load = pair ? [pair] : [...(group.load ?? []), ...(load ?? [])];
   }
   return { groups, notedTokens, implementCount };
 }

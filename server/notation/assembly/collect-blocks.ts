@@ -7,7 +7,7 @@ import {
   type Rest,
   type Statement,
 } from '../statements/statement';
-import { consumeTokens, getText, hasTag } from '../tokenizer/token';
+import { consumeTokens, flagTokens, getText, hasTag } from '../tokenizer/token';
 import { applyDirective, hasConflict, hasOwnSets, type Block } from './block';
 import { BlockList } from './block-list';
 import { placeItem } from './place-item';
@@ -47,7 +47,9 @@ function placeMarker(list: BlockList, { tokens, style }: Marker, next: Statement
   const precedesLine = next?.kind === 'item' || next?.kind === 'rest';
   if (style === 'minute' || style === 'station' || (isListItem && precedesLine)) {
     if (style === 'minute') values.format ??= 'emom';
-    block.slotCount++;
+    // "Zone 1" directly above "1A" is one slot.
+    if (block.slotCount === 0 || entries.at(-1)?.slotIndex === block.slotCount - 1) block.slotCount++;
+    else if (style === 'minute') flagTokens(tokens);
     block.isClosed = false;
   } else if (style === 'letter') {
     const supersetPosition = hasTag(tokens[1], 'count') ? tokens[1]?.values[0] : undefined;

@@ -25,6 +25,8 @@ export type QuantityFields = Pick<
 export type ItemContext = { movement?: Movement; implement?: Implement; hasSharedQuantity: boolean };
 
 const MAX_IMPLEMENT_COUNT = 2;
+/** A duration from this value beside sets, as in "5x5 (15 min)", is the time that the class gives them. */
+const MIN_TIME_BUDGET_SEC = 300;
 const MIN_DISTANCE_FEET = 20;
 /** On a machine or a run, a unitless number from this value is a distance in metres. */
 const MIN_UNITLESS_METERS = 100;
@@ -99,7 +101,7 @@ export function assignRoles(
         if (hasTag(tokens[index + 1], 'implement') && isImplementCount && !isLeading) return 'implementCount';
         // The 2 of "(80%/3)2".
         if (hasTag(previous, 'close') && previous?.end === token.start) return 'sets';
-        if (hasTag(next, 'load', 'percent') || isLeading) return 'quantity';
+        if (hasTag(next, 'load', 'percent') || hasTag(previous, 'slash') || isLeading) return 'quantity';
         if (isOnBox && hasQuantity && isBoxHeight(token)) return 'note';
         return implement &&
           (hasTag(previous, 'at') ||
@@ -111,6 +113,8 @@ export function assignRoles(
         // "50s/35s" is a pair of dumbbells.
         return implement && hasQuantity ? 'load' : 'quantity';
       case 'time':
+        if (hasQuantity && getValue(token) >= MIN_TIME_BUDGET_SEC && includesTag(tokens, 'sets', 'scheme'))
+          return 'note';
         if (implement?.equipment === 'dumbbells' && hasQuantity && /\ds$/i.test(getText([token])))
           return 'load';
         return token.unit === UNITS.doublePrime &&

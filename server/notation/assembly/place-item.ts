@@ -1,7 +1,7 @@
 import { findMovement } from '@/lib/movements/catalog';
 import { WORKOUT_LIMITS } from '@/lib/workout/schema';
 
-import { isPercentBasis, isProse } from '../statements/items';
+import { isFormatObject, isPercentBasis, isProse } from '../statements/items';
 import { getSourceLine, hasQuantity, hasStructure, type Item, type Statement } from '../statements/statement';
 import {
   consumeTokens,
@@ -90,7 +90,8 @@ function placeName(list: BlockList, item: Item, next: Statement | undefined): vo
   if (!lastItem) {
     const isLine =
       slotCount > 0 ||
-      (hasStructure(values) && (name?.movement || hasMeasure || !isOnPrescriptionLine(block, item)));
+      (hasStructure(values) &&
+        (name?.movement || hasMeasure || isFormatObject(item) || !isOnPrescriptionLine(block, item)));
     return isLine ? list.addEntry(item) : void block.captions.push(item);
   }
   const isFirstInSlot = slotCount > 0 && entries.at(-1)?.slotIndex !== slotCount - 1;
@@ -165,6 +166,19 @@ function startsNewBlock(block: Block, item: Item): boolean {
   );
 }
 
+/** Inner rounds that list their movements on their own line ("2 rounds: 10 dips, 10 rows") end with that line. */
+function endsInlineRounds({ boundary, values, directives, entries }: Block, item: Item): boolean {
+  const line = getSourceLine(directives[0]);
+  const isInline = entries.length > 1 && entries.every((entry) => getSourceLine(entry) === line);
+  return (
+    isInline &&
+    line !== getSourceLine(item) &&
+    boundary !== 'heading' &&
+    !values.format &&
+    values.rounds !== undefined
+  );
+}
+
 export function placeItem(list: BlockList, item: Item, next: Statement | undefined): void {
   const { block } = list;
   const { name, tokens } = item;
@@ -199,5 +213,8 @@ export function placeItem(list: BlockList, item: Item, next: Statement | undefin
     includesTag(tokens, 'percent', 'sets');
   if (continuesSets) return void lastItem.tokens.push(...tokens.filter((token) => token !== name));
   if (startsNewBlock(block, item)) list.openBlock('paragraph');
+  else if (endsInlineRounds(block, item)) list.openBlock('transition');
+  else if (!lastItem && isJoinedByPlus(item) && getSourceLine(block.captions.at(-1)) === name.line)
+    list.promoteCaptions();
   list.addEntry(item);
 }

@@ -1,3 +1,4 @@
+import { estimateLineSec } from '@/lib/workout/estimate-duration';
 import type { LineDraft, PartSettings, WorkoutFormat } from '@/lib/workout/schema';
 
 import type { DirectiveValues } from '../statements/statement';
@@ -17,6 +18,8 @@ type TimingResolver = (block: Block, lines: LineDraft[]) => Timing;
 
 const TABATA = { rounds: 8, workSec: 20, restSec: 10 };
 const EMOM_INTERVAL_SEC = 60;
+/** Lines that together take longer than this cannot share a minute, and so alternate. */
+const MAX_MINUTE_WORKLOAD_SEC = 80;
 /** A shorter duration beside a For Time is a pace or a target rather than its cap. */
 const MIN_IMPLIED_CAP_SEC = 240;
 /** Fewer intervals than this over several stations probably count circuits. */
@@ -77,11 +80,16 @@ const resolveEmom: TimingResolver = ({ values, section, slotCount, hints, notes 
     for (const { tokens } of notes) consumeTokens(tokens);
     return { settings: { workSec, timeCapSec, repIncrement }, usedNames: ['intervalSec', 'timeCapSec'] };
   }
+  const workloadSec = lines.reduce(
+    (total, line) => total + (line.isMaxEffort ? 0 : estimateLineSec(line)),
+    0,
+  );
+  const isAlternating = hints.has('alternate') || (!intervalSec && workloadSec > MAX_MINUTE_WORKLOAD_SEC);
   const totalSec = values.totalSec ?? (cycleCount ? undefined : section.durationSec);
   if (totalSec) {
     const rounds = Math.floor(totalSec / workSec);
     const cycleLength = rounds / (cycleCount ?? rounds);
-    const isRotating = hints.has('alternate') || (cycleLength > 1 && cycleLength === lines.length);
+    const isRotating = isAlternating || (cycleLength > 1 && cycleLength === lines.length);
     const isConsistent =
       totalSec % workSec === 0 && (cycleLength === 1 || cycleLength === (slotCount || lines.length));
     return { settings: { rounds, workSec }, usedNames, isRotating, isDoubtful: !isConsistent };
@@ -93,7 +101,7 @@ const resolveEmom: TimingResolver = ({ values, section, slotCount, hints, notes 
   return {
     settings: { rounds, workSec },
     usedNames,
-    isRotating: hints.has('alternate'),
+    isRotating: isAlternating,
     isDoubtful: !rounds && !repScheme,
   };
 };

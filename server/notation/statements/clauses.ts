@@ -1,56 +1,16 @@
 import { createRuleMatcher } from '../tokenizer/patterns';
-import { consumeTokens, hasTag, includesTag, isMeasure, type Tag, type Token } from '../tokenizer/token';
+import { consumeTokens, hasTag, isMeasure, type Tag, type Token } from '../tokenizer/token';
 import { LAYOUT_RULES } from './layout-rules';
+import { findCommentEnd, findRemarkEnd, FORMAT_TAGS, SEPARATOR_TAGS } from './remarks';
 import { DIRECTIVE_RULES, type Rule } from './rules';
 import type { Statement } from './statement';
 
 /** The tokens between two separators that no rule matched. */
 export type Clause = { kind: 'clause'; tokens: Token[]; separator: Token | undefined };
 
-const SEPARATOR_TAGS: Tag[] = ['comma', 'colon', 'dash', 'slash', 'stop', 'and'];
-const FORMAT_TAGS: Tag[] = ['amrap', 'emom', 'tabata', 'deathBy'];
 const INTRODUCTION_TAGS: Tag[] = ['filler', 'link', 'open', 'calendar', 'weekday'];
 
 const findRules = createRuleMatcher([...LAYOUT_RULES, ...DIRECTIVE_RULES]);
-
-/** Returns the index after the remark that starts at `startIndex`: the end of its sentence or parenthesis. */
-function findRemarkEnd(tokens: readonly Token[], startIndex: number): number {
-  const isCondition = hasTag(tokens[startIndex], 'condition', 'boilerplate');
-  let depth = 0;
-  for (let index = startIndex + 1, token; (token = tokens[index]); index++) {
-    depth += Number(token.tag === 'open') - Number(token.tag === 'close');
-    const startsWorkout =
-      hasTag(token, ...FORMAT_TAGS) ||
-      (token.tag === 'time' && hasTag(tokens[index + 1], ...FORMAT_TAGS)) ||
-      (token.tag === 'roundCount' && hasTag(tokens[index + 1], 'link', 'colon', 'forTime'));
-    const startsSetting =
-      hasTag(token, 'cap', 'rx') &&
-      hasTag(tokens[index - 1], ...SEPARATOR_TAGS) &&
-      tokens.slice(index + 1, index + 3).some(isMeasure);
-    const endsRemark = token.tag === 'stop' || startsSetting || (isCondition && startsWorkout);
-    if (depth < 0 || (depth === 0 && endsRemark && !hasTag(tokens[startIndex], 'open'))) return index;
-  }
-  return tokens.length;
-}
-
-/**
- * Returns the index after the parenthesis at `startIndex` when it comments on a line, as in "(5 each leg)", and
- * `startIndex` when it holds a load or a setting.
- */
-function findCommentEnd(tokens: readonly Token[], startIndex: number, followsMeasure: boolean): number {
-  let endIndex = startIndex + 1;
-  while (endIndex < tokens.length && !hasTag(tokens[endIndex], 'open', 'close')) endIndex++;
-  const content = tokens.slice(startIndex + 1, endIndex);
-  const isComment =
-    !hasTag(content[0], 'load', 'pair') &&
-    (includesTag(content, 'movement')
-      ? followsMeasure
-      : includesTag(content, 'name', 'manner', 'pace', 'filler', 'bodyweight') &&
-        !includesTag(content, 'load', 'pair', 'percent', 'cap', 'rest', 'sets', ...FORMAT_TAGS));
-  if (!isComment) return startIndex;
-  const closeIndex = findRemarkEnd(tokens, startIndex);
-  return closeIndex + Number(hasTag(tokens[closeIndex], 'close'));
-}
 
 /** The slashes of "70%/3" and of the pace "2:00/500 m" separate nothing. */
 function isSeparator(tokens: readonly Token[], index: number): boolean {
@@ -80,7 +40,8 @@ export function splitClauses(tokens: readonly Token[]): (Statement | Clause)[] {
 
   for (let token; (token = tokens[index]); positions.lineStart = false) {
     let noteEnd = index;
-    if (hasTag(token, 'remark', 'level', 'condition', 'boilerplate')) noteEnd = findRemarkEnd(tokens, index);
+    if (hasTag(token, 'remark', 'level', 'condition', 'or', 'boilerplate'))
+      noteEnd = findRemarkEnd(tokens, index);
     else if (token.tag === 'open' && (hasName || hasTag(clause.tokens.at(-1), 'count')))
       noteEnd = findCommentEnd(tokens, index, hasMeasure);
     const match = findRules(tokens, index).find(isApplicable);

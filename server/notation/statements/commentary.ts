@@ -1,19 +1,32 @@
 import type { Movement } from '@/lib/movements/types';
 
 import { flagTokens, hasTag, includesTag, isMeasure, type Token } from '../tokenizer/token';
-import { getSourceLine, hasQuantity, hasStructure, type Item, type Statement } from './statement';
+import { getSourceLine, hasQuantity, hasStructure, isQuantity, type Item, type Statement } from './statement';
 
 const MIN_SENTENCE_WORD_COUNT = 4;
 
 const isDigitMeasure = (token: Token | undefined) =>
   token !== undefined && isMeasure(token) && /\d|^x$/.test(token.key);
 
+function listMeasuredMovements(tokens: readonly Token[]): Movement[] {
+  return tokens.flatMap(({ movement }, index) => (movement && isQuantity(tokens[index - 1]) ? movement : []));
+}
+
 /** Returns whether the line is a sentence, rather than a line of a board that opens with a quantity or a marker. */
 function isSentence(statements: readonly Statement[]): boolean {
   const tokens = statements.flatMap((statement) => (statement.kind === 'note' ? [] : statement.tokens));
   const lineTokens = getSourceLine(statements[0])?.tokens ?? [];
-  const [first, second] = lineTokens;
-  if (statements[0]?.kind === 'marker' || isDigitMeasure(first) || hasTag(first, 'max', 'gender', 'rx'))
+  const marker = statements[0]?.kind === 'marker' ? statements[0] : undefined;
+  const [first, second] = lineTokens
+    .slice(marker?.tokens.length)
+    .filter((token, index) => index > 0 || token.tag !== 'dash');
+  const isInstruction = /^(?:ac+umul|complet|reali[sz])/.test(first?.key ?? '') && isDigitMeasure(second);
+  if (
+    (marker && marker.style !== 'number') ||
+    isInstruction ||
+    isDigitMeasure(first) ||
+    hasTag(first, 'max', 'gender', 'rx')
+  )
     return false;
   const hasFinalStop = hasTag(lineTokens.at(-1), 'stop');
   if (hasTag(first, 'movement') && (isDigitMeasure(second) || !(hasFinalStop || hasTag(second, 'filler'))))
@@ -83,6 +96,12 @@ export function demoteComments(lines: readonly Statement[][]): Statement[] {
     const items = statements.filter((statement) => statement.kind === 'item');
     const movements = items.flatMap(({ name }) => name?.movement ?? []);
     const isNew = (movement: Movement) => !seenMovements.has(movement);
+    for (const { kind, tokens } of statements) {
+      // A substitution or a level can only follow the movements that it replaces.
+      const mayAddMovement =
+        seenMovements.size === 0 || (hasTag(tokens[0], 'remark') && tokens[0]?.key !== '*');
+      if (kind === 'note' && mayAddMovement && listMeasuredMovements(tokens).some(isNew)) flagTokens(tokens);
+    }
     const opensWorkout = seenMovements.size === 0 && movements.length > 0;
     const hasTimer = statements.some(
       (statement) => statement.kind === 'directive' && statement.values.format && statement.values.totalSec,

@@ -32,6 +32,10 @@ export function isPercentBasis(name: Token, tokens: readonly Token[]): boolean {
 export const isProse = ({ tokens }: Item) =>
   includesTag(tokens, 'filler', 'increase', 'team', 'offTopic', 'logistics');
 
+/** Returns whether the item is what a format is "of", as in "3 rounds of Cindy". */
+export const isFormatObject = ({ tokens }: Item) =>
+  tokens.length === 2 && ['of', 'de'].includes(tokens[0]?.key ?? '');
+
 /** Returns whether `name` only introduces `movement`, as "sprint" does in "sprint on the bike". */
 function isProvisionalName(name: Token, { movement }: Token): boolean {
   return name.tag === 'implement' || (name.key.startsWith('sprint') && movement?.category === 'cardio');
@@ -49,7 +53,11 @@ export function splitItems(tokens: readonly Token[]): Item[] {
     item.tokens.push(token);
     // "20 m de trineo" names a movement by its implement.
     const isImplementName = token.tag === 'implement' && !item.name && hasTag(previous, 'distance', 'time');
-    if (!hasTag(token, 'movement', 'name') && !isImplementName) continue;
+    if (
+      (!hasTag(token, 'movement', 'name') && !isImplementName) ||
+      previous?.key.match(/ (?:each|every|cada)$/)
+    )
+      continue;
 
     const followsQuantity =
       isQuantity(previous) || hasTag(previous, 'sets') || (hasTag(previous, 'pair') && !item.name);
@@ -64,7 +72,7 @@ export function splitItems(tokens: readonly Token[]): Item[] {
       isQuantityFirst = followsQuantity;
     } else if (
       token.movement
-        ? !isPercentBasis(token, item.tokens) && !hasTag(previous, 'between')
+        ? !isPercentBasis(token, item.tokens)
         : followsQuantity && isQuantityFirst && hasTag(previous, 'count')
     ) {
       isQuantityFirst &&= followsQuantity;

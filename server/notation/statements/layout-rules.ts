@@ -9,7 +9,6 @@ const SECTION_ROLES: Partial<Record<Tag, SectionRole>> = {
   strengthSection: 'strength',
   section: 'conditioning',
   level: 'aside',
-  remark: 'aside',
 };
 /** The tags that a single letter from A to H can have. */
 const LETTER = 'link|name|every|gender';
@@ -57,7 +56,7 @@ export const LAYOUT_RULES: readonly Rule[] = [
     isMatch: isLevelHeading,
     build: buildHeading,
   },
-  { pattern: 'level|remark colon? =end', position: 'lineStart', build: buildHeading },
+  { pattern: 'level colon? =end', position: 'lineStart', build: buildHeading },
   { pattern: 'part count !movement', build: buildHeading },
   { pattern: `part ${LETTER}`, isMatch: ([, label]) => isLetter(label), build: buildHeading },
   { pattern: 'ordinal part', build: buildHeading },
@@ -70,7 +69,8 @@ export const LAYOUT_RULES: readonly Rule[] = [
   createMarkerRule('minute', 'odd|even =count|pair|calories|distance|time|max|rest', {
     position: 'clauseStart',
   }),
-  createMarkerRule('minute', 'condition colon|dash|close', {
+  // "O:" for the odd minutes.
+  createMarkerRule('minute', 'or colon|dash|close', {
     position: 'lineStart',
     isMatch: ([word]) => word?.key === 'o',
   }),

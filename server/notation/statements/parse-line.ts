@@ -182,6 +182,7 @@ function isRemarkFootnote(tokens: readonly Token[]): boolean {
   );
   return (
     startsWithProse &&
+    !hasTag(tokens.at(-1), 'colon') &&
     tokens.length > 3 &&
     !includesTag(tokens, 'sets') &&
     !includesTag(

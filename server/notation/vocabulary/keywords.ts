@@ -18,7 +18,7 @@ export const KEYWORDS = {
   forTime: `for time, por tiempo, x tiempo, a tiempo de, contra reloj, contrarreloj, contra el reloj, afap,
     fortime, as fast as possible, as fast as you can, as quickly as possible, lo mas rapido posible,
     chipper, lo mas rapido que puedan, lo mas rapido que puedas, en el menor tiempo,
-    en el menor tiempo posible, 4 time`,
+    en el menor tiempo posible`,
   roundsForTime: 'rft, rpt, rxt, round time, rd time',
   amrap: `amrap, a.m.r.a.p, as many round, as many rep, as many rounds and rep, max round, max ronda, max de ronda,
     maxima ronda, maximo de ronda, maxima vuelta, maximo de vuelta, maximas rondas y repeticiones, tantas ronda,
@@ -89,20 +89,23 @@ export const KEYWORDS = {
   bodyweight: 'body weight, body-weight, bodyweight, bw, peso corporal',
   team: 'team, equipo, grupo, group, partner, pareja, pairs, dupla, tercia',
 
-  /** Starts a target, a score rule, a substitution or another level, which runs to the end of the sentence. */
-  remark: `note, nota, ojo, tip, meta, objetivo, target, goal, score, scoring, scored, puntaje, stimulus, estimulo,
-    should, aim, try to, intenten, intenta, traten, trata de, deberia, deberian, debe, deben, sub, menos de,
-    in under, al menos, at least, minimo, tiempo estimado, tiempo objetivo, marcas de, metes, metros total,
-    progresion, progression, instead, en vez de, en lugar de, optional, opcional, ayer, yesterday, *`,
+  /** Starts a target, a score rule or another remark, which runs to the end of the sentence. */
+  remark: `note, nota, ojo, tip, meta, objetivo, target, goal, score, scoring, scored, puntaje, stimulus,
+    estimulo, should, aim, deberia, deberian, menos de, in under, al menos, at least, minimo,
+    tiempo estimado, tiempo objetivo, marcas de, metes, metros total, optional, opcional, ayer, yesterday, *`,
   level: `scaled, scale, scaling, sc, escalado, escalada, escala, intermedio, intermediate, inter,
     principiante, beginner, novato, basico, masters, rx+, elite, level, nivel, l1, l2, l3, n1, n2, n3, int,
     beg, princ, adaptado, foundations`,
-  /** Starts a condition or an alternative, which ends early where a new format starts. */
-  condition: 'if, si, or, o, quien, los que, el que',
+  /** Starts an alternative, which ends at the next line of the list. */
+  or: 'or, o',
+  /** Starts a condition or an advice, which ends early where a new format starts. */
+  condition: `if, si, quien, los que, el que, debe, deben, intenten, intenta, traten, trata de, try to, sub,
+    progresion, progression, instead, en vez de, en lugar de, sustituye, substitute`,
   /** Starts a sentence that says nothing about the training. */
   boilerplate: 'post, compare to, nos vemos, see you, los espero, los esperamos, forwarded, reenviado',
   /** Makes the numbers of its clause logistics rather than prescription. */
-  logistics: 'late, early, tarde, temprano, antes, retraso, tolerancia, cupo, lugares, spots, behind',
+  logistics: `late, early, tarde, temprano, antes, retraso, tolerancia, cupo, lugares, spots, behind,
+    clase de, sesion de, duracion de la clase`,
   /** Counts against a text that has no format being a workout. */
   offTopic: `$, mxn, precio, price, venta, vendo, vendemos, sale, selling, order, pedido, inventario,
     inventory, llegaron, arrived, arriving, compramos, comprar, bought, perdido, perdio, lost, resultado,
