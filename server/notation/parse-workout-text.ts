@@ -2,17 +2,15 @@ import type { Language } from '@/lib/text/language';
 import { WORKOUT_LIMITS, type WorkoutDraft } from '@/lib/workout/schema';
 import { resolveTitle } from '@/lib/workout/title';
 
-import { assembleParts } from './assembly/assemble-parts';
-import { collectBlocks } from './assembly/collect-blocks';
-import { isPlausibleWorkout } from './assembly/plausibility';
-import { extractUntimedSections } from './assembly/sections';
-import { findWrittenTitle } from './assembly/written-title';
 import { expandBenchmark } from './benchmarks';
+import { collectBlocks } from './blocks/collect-blocks';
+import { extractUntimedSections } from './blocks/sections';
 import { cleanText } from './clean-text';
-import { demoteComments } from './statements/commentary';
-import { parseLine } from './statements/parse-line';
-import type { Statement } from './statements/statement';
-import { hasTag, includesTag, isMeasure, type SourceLine } from './tokenizer/token';
+import { assembleParts } from './parts/assemble-parts';
+import { isPlausibleWorkout } from './parts/plausibility';
+import { findWrittenTitle } from './parts/written-title';
+import { parseStatements } from './statements/parse-statements';
+import { isMeasure, type SourceLine } from './tokenizer/token';
 import { tokenizeLine } from './tokenizer/tokenize';
 
 /** `isComplete` is false when the draft has an unknown movement or an unparsed line. */
@@ -20,17 +18,6 @@ export type ParsedWorkout = { draft: WorkoutDraft; isComplete: boolean };
 
 function isUnparsed({ isFlagged, tokens }: SourceLine): boolean {
   return isFlagged || tokens.some((token) => isMeasure(token) && !token.isConsumed);
-}
-
-/** A level or a condition that heads the first movements ("WOD principiantes: ...") starts no remark. */
-function parseStatements(lines: readonly SourceLine[]): Statement[] {
-  const firstLine = lines.find(({ tokens }) => includesTag(tokens, 'movement'));
-  const heading =
-    firstLine?.tokens.slice(0, firstLine.tokens.findIndex(({ tag }) => tag === 'colon') + 1) ?? [];
-  if (!includesTag(heading, 'movement')) {
-    for (const token of heading) if (hasTag(token, 'level', 'condition')) token.tag = 'filler';
-  }
-  return demoteComments(lines.map(parseLine));
 }
 
 /** Clean-up can lengthen a text, for example where it spells out an ellipsis. */

@@ -1,78 +1,99 @@
 import { createRuleMatcher } from '../tokenizer/patterns';
-import { consumeTokens, hasTag, isMeasure, type Tag, type Token } from '../tokenizer/token';
+import { hasTag, isMeasure, type Token } from '../tokenizer/token';
+import { createTagTest, isName, isSeparator, isTimerKeyword } from '../tokenizer/token-classes';
 import { LAYOUT_RULES } from './layout-rules';
-import { findCommentEnd, findRemarkEnd, FORMAT_TAGS, SEPARATOR_TAGS } from './remarks';
+import { findCommentEnd, findRemarkEnd } from './remarks';
 import { DIRECTIVE_RULES, type Rule } from './rules';
 import type { Statement } from './statement';
 
 /** The tokens between two separators that no rule matched. */
-export type Clause = { kind: 'clause'; tokens: Token[]; separator: Token | undefined };
+type Clause = { kind: 'clause'; tokens: Token[]; separator: Token | undefined };
 
-const INTRODUCTION_TAGS: Tag[] = ['filler', 'link', 'open', 'calendar', 'weekday'];
+const isIntroduction = createTagTest('filler instruction link open calendar weekday');
+const isRemarkOpener = createTagTest('remark level condition or boilerplate');
 
 const findRules = createRuleMatcher([...LAYOUT_RULES, ...DIRECTIVE_RULES]);
 
 /** The slashes of "70%/3" and of the pace "2:00/500 m" separate nothing. */
-function isSeparator(tokens: readonly Token[], index: number): boolean {
-  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
-  const isRatio = hasTag(previous, 'percent')
+function isRatioSlash(tokens: readonly Token[], index: number): boolean {
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  if (!hasTag(tokens[index], 'slash') || !previous || previous.end + 1 !== next?.start) return false;
+  return previous.tag === 'percent'
     ? hasTag(next, 'count', 'sum')
-    : hasTag(previous, 'time') && hasTag(next, 'distance', 'unit');
-  const isTight = (previous?.end ?? 0) + 1 === next?.start;
-  return hasTag(token, ...SEPARATOR_TAGS) && !(hasTag(token, 'slash') && isRatio && isTight);
+    : previous.tag === 'time' && hasTag(next, 'distance', 'unit');
+}
+
+/** Reads a line from left to right. Each `read` method returns the index after the tokens that it took. */
+class ClauseScanner {
+  readonly results: (Statement | Clause)[] = [];
+  private clause: Clause = { kind: 'clause', tokens: [], separator: undefined };
+  private readonly positions = { clauseStart: true, beforeMovement: true, beforeName: true };
+  private hasMeasure = false;
+  private hasName = false;
+
+  endClause(separator?: Token): void {
+    if (this.clause.tokens.length > 0) this.results.push(this.clause);
+    this.clause = { kind: 'clause', tokens: [], separator };
+    this.positions.clauseStart = true;
+  }
+
+  private isAtPosition({ position }: Rule, index: number): boolean {
+    return !position || (position === 'lineStart' ? index === 0 : this.positions[position]);
+  }
+
+  readRule(tokens: readonly Token[], index: number): number | undefined {
+    const match = findRules(tokens, index).find(({ rule }) => this.isAtPosition(rule, index));
+    if (!match) return undefined;
+    this.endClause();
+    this.results.push(match.rule.build(match.tokens, match.tokens.filter(isMeasure)));
+    const isTransition = hasTag(tokens[index], 'then');
+    if (isTransition || isTimerKeyword(tokens[index])) this.hasMeasure = this.hasName = false;
+    if (isTransition) this.positions.beforeMovement = this.positions.beforeName = true;
+    return index + match.tokens.length;
+  }
+
+  readRemark(tokens: readonly Token[], index: number): number | undefined {
+    const opener = tokens[index];
+    let endIndex = index;
+    if (isRemarkOpener(opener)) endIndex = findRemarkEnd(tokens, index);
+    else if (opener?.tag === 'open' && (this.hasName || hasTag(this.clause.tokens.at(-1), 'count'))) {
+      endIndex = findCommentEnd(tokens, index, this.hasMeasure);
+    }
+    if (endIndex === index) return undefined;
+    this.endClause();
+    const remarkTokens = tokens.slice(index, endIndex);
+    if (hasTag(opener, 'boilerplate') && !remarkTokens.some(isMeasure)) return endIndex;
+    this.results.push({ kind: 'note', tokens: remarkTokens });
+    return endIndex;
+  }
+
+  readToken(token: Token, tokens: readonly Token[], index: number): number {
+    const { positions } = this;
+    if (isSeparator(token) && !isRatioSlash(tokens, index)) {
+      this.endClause(token);
+      positions.beforeMovement ||= token.tag === 'stop';
+      positions.beforeName ||= positions.beforeMovement && token.tag !== 'and';
+    } else {
+      this.clause.tokens.push(token);
+      positions.clauseStart &&= isIntroduction(token);
+      positions.beforeMovement &&= token.tag !== 'movement';
+      positions.beforeName &&= !isName(token);
+      this.hasMeasure ||= isMeasure(token);
+      this.hasName ||= isName(token);
+    }
+    return index + 1;
+  }
 }
 
 /** Splits a line into remarks, the statements that a rule matches, and the clauses between them. */
 export function splitClauses(tokens: readonly Token[]): (Statement | Clause)[] {
-  const results: (Statement | Clause)[] = [];
-  let clause: Clause = { kind: 'clause', tokens: [], separator: undefined };
-  let index = 0;
-  const positions = { lineStart: true, clauseStart: true, beforeMovement: true, beforeName: true };
-  let hasMeasure = false;
-  let hasName = false;
-
-  const endClause = (separator?: Token) => {
-    if (clause.tokens.length > 0) results.push(clause);
-    clause = { kind: 'clause', tokens: [], separator };
-    positions.clauseStart = true;
-  };
-  const isApplicable = ({ rule }: { rule: Rule }) => !rule.position || positions[rule.position];
-
-  for (let token; (token = tokens[index]); positions.lineStart = false) {
-    let noteEnd = index;
-    if (hasTag(token, 'remark', 'level', 'condition', 'or', 'boilerplate'))
-      noteEnd = findRemarkEnd(tokens, index);
-    else if (token.tag === 'open' && (hasName || hasTag(clause.tokens.at(-1), 'count')))
-      noteEnd = findCommentEnd(tokens, index, hasMeasure);
-    const match = findRules(tokens, index).find(isApplicable);
-
-    if (match) {
-      endClause();
-      results.push(match.rule.build(match.tokens, match.tokens.filter(isMeasure)));
-      index += match.tokens.length;
-      if (hasTag(token, 'then', ...FORMAT_TAGS)) hasMeasure = hasName = false;
-      if (token.tag === 'then') positions.beforeMovement = positions.beforeName = true;
-    } else if (noteEnd > index) {
-      endClause();
-      const noteTokens = tokens.slice(index, noteEnd);
-      if (token.tag === 'boilerplate') consumeTokens(noteTokens);
-      else results.push({ kind: 'note', tokens: noteTokens });
-      index = noteEnd;
-    } else if (isSeparator(tokens, index)) {
-      endClause(token);
-      positions.beforeMovement ||= token.tag === 'stop';
-      positions.beforeName ||= positions.beforeMovement && token.tag !== 'and';
-      index++;
-    } else {
-      clause.tokens.push(token);
-      positions.clauseStart &&= hasTag(token, ...INTRODUCTION_TAGS);
-      positions.beforeMovement &&= token.tag !== 'movement';
-      positions.beforeName &&= !hasTag(token, 'movement', 'name');
-      hasMeasure ||= isMeasure(token);
-      hasName ||= hasTag(token, 'movement', 'name');
-      index++;
-    }
+  const scanner = new ClauseScanner();
+  for (let index = 0, token; (token = tokens[index]);) {
+    index =
+      scanner.readRule(tokens, index) ??
+      scanner.readRemark(tokens, index) ??
+      scanner.readToken(token, tokens, index);
   }
-  endClause();
-  return results;
+  scanner.endClause();
+  return scanner.results;
 }

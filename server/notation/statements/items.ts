@@ -1,44 +1,46 @@
-import { hasTag, includesTag, isMeasure, type Tag, type Token } from '../tokenizer/token';
-import { hasQuantity, isQuantity, type Item } from './statement';
+import { hasTag, isMeasure, type Token } from '../tokenizer/token';
+import { createTagTest, createWordTest, isName, isQuantity } from '../tokenizer/token-classes';
+import { RECURRENCE_WORDS } from '../vocabulary/cue-words';
+import { hasQuantity, type Item } from './statement';
 
-/** Words that can stand between a quantity and its movement, as in "10 reps de" and "20 alternating". */
-const BRIDGE_TAGS: Tag[] = [
-  'link',
-  'unit',
-  'x',
-  'alternate',
-  'implement',
-  'manner',
-  'tempo',
-  'pause',
-  'bodyweight',
-];
 const MAX_BRIDGE_LENGTH = 4;
 
-/** Returns the index of the last token that is no bridge word; -1 when `tokens` holds nothing else. */
-function skipBridge(tokens: readonly Token[]): number {
-  const minIndex = tokens.length - 1 - MAX_BRIDGE_LENGTH;
-  return tokens.findLastIndex((token, index) => index <= minIndex || !hasTag(token, ...BRIDGE_TAGS));
-}
+/** Words that can stand between a quantity and its movement, as in "10 reps de" and "20 alternating". */
+const isBridgeWord = createTagTest(
+  'link unit x alternate implement manner tempo pause bodyweight instruction',
+);
+const isProseWord = createTagTest('filler increase team offTopic logistics');
+const isRecurrenceWord = createWordTest(RECURRENCE_WORDS);
+const isGenitive = createWordTest('of, de');
 
 /** Returns whether `name` is the lift that a percentage refers to, as in "80% de tu clean". */
 export function isPercentBasis(name: Token, tokens: readonly Token[]): boolean {
   const nameIndex = tokens.lastIndexOf(name);
   const linkIndex = hasTag(tokens[nameIndex - 1], 'filler') ? nameIndex - 2 : nameIndex - 1;
-  return hasTag(tokens[linkIndex], 'link') && hasTag(tokens[linkIndex - 1], 'percent');
+  return linkIndex > 0 && hasTag(tokens[linkIndex], 'link') && hasTag(tokens[linkIndex - 1], 'percent');
 }
 
 /** Returns whether the item is part of a sentence rather than a line of a board. */
-export const isProse = ({ tokens }: Item) =>
-  includesTag(tokens, 'filler', 'increase', 'team', 'offTopic', 'logistics');
+export const isProse = ({ tokens }: Item) => tokens.some(isProseWord);
 
 /** Returns whether the item is what a format is "of", as in "3 rounds of Cindy". */
-export const isFormatObject = ({ tokens }: Item) =>
-  tokens.length === 2 && ['of', 'de'].includes(tokens[0]?.key ?? '');
+export const isFormatObject = ({ tokens }: Item) => tokens.length === 2 && isGenitive(tokens[0]);
 
-/** Returns whether `name` only introduces `movement`, as "sprint" does in "sprint on the bike". */
-function isProvisionalName(name: Token, { movement }: Token): boolean {
-  return name.tag === 'implement' || (name.key.startsWith('sprint') && movement?.category === 'cardio');
+/** Returns whether `token` becomes the name of `item`; `previous` is the token before it and its bridge words. */
+function namesItem(token: Token, previous: Token | undefined, item: Item, isQuantityFirst: boolean): boolean {
+  const { name } = item;
+  // Unknown words in the middle of a sentence name no movement.
+  if (!name)
+    return (
+      !previous ||
+      token.tag === 'movement' ||
+      hasTag(previous, 'sets', 'pair', 'max') ||
+      (isMeasure(previous) && hasQuantity(item))
+    );
+  if (!token.movement) return false;
+  if (!name.movement) return name.tag === 'implement' || !isQuantityFirst;
+  // "sprint on the bike"
+  return name.key.startsWith('sprint') && token.movement.category === 'cardio' && !isQuantity(previous);
 }
 
 /** Splits a clause into one item per movement. Each token goes to exactly one item. */
@@ -48,32 +50,24 @@ export function splitItems(tokens: readonly Token[]): Item[] {
   let isQuantityFirst = false;
 
   for (const token of tokens) {
-    const previousIndex = skipBridge(item.tokens);
-    const previous = item.tokens[previousIndex];
     item.tokens.push(token);
+    if (!isName(token) && token.tag !== 'implement') continue;
+    const minIndex = item.tokens.length - 2 - MAX_BRIDGE_LENGTH;
+    const previousIndex = item.tokens.findLastIndex(
+      (other, index) => index <= minIndex || (other !== token && !isBridgeWord(other)),
+    );
+    const previous = item.tokens[previousIndex];
     // "20 m de trineo" names a movement by its implement.
-    const isImplementName = token.tag === 'implement' && !item.name && hasTag(previous, 'distance', 'time');
-    if (
-      (!hasTag(token, 'movement', 'name') && !isImplementName) ||
-      previous?.key.match(/ (?:each|every|cada)$/)
-    )
-      continue;
+    const canName = isName(token) || (!item.name && hasTag(previous, 'distance', 'time'));
+    if (!canName || isRecurrenceWord(previous)) continue;
 
     const followsQuantity =
       isQuantity(previous) || hasTag(previous, 'sets') || (hasTag(previous, 'pair') && !item.name);
-    if (
-      !item.name ||
-      (token.movement && !(followsQuantity && item.name.movement) && isProvisionalName(item.name, token)) ||
-      (token.movement && !item.name.movement && !isQuantityFirst)
-    ) {
-      // Unknown words in the middle of a sentence name no movement.
-      if (token.movement || !previous || followsQuantity || (isMeasure(previous) && hasQuantity(item)))
-        item.name = token;
+    if (namesItem(token, previous, item, isQuantityFirst)) {
+      item.name = token;
       isQuantityFirst = followsQuantity;
     } else if (
-      token.movement
-        ? !isPercentBasis(token, item.tokens)
-        : followsQuantity && isQuantityFirst && hasTag(previous, 'count')
+      token.movement ? !isPercentBasis(token, item.tokens) : isQuantityFirst && hasTag(previous, 'count')
     ) {
       isQuantityFirst &&= followsQuantity;
       item = { kind: 'item', tokens: item.tokens.splice(isQuantityFirst ? previousIndex : -1), name: token };

@@ -1,7 +1,8 @@
-import { hasTag, includesTag, isMeasure, type Tag, type Token } from '../tokenizer/token';
+import { hasTag, includesTag, isMeasure, type Token } from '../tokenizer/token';
+import { createTagTest, isSeparator, isTimerKeyword } from '../tokenizer/token-classes';
 
-export const SEPARATOR_TAGS: Tag[] = ['comma', 'colon', 'dash', 'slash', 'stop', 'and'];
-export const FORMAT_TAGS: Tag[] = ['amrap', 'emom', 'tabata', 'deathBy'];
+const isCommentWord = createTagTest('name manner pace filler bodyweight');
+const isSetting = createTagTest('load pair percent cap rest sets amrap emom tabata deathBy');
 
 const precedesMeasure = (tokens: readonly Token[], index: number) =>
   tokens.slice(index + 1, index + 3).some(isMeasure);
@@ -9,17 +10,14 @@ const precedesMeasure = (tokens: readonly Token[], index: number) =>
 function startsWorkout(tokens: readonly Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (hasTag(token, 'amrap', 'emom')) return precedesMeasure(tokens, index);
-  if (hasTag(token, 'time')) return hasTag(next, ...FORMAT_TAGS);
-  return hasTag(token, 'roundCount')
-    ? hasTag(next, 'link', 'colon', 'forTime')
-    : hasTag(token, ...FORMAT_TAGS);
+  if (hasTag(token, 'time')) return isTimerKeyword(next);
+  return hasTag(token, 'roundCount') ? hasTag(next, 'link', 'colon', 'forTime') : isTimerKeyword(token);
 }
 
 function endsRemark(opener: Token | undefined, tokens: readonly Token[], index: number): boolean {
   const token = tokens[index];
   if (hasTag(opener, 'open')) return false;
-  if (hasTag(token, 'cap', 'rx'))
-    return hasTag(tokens[index - 1], ...SEPARATOR_TAGS) && precedesMeasure(tokens, index);
+  if (hasTag(token, 'cap', 'rx')) return isSeparator(tokens[index - 1]) && precedesMeasure(tokens, index);
   if (hasTag(opener, 'or') && hasTag(token, 'comma', 'and', 'slash', 'then'))
     return precedesMeasure(tokens, index);
   return hasTag(token, 'stop') || (!hasTag(opener, 'remark', 'level') && startsWorkout(tokens, index));
@@ -47,9 +45,9 @@ export function findCommentEnd(
   let endIndex = startIndex + 1;
   while (endIndex < tokens.length && !hasTag(tokens[endIndex], 'open', 'close')) endIndex++;
   const content = tokens.slice(startIndex + 1, endIndex);
-  const hasWords = includesTag(content, 'name', 'manner', 'pace', 'filler', 'bodyweight');
-  const hasSetting = includesTag(content, 'load', 'pair', 'percent', 'cap', 'rest', 'sets', ...FORMAT_TAGS);
-  const isComment = includesTag(content, 'movement') ? followsMeasure : hasWords && !hasSetting;
+  const isComment = includesTag(content, 'movement')
+    ? followsMeasure
+    : content.some(isCommentWord) && !content.some(isSetting);
   if (!isComment || hasTag(content[0], 'load', 'pair')) return startIndex;
   const closeIndex = findRemarkEnd(tokens, startIndex);
   return closeIndex + Number(hasTag(tokens[closeIndex], 'close'));

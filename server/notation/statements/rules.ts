@@ -1,5 +1,7 @@
 import type { PatternRule } from '../tokenizer/patterns';
-import { getValue, hasTag, includesTag, isMeasure, type Token } from '../tokenizer/token';
+import { getText, getValue, hasTag, includesTag, isMeasure, type Token } from '../tokenizer/token';
+import { createWordTest } from '../tokenizer/token-classes';
+import { RECOVERY_WORDS } from '../vocabulary/cue-words';
 import { UNITS } from '../vocabulary/units';
 import type { Directive, DirectiveValues, Hint, Rest, Statement } from './statement';
 
@@ -11,6 +13,8 @@ export type Rule = PatternRule & {
 
 /** A unitless work or rest duration from this value is in seconds; a smaller one is in minutes. */
 const MIN_UNITLESS_SECONDS = 10;
+
+const isRecoveryWord = createWordTest(RECOVERY_WORDS);
 
 const readMinutes = (token: Token | undefined) => Math.round(getValue(token) * (token?.unit ? 1 : 60));
 
@@ -65,7 +69,7 @@ function createTimedFormatRules(format: 'amrap' | 'emom'): Rule[] {
 
 function buildRounds(tokens: Token[], [count]: Token[]): Directive {
   const unit = tokens.find((token) => token.unit)?.unit;
-  const isSuperset = /super/i.test(count?.line.text ?? '');
+  const isSuperset = /super/i.test(getText(tokens));
   const setHint = isSuperset ? 'superset' : 'sets';
   const hint = unit === UNITS.set ? setHint : unit === UNITS.interval ? 'intervals' : undefined;
   return { kind: 'directive', tokens, values: { rounds: getValue(count) }, hint };
@@ -93,7 +97,8 @@ const getSplitWorkRest = ([work, rest]: Token[]) => ({
 const getTimeCap = ([cap]: Token[]) => ({ timeCapSec: readMinutes(cap) });
 const getWork = ([work]: Token[]) => ({ workSec: readSeconds(work) });
 
-const BETWEEN = 'between every|link? unit|amrap|emom|tabata|intervals|superset|part|station|filler|manner?';
+const BETWEEN =
+  'between every|link? unit|amrap|emom|tabata|intervals|superset|part|station|filler|manner|pace?';
 const REST_PATTERNS = [
   `rest|pause ${BETWEEN} colon|dash|link? time`,
   `rest|pause colon|dash|link|during? time|count link? ${BETWEEN}`,
@@ -139,7 +144,7 @@ export const DIRECTIVE_RULES: readonly Rule[] = [
 
   createRule('work colon? time', getWork),
   createRule('time manner slash|comma|x|and|during? time manner', getSplitWorkRest, {
-    isMatch: (tokens) => /easy|slow|suave|lent/.test(tokens.at(-1)?.key ?? ''),
+    isMatch: (tokens) => isRecoveryWord(tokens.at(-1)),
   }),
   createRule('time x time !rest|link', getSplitWorkRest, { position: 'beforeMovement' }),
   createRule('sets count|time !movement|name|work|rest', getSplitWorkRest, {

@@ -1,6 +1,7 @@
 import type { PartSettings } from '@/lib/workout/schema';
 
 import { hasTag, type Token } from '../tokenizer/token';
+import { isQuantity } from '../tokenizer/token-classes';
 
 /** Ordered by precedence, for a heading that names two of them. */
 export const TIMER_FORMATS = ['emom', 'tabata', 'amrap', 'forTime'] as const;
@@ -22,7 +23,7 @@ type Variant<Kind extends string, Fields = unknown> = { kind: Kind; tokens: Toke
 
 export type Directive = Variant<'directive', { values: DirectiveValues; hint?: Hint }>;
 /** A movement with its measures, or measures whose movement is named elsewhere. */
-export type Item = Variant<'item', { name: Token | undefined; comments?: { tokens: Token[] }[] }>;
+export type Item = Variant<'item', { name: Token | undefined; comments?: Token[][] }>;
 /** `scope` is what the rest separates, when the text says so. */
 export type Rest = Variant<'rest', { durationSec?: number; scope?: 'rounds' | 'other' }>;
 export type Heading = Variant<'heading', { role: SectionRole; durationSec?: number }>;
@@ -42,22 +43,6 @@ export type Statement =
   /** Anything else; a number in it flags its line. */
   | Variant<'text'>
   | Variant<'blank'>;
-
-export function isQuantity(token: Token | undefined): boolean {
-  return hasTag(
-    token,
-    'count',
-    'reps',
-    'repMax',
-    'scheme',
-    'sum',
-    'times',
-    'calories',
-    'distance',
-    'time',
-    'max',
-  );
-}
 
 /** A pair is a quantity before the name ("10/8 pull-ups") and a load or a height after it. */
 export function hasQuantity({ tokens, name }: Item): boolean {

@@ -50,7 +50,7 @@ export function createToken(tag: Tag, key: string, line: SourceLine, start: numb
   };
 }
 
-export const isMeasure = (token: Token) => token.values.length > 0;
+export const isMeasure = (token: Token | undefined) => token !== undefined && token.values.length > 0;
 
 export function hasTag(token: Token | undefined, ...tags: Tag[]): boolean {
   return token !== undefined && tags.includes(token.tag);

@@ -1,4 +1,4 @@
-import type { Equipment } from '@/lib/movements/types';
+import type { Equipment, Movement } from '@/lib/movements/types';
 import type { LoadUnit } from '@/lib/units/load';
 
 /** `customaryLoads` lists the loads that boxes prescribe without a unit: the heavier one of a pair. */
@@ -44,3 +44,11 @@ export const IMPLEMENTS: readonly Implement[] = [
 
 /** Box heights in inches and in centimetres. */
 export const BOX_HEIGHTS = new Set([12, 16, 18, 20, 24, 30, 36, 40, 48, 50, 60, 75]);
+
+export const MAX_IMPLEMENT_COUNT = 2;
+
+/** Returns the implement that carries the load of `movement`; undefined for a movement without a load. */
+export function findImplement(movement: Movement | undefined): Implement | undefined {
+  if (!movement || movement.category === 'bodyweight') return undefined;
+  return IMPLEMENTS.find(({ equipment }) => movement.equipment.includes(equipment));
+}

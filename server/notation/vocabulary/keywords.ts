@@ -1,6 +1,7 @@
 import { LINK_WORDS } from '@/content/movements/catalog/name-words';
 import { MONTH_WORDS, WEEKDAY_WORDS } from '@/lib/text/calendar-words';
 
+import { RECURRENCE_WORDS } from './cue-words';
 import { FILLER_WORDS, MANNER_WORDS } from './prose-words';
 
 /**
@@ -11,6 +12,8 @@ export const KEYWORDS = {
   link: LINK_WORDS,
   filler: FILLER_WORDS,
   manner: MANNER_WORDS,
+  instruction: `complete, perform, accumulate, completa, completen, completar, realiza, realicen, realizar,
+    acumula, acumulen, acumular`,
   /** Phrases that belong to a movement name although they hold a keyword, a number or a period. */
   word: `touch and go, touch & go, touch n go, 1 arm, 1-arm, one arm, one-arm, two hand, two-hand, scap.,
     med., steps up, good morning, to target, al target, to a target`,
@@ -45,8 +48,7 @@ export const KEYWORDS = {
   work: 'on, work, trabajo, trabajando, trabajan, trabaja, trabajas, actividad',
   rest: `rest, resting, off, recovery, recover, break, descanso, descansa, descansan, descansen, descansar,
     descansando, descansamos, desc, desc., recuperacion, recupera, active rest, descanso activo`,
-  between: `between, b/t, btw, btwn, b/w, in between, entre, after each, after every, despues de cada,
-    al final de cada, al terminar cada, tras cada`,
+  between: `between, b/t, btw, btwn, b/w, in between, entre, ${RECURRENCE_WORDS}`,
   during: 'in, for, within, during, por, durante, dentro de, tienen, tienes, you have, on a',
   then: `then, into, followed by, after that, finish with, luego, despues, seguido de, al final,
     al terminar, para cerrar, para terminar, cerramos, terminamos, terminan, cierran, rematamos,
@@ -102,7 +104,7 @@ export const KEYWORDS = {
   condition: `if, si, quien, los que, el que, debe, deben, intenten, intenta, traten, trata de, try to, sub,
     progresion, progression, instead, en vez de, en lugar de, sustituye, substitute`,
   /** Starts a sentence that says nothing about the training. */
-  boilerplate: 'post, compare to, nos vemos, see you, los espero, los esperamos, forwarded, reenviado',
+  boilerplate: 'post, nos vemos, see you, los espero, los esperamos, forwarded, reenviado',
   /** Makes the numbers of its clause logistics rather than prescription. */
   logistics: `late, early, tarde, temprano, antes, retraso, tolerancia, cupo, lugares, spots, behind,
     clase de, sesion de, duracion de la clase`,
@@ -116,7 +118,8 @@ export const KEYWORDS = {
   weekday: WEEKDAY_WORDS,
   month: MONTH_WORDS,
   /** Precedes a number that identifies a day, a class or a workout. */
-  identifier: 'week, semana, day, dia, open, sesion, session, a las, de las, desde las, hasta las',
+  identifier: `week, semana, day, dia, open, sesion, session, a las, de las, desde las, hasta las,
+    compare to`,
   comma: '•',
   colon: ':, =',
   dash: '-, >',

@@ -3,20 +3,19 @@ export const FILLER_WORDS = `hoy, manana, toca, tocan, hay, va, van, vamos, vaya
   esta, estan, este, esto, ese, eso, esa, un, una, uno, unos, unas, su, tu, mi, se, le, les, lo, me, te,
   nos, que, como, cuando, donde, para, pero, porque, ya, no, ni, muy, asi, aqui, ahi, ahora, primero,
   tambien, solo, nada, nomas, puro, todo, toda, ambos, mismo, misma, otra, otro, hacer, hacen, haz, hagan,
-  haces, hace, hacemos, meter, meten, mete, metan, metele, completa, completen, realiza, realicen, acumula,
-  acumulen, empieza, empiezan, empiecen, inicia, sigue, siguen, repite, repitan, repetir, usa, usen, sube,
-  suban, subir, avientate, avientense, echate, echense, echale, echenle, dale, denle, ganas, animo, hola,
-  buen, buenos, buenas, tardes, noches, banda, raza, chicos, chicas, amigo, familia, gente, atletas, onda,
-  oye, oigan, porfa, favor, gracias, listo, saludos, clase, entreno, entrenamiento, rutina, circuito,
-  complejo, escalera, practica, carga, posible, puedan, puedas, siguiente, dejo, queda, casa, ejercicio,
-  movimiento, total, totales, aprox, coach, jaja, lleguen, traigan, recuerden, olviden, today, today's,
-  tomorrow, tonight, morning, hey, hi, hello, crew, folks, everyone, all, both, we, we're, we'll, you,
-  you're, you'll, your, i, i'm, my, our, it, it's, is, are, be, will, this, that, these, they, do, doing,
-  does, just, first, next, now, also, finally, last, so, but, not, as, can, get, got, have, let's, please,
-  thanks, ok, complete, perform, accumulate, start, starting, begin, finish, repeat, use, using, stay, keep,
-  hit, same, some, whole, possible, following, about, class, circuit, complex, ladder, practice, weight,
-  load, clock, running clock, exercise, movement, good luck, have fun, go, acumular, benchmark, hero,
-  testing, retesting, retest, test, hitting, tackling, timer`;
+  haces, hace, hacemos, meter, meten, mete, metan, metele, empieza, empiezan, empiecen, inicia, sigue,
+  siguen, repite, repitan, repetir, usa, usen, sube, suban, subir, avientate, avientense, echate, echense,
+  echale, echenle, dale, denle, ganas, animo, hola, buen, buenos, buenas, tardes, noches, banda, raza,
+  chicos, chicas, amigo, familia, gente, atletas, onda, oye, oigan, porfa, favor, gracias, listo, saludos,
+  clase, entreno, entrenamiento, rutina, circuito, complejo, escalera, practica, carga, posible, puedan,
+  puedas, siguiente, dejo, queda, casa, ejercicio, movimiento, total, totales, aprox, coach, jaja, lleguen,
+  traigan, recuerden, olviden, today, today's, tomorrow, tonight, morning, hey, hi, hello, crew, folks,
+  everyone, all, both, we, we're, we'll, you, you're, you'll, your, i, i'm, my, our, it, it's, is, are, be,
+  will, this, that, these, they, do, doing, does, just, first, next, now, also, finally, last, so, but, not,
+  as, can, get, got, have, let's, please, thanks, ok, start, starting, begin, finish, repeat, use, using,
+  stay, keep, hit, same, some, whole, possible, following, about, class, circuit, complex, ladder, practice,
+  weight, load, clock, running clock, exercise, movement, good luck, have fun, go, benchmark, hero, testing,
+  retesting, retest, test, hitting, tackling, timer, crossfit, cross fit`;
 
 /** Words that describe how a line is done. They end a movement name, and are kept in the line's note. */
 export const MANNER_WORDS = `per, each side, per side, each arm, per arm, each leg, per leg, each hand,
@@ -25,8 +24,3 @@ export const MANNER_WORDS = `per, each side, per side, each arm, per arm, each l
   a un brazo, a una mano, from, desde, hasta, sin, without, around, alrededor, below, above, across, build,
   building, bien, seguido, seguida, a tope, all out, remaining, restante, time, tiempo, left, whatever,
   empty bar, barra sola, barra vacia, pista, track, outside, afuera, calle, vo2, vo2max, vo2 max`;
-
-/** Words after which a benchmark's name means the workout. */
-export const ANNOUNCEMENT_WORDS = `toca, hoy, manana, hacemos, hacer, haremos, hay, va, vamos, es, sera,
-  viene, tenemos, doing, do, is, it's, today, tomorrow, benchmark, hero, testing, retesting, retest, test,
-  hitting, tackling, repetimos, got, have`;

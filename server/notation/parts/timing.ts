@@ -1,11 +1,11 @@
+import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
 import { estimateLineSec } from '@/lib/workout/estimate-duration';
 import type { LineDraft, PartSettings, WorkoutFormat } from '@/lib/workout/schema';
 
+import type { Block } from '../blocks/block';
+import { hasLineQuantity } from '../lines/quantities';
 import type { DirectiveValues } from '../statements/statement';
-import { consumeTokens, flagTokens, getValue, includesTag } from '../tokenizer/token';
-import { listValueNames, type Block } from './block';
-import { hasLineQuantity } from './block-lines';
-import type { SourcedLine } from './footers';
+import { consumeTokens, includesTag } from '../tokenizer/token';
 
 /** `usedNames` lists the written values that `settings` accounts for. */
 type Timing = {
@@ -16,7 +16,8 @@ type Timing = {
 };
 type TimingResolver = (block: Block, lines: LineDraft[]) => Timing;
 
-const TABATA = { rounds: 8, workSec: 20, restSec: 10 };
+/** A Tabata with fewer rounds probably counts whole Tabatas. */
+const MIN_TABATA_ROUNDS = 5;
 const EMOM_INTERVAL_SEC = 60;
 /** Lines that together take longer than this cannot share a minute, and so alternate. */
 const MAX_MINUTE_WORKLOAD_SEC = 80;
@@ -109,7 +110,7 @@ const resolveEmom: TimingResolver = ({ values, section, slotCount, hints, notes 
 function resolveWorkRest(
   { values, slotCount, hints }: Block,
   lines: LineDraft[],
-  defaults?: typeof TABATA,
+  defaults?: typeof TABATA_DEFAULTS,
 ): Timing {
   // In "10 rounds: 30 s, rest 30 s", the duration is that of a round.
   const roundSec = values.rounds && !values.workSec && !defaults ? values.totalSec : undefined;
@@ -147,51 +148,17 @@ function resolveWorkRest(
       !rounds ||
       countsCircuits ||
       rounds % (writtenCount || 1) !== 0 ||
-      (defaults !== undefined && rounds < 4),
+      (defaults !== undefined && rounds < MIN_TABATA_ROUNDS),
   };
 }
 
 const TIMING_RESOLVERS: Partial<Record<WorkoutFormat, TimingResolver>> = {
   amrap: resolveAmrap,
   emom: resolveEmom,
-  tabata: (block, lines) => resolveWorkRest(block, lines, TABATA),
+  tabata: (block, lines) => resolveWorkRest(block, lines, TABATA_DEFAULTS),
   intervals: resolveWorkRest,
 };
 
-/** Returns the settings that the block's values mean in `format`, and assigns each line its interval. */
-export function resolveSettings(
-  block: Block,
-  format: WorkoutFormat,
-  sourcedLines: readonly SourcedLine[],
-): PartSettings {
-  const lines = sourcedLines.map(({ line }) => line);
-  const { settings, usedNames, isDoubtful, isRotating } = (TIMING_RESOLVERS[format] ?? resolveRounds)(
-    block,
-    lines,
-  );
-  const acceptedNames = [...usedNames, 'format', 'repScheme', 'repIncrement'];
-  for (const { values, tokens } of block.directives) {
-    const names = listValueNames(values);
-    if (names.every((name) => acceptedNames.includes(name))) consumeTokens(tokens);
-    const hasSeveralDurations = tokens.some(
-      (token) => token.tag === 'time' && (token.values.length > 2 || getValue(token, 1) < getValue(token)),
-    );
-    if ((isDoubtful && names.length > 0) || hasSeveralDurations) flagTokens(tokens);
-    const isRange = tokens.some((token) => token.separator === '-' && token.tag !== 'scheme');
-    const dividesInterval =
-      format === 'emom' &&
-      (block.values.workSec ?? 0) + (block.values.restSec ?? 0) === settings.workSec &&
-      (values.workSec ?? values.restSec);
-    if (isRange || dividesInterval) block.notes.push({ kind: dividesInterval ? 'note' : 'text', tokens });
-  }
-  if (isDoubtful && block.directives.length === 0) flagTokens(block.entries[0]?.tokens ?? []);
-  if (settings.workSec && lines.length > 1) {
-    sourcedLines.forEach(({ line, entry }, index) => {
-      const fillsInterval =
-        isRotating && (block.slotCount === 0 || (line.durationSec === settings.workSec && format !== 'emom'));
-      line.intervalIndex = fillsInterval ? index : entry.slotIndex;
-    });
-  }
-  const { repScheme, repIncrement } = block.values;
-  return { repScheme, repIncrement, ...settings };
+export function resolveTiming(block: Block, format: WorkoutFormat, lines: LineDraft[]): Timing {
+  return (TIMING_RESOLVERS[format] ?? resolveRounds)(block, lines);
 }

@@ -2,7 +2,7 @@ import { getSourceLine, hasStructure, type Heading, type Statement } from '../st
 import { consumeTokens, includesTag, type SourceLine } from '../tokenizer/token';
 
 /** Returns the source text that `statements` span, one entry per line. */
-export function listSpannedText(statements: readonly Statement[]): string[] {
+function listSpannedText(statements: readonly Statement[]): string[] {
   const spans = new Map<SourceLine, { start: number; end: number }>();
   for (const { line, start, end } of statements.flatMap(({ tokens }) => tokens)) {
     const span = spans.get(line) ?? { start, end };

@@ -6,11 +6,11 @@ import {
   type WorkoutFormat,
 } from '@/lib/workout/schema';
 
-import type { Statement } from '../statements/statement';
-import { consumeTokens, flagTokens, getText, hasTag, isMeasure, type Token } from '../tokenizer/token';
-import { applyDirective, createBlock, type Block } from './block';
-import { hasLineQuantity } from './block-lines';
-import type { SourcedLine } from './footers';
+import { applyDirective, createBlock, type Block } from '../blocks/block';
+import type { SourcedLine } from '../lines/footers';
+import { hasLineQuantity } from '../lines/quantities';
+import { flagTokens } from '../tokenizer/token';
+import { buildPartNote } from './part-note';
 import { resolveSettings } from './settings';
 import { keepValidFields } from './valid-fields';
 
@@ -70,29 +70,6 @@ function joinBlocks(builtBlocks: readonly BuiltBlock[], lead: BuiltBlock): Built
   return { block, lines, format: lead.format };
 }
 
-const isInformative = (token: Token) =>
-  isMeasure(token) ||
-  hasTag(token, 'name', 'movement', 'manner', 'team', 'zone', 'implement', 'rest', 'cooldown', 'level');
-
-/** Joins the remarks that fit in a note; adjacent clauses of one line keep their punctuation. */
-function buildNote(notes: readonly Statement[]): string | undefined {
-  const passages: Token[][] = [];
-  for (const { tokens, kind } of notes) {
-    const previous = passages.at(-1)?.at(-1);
-    const gap = previous?.line === tokens[0]?.line ? (tokens[0]?.start ?? 0) - (previous?.end ?? 0) : -1;
-    if (previous && gap >= 0 && gap <= ' and '.length) passages.at(-1)?.push(...tokens);
-    else passages.push([...tokens]);
-    consumeTokens(kind === 'note' ? tokens : tokens.filter(({ tag }) => tag === 'height'));
-  }
-  let note = '';
-  for (const tokens of passages.filter((passage) => passage.some(isInformative))) {
-    const extendedNote = `${note}\n${getText(tokens)}`.trim();
-    if (extendedNote.length <= WORKOUT_LIMITS.noteLength) note = extendedNote;
-    else flagTokens(tokens);
-  }
-  return note || undefined;
-}
-
 /** Builds one valid part; `lead` is the one of `builtBlocks` that sets the format. */
 export function buildPart(builtBlocks: readonly BuiltBlock[], lead: BuiltBlock): PartDraft {
   const {
@@ -115,7 +92,7 @@ export function buildPart(builtBlocks: readonly BuiltBlock[], lead: BuiltBlock):
     if (line.groupRoundCount) line.groupIndex ??= builtBlocks.length + index;
     return { rawName: '', ...keepValidFields(line, lineDraftSchema.shape, entry.tokens) };
   });
-  const note = buildNote(block.notes);
+  const note = buildPartNote(block.notes);
   return {
     label: block.section.label.slice(0, WORKOUT_LIMITS.titleLength),
     format,

@@ -1,4 +1,5 @@
 import {
+  getSourceLine,
   TIMER_FORMATS,
   type Directive,
   type DirectiveValues,
@@ -8,10 +9,12 @@ import {
   type SectionRole,
   type Statement,
 } from '../statements/statement';
-import { includesTag } from '../tokenizer/token';
-import { findImplement } from './loads';
+import type { SourceLine } from '../tokenizer/token';
+import { isQuantity } from '../tokenizer/token-classes';
+import { findImplement } from '../vocabulary/implements';
 
-export type Section = { label: string; role: SectionRole; durationSec?: number };
+/** `durationSec` is the time that the heading, which is on `line`, gives the section. */
+export type Section = { label: string; role: SectionRole; durationSec?: number; line?: SourceLine };
 
 export type Entry = (Item | Rest) & { slotIndex?: number; lineType?: 'buyIn' | 'cashOut' };
 
@@ -82,15 +85,25 @@ export function hasOwnSets(entry: Entry | undefined): boolean {
     if (token.tag === 'scheme')
       return index > tokens.indexOf(name ?? token) && findImplement(name?.movement) !== undefined;
     if (token.tag !== 'sets') return token.tag === 'repMax';
-    return includesTag(
-      tokens.slice(index + 1, index + 3),
-      'count',
-      'reps',
-      'times',
-      'time',
-      'distance',
-      'calories',
-      'max',
-    );
+    return tokens.slice(index + 1, index + 3).some(isQuantity);
   });
+}
+
+export const findLastItem = ({ entries }: Block) => entries.findLast((entry) => entry.kind === 'item');
+
+/** Returns whether a marker has opened a slot that has no line yet. */
+export const isSlotEmpty = ({ entries, slotCount }: Block) =>
+  slotCount > 0 && entries.at(-1)?.slotIndex !== slotCount - 1;
+
+export function hasMovement({ entries }: Block, { name }: Item): boolean {
+  return entries.some(
+    (entry) => entry.kind === 'item' && name?.movement && entry.name?.movement === name.movement,
+  );
+}
+
+/** Returns whether `item` shares its line with a directive or with another entry of the block. */
+export function isOnPrescriptionLine({ directives, entries }: Block, item: Item): boolean {
+  return [directives.at(-1), entries.at(-1)].some(
+    (statement) => getSourceLine(statement) === getSourceLine(item),
+  );
 }

@@ -1,16 +1,10 @@
-import type { LineDraft } from '@/lib/workout/schema';
-
+import { applyDirective, hasOwnSets, type Block, type Entry } from '../blocks/block';
 import { isFormatObject, isProse } from '../statements/items';
 import { getSourceLine, hasQuantity, type Rest } from '../statements/statement';
 import { consumeTokens, flagTokens, includesTag } from '../tokenizer/token';
-import { applyDirective, hasOwnSets, type Block, type Entry } from './block';
 import { buildLine } from './build-line';
 import { shareComplexLoads, type SourcedLine } from './footers';
-
-export const hasLineQuantity = (line: LineDraft) =>
-  Boolean(
-    line.reps ?? line.calories ?? line.distanceM ?? line.durationSec ?? line.repScheme ?? line.isMaxEffort,
-  );
+import { hasLineQuantity } from './quantities';
 
 /** Moves a name between the format and the first real line, such as a title, back to the captions. */
 function demoteLeadingNames(block: Block): void {

@@ -1,4 +1,4 @@
-import { getSourceLine } from '../statements/statement';
+import { getSourceLine, type Item } from '../statements/statement';
 import type { SourceLine } from '../tokenizer/token';
 import { createBlock, type Block, type Entry, type Section } from './block';
 
@@ -6,7 +6,6 @@ import { createBlock, type Block, type Entry, type Section } from './block';
 export class BlockList {
   block = createBlock({ label: '', role: 'plain' }, 'heading');
   readonly blocks = [this.block];
-  headingLine: SourceLine | undefined;
   private lineType: Entry['lineType'];
   /** The only line to which `lineType` applies; undefined when it applies to the rest of the block. */
   private lineTypeScope: SourceLine | undefined;
@@ -33,9 +32,8 @@ export class BlockList {
     if (entry.kind === 'item') block.isClosed = false;
   }
 
-  /** Returns the index from which the block's entries are on `line`. */
-  findLineStart(line: SourceLine | undefined): number {
-    return this.block.entries.findLastIndex((entry) => getSourceLine(entry) !== line) + 1;
+  addText({ tokens }: Item): void {
+    this.block.notes.push({ kind: 'text', tokens });
   }
 
   /** Turns the last captioned line, preferably one with a known movement, into entries. */

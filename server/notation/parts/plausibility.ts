@@ -1,9 +1,9 @@
 import type { PartDraft } from '@/lib/workout/schema';
 
+import type { Block } from '../blocks/block';
+import { hasLineQuantity } from '../lines/quantities';
 import { isProse } from '../statements/items';
 import { includesTag, type SourceLine } from '../tokenizer/token';
-import type { Block } from './block';
-import { hasLineQuantity } from './block-lines';
 
 function hasTiming({ format, settings }: PartDraft): boolean {
   const { rounds, repScheme, workSec, timeCapSec } = settings;

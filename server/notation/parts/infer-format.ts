@@ -1,17 +1,18 @@
 import { findMovement } from '@/lib/movements/catalog';
 import type { WorkoutFormat } from '@/lib/workout/schema';
 
+import type { Block } from '../blocks/block';
+import type { SourcedLine } from '../lines/footers';
+import { hasLineQuantity } from '../lines/quantities';
 import { includesTag } from '../tokenizer/token';
-import type { Block } from './block';
-import type { SourcedLine } from './footers';
-import { findImplement } from './loads';
+import { findImplement } from '../vocabulary/implements';
 
 const MAX_STRENGTH_REPS = 12;
 const MAX_HEAVY_REPS = 5;
 
 /** Returns the block's format as written, or else the one that its lines and its section imply. */
 export function inferFormat(
-  { values, hints, section }: Block,
+  { values, hints, section, boundary }: Block,
   lines: readonly SourcedLine[],
   isHyrox: boolean,
 ): WorkoutFormat {
@@ -26,7 +27,10 @@ export function inferFormat(
   const isLifting = movements.every(findImplement);
   const isCardio =
     isOneMovement && (movements[0]?.category === 'cardio' || workLines.every((line) => line.distanceM));
-  const isStrengthSection = section.role === 'strength' || hints.has('quality') || hints.has('superset');
+  // A strength heading does not extend to a circuit that follows its lift without a heading of its own.
+  const isUnderHeading = boundary === 'heading' || hints.has('sets') || (isLifting && isOneMovement);
+  const isStrengthSection =
+    (section.role === 'strength' && isUnderHeading) || hints.has('quality') || hints.has('superset');
   const isMaxLift = lines.some(({ entry }) => includesTag(entry.tokens, 'repMax', 'find'));
 
   if (rounds && isCardio && !isStrengthSection && (restSec || hints.has('ownSets'))) return 'intervals';
@@ -48,7 +52,9 @@ export function inferFormat(
   const isTimedMaxEffort = workLines.length === 1 && firstLine?.isMaxEffort && firstLine.durationSec;
   if (
     !rounds &&
-    (isTimedMaxEffort || (totalSec && (values.repIncrement || (!repScheme && workLines.length > 1))))
+    (isTimedMaxEffort ||
+      (totalSec &&
+        (values.repIncrement || (!repScheme && (workLines.length > 1 || !workLines.some(hasLineQuantity))))))
   )
     return 'amrap';
   return isHyrox ? 'hyrox' : 'forTime';

@@ -1,6 +1,6 @@
+import type { Block } from '../blocks/block';
 import type { Statement } from '../statements/statement';
 import { getText, hasTag } from '../tokenizer/token';
-import type { Block } from './block';
 
 /** Returns the workout's own name: a quoted one, or else a caption that names no movement. */
 export function findWrittenTitle(

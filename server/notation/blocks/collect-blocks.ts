@@ -1,0 +1,90 @@
+import { getSourceLine, hasStructure, type Rest, type Statement } from '../statements/statement';
+import { hasTag, isMeasure } from '../tokenizer/token';
+import { applyDirective, type Block } from './block';
+import { BlockList } from './block-list';
+import { placeDirective } from './place-directive';
+import { placeHeading, placeMarker } from './place-heading';
+import { placeItem } from './place-item';
+import { resolveBlocks } from './resolve-blocks';
+
+function placeRest(list: BlockList, rest: Rest): void {
+  const { block } = list;
+  const { tokens, durationSec } = rest;
+  const previousBlock = list.blocks.at(-2);
+  block.isClosed ||= block.entries.length > 0 && rest.scope !== undefined;
+  if (block.entries.length > 0 || block.slotCount > 0) list.addEntry(rest);
+  else if (durationSec === undefined) block.notes.push({ kind: 'note', tokens });
+  else if (previousBlock && block.boundary === 'transition' && block.directives.length === 0)
+    previousBlock.entries.push(rest);
+  else applyDirective(block, { kind: 'directive', tokens, values: { restSec: durationSec } });
+}
+
+function placeNote(list: BlockList, note: Statement): void {
+  const lastEntry = list.block.entries.at(-1);
+  const [opener] = note.tokens;
+  const isOnItemLine = lastEntry?.kind === 'item' && lastEntry.tokens.at(-1)?.line === opener?.line;
+  if (
+    isOnItemLine &&
+    note.kind === 'note' &&
+    (opener?.key === '*' || hasTag(opener, 'open', 'condition', 'or'))
+  ) {
+    (lastEntry.comments ??= []).push(note.tokens);
+  } else {
+    list.block.notes.push(note);
+    list.block.isClosed ||= lastEntry !== undefined && !isOnItemLine && hasTag(opener, 'remark', 'level');
+  }
+}
+
+/** Returns the statements that no item follows on their line, up to a transition or a heading. */
+function findLineEndings(statements: readonly Statement[]): Set<Statement> {
+  const endings = new Set<Statement>();
+  let itemLine;
+  for (const statement of statements.toReversed()) {
+    if (
+      statement.kind === 'item' &&
+      statement.name &&
+      (statement.name.movement || statement.tokens.some(isMeasure))
+    )
+      itemLine = getSourceLine(statement);
+    else if (statement.kind === 'transition' || statement.kind === 'heading') itemLine = undefined;
+    else if (getSourceLine(statement) !== itemLine) endings.add(statement);
+  }
+  return endings;
+}
+
+/** Distributes `statements` over blocks in reading order. */
+export function collectBlocks(statements: readonly Statement[]): Block[] {
+  const list = new BlockList();
+  const lineEndings = findLineEndings(statements);
+  statements.forEach((statement, index) => {
+    const { block } = list;
+    switch (statement.kind) {
+      case 'heading':
+        return placeHeading(list, statement);
+      case 'marker':
+        return placeMarker(list, statement, statements[index + 1]);
+      case 'directive':
+        return placeDirective(list, statement, lineEndings.has(statement));
+      case 'item':
+        return placeItem(list, statement, statements[index + 1]);
+      case 'rest':
+        return placeRest(list, statement);
+      case 'lineType':
+        return list.setLineType(
+          statement.lineType,
+          lineEndings.has(statement) ? undefined : getSourceLine(statement),
+        );
+      case 'transition':
+        if (block.entries.some(({ lineType }) => lineType !== 'buyIn')) list.openBlock('transition');
+        else if (block.entries.length > 0) list.setLineType(undefined, undefined);
+        return;
+      case 'blank':
+        block.isClosed =
+          block.entries.length > 0 || (block.captions.length > 0 && !hasStructure(block.values));
+        return;
+      default:
+        return placeNote(list, statement);
+    }
+  });
+  return resolveBlocks(list.blocks);
+}

@@ -1,0 +1,60 @@
+import { hasStructure, type Heading, type Marker, type Statement } from '../statements/statement';
+import { consumeTokens, flagTokens, getText, getValue } from '../tokenizer/token';
+import { isSlotEmpty, type Block, type Section } from './block';
+import type { BlockList } from './block-list';
+
+const LABEL_SEPARATOR = ' · ';
+
+function hasContent({ entries, directives, captions, boundary, isClosed, values }: Block): boolean {
+  const continuesPart = directives.length > 0 && (boundary === 'none' || boundary === 'transition');
+  const hasMovement = captions.some(({ name }) => name?.movement) && (isClosed || hasStructure(values));
+  return entries.length > 0 || continuesPart || hasMovement;
+}
+
+/** Consecutive headings, such as "A) Fuerza", describe one section. */
+function mergeSections(first: Section, second: Section): Section {
+  const labels = new Set([...first.label.split(LABEL_SEPARATOR), second.label].filter(Boolean));
+  const keepsRole = second.role === 'plain' || (first.role === 'strength' && first.line === second.line);
+  return {
+    label: [...labels].slice(0, 2).join(LABEL_SEPARATOR),
+    role: keepsRole ? first.role : second.role,
+    durationSec: second.durationSec ?? first.durationSec,
+    line: second.line,
+  };
+}
+
+export function placeHeading(list: BlockList, { tokens, role, durationSec }: Heading): void {
+  const { block } = list;
+  const section = { label: getText(tokens), role, durationSec, line: tokens[0]?.line };
+  consumeTokens(tokens);
+  if (hasContent(block)) return list.openBlock('heading', section);
+  block.section = block.boundary === 'heading' ? mergeSections(block.section, section) : section;
+  block.boundary = 'heading';
+  block.isClosed = false;
+}
+
+/** A marker opens the next slot under a format. Elsewhere a letter opens a part, and a number means nothing. */
+export function placeMarker(list: BlockList, { tokens, style }: Marker, next: Statement | undefined): void {
+  const { block } = list;
+  consumeTokens(tokens);
+  if (style === 'minute' && block.hints.has('deathBy')) return;
+  const isInList =
+    block.entries.length === 0 ? hasStructure(block.values) : block.slotCount > 0 && !block.isClosed;
+  if (
+    style === 'minute' ||
+    style === 'station' ||
+    (isInList && (next?.kind === 'item' || next?.kind === 'rest'))
+  ) {
+    if (style === 'minute') block.values.format ??= 'emom';
+    // "Zone 1" directly above "1A" is one slot, while a minute without a line would shift the later ones.
+    if (!isSlotEmpty(block)) block.slotCount++;
+    else if (style === 'minute') flagTokens(tokens);
+    block.isClosed = false;
+  } else if (style === 'letter') {
+    // "A1" opens a superset and "A2" continues it.
+    const supersetPosition = getValue(tokens[1]);
+    if (!(supersetPosition > 1))
+      placeHeading(list, { kind: 'heading', tokens: tokens.slice(0, 1), role: 'plain' });
+    if (supersetPosition) list.block.hints.add('superset');
+  }
+}

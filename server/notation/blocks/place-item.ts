@@ -1,0 +1,86 @@
+import { WORKOUT_LIMITS } from '@/lib/workout/schema';
+
+import { isPercentBasis, isProse } from '../statements/items';
+import { getSourceLine, hasQuantity, hasStructure, type Item, type Statement } from '../statements/statement';
+import { consumeTokens, flagTokens, getValue, hasTag, includesTag, isMeasure } from '../tokenizer/token';
+import { findImplement } from '../vocabulary/implements';
+import { findLastItem, hasMovement, hasOwnSets, isOnPrescriptionLine, type Block } from './block';
+import type { BlockList } from './block-list';
+import { placeMeasures } from './place-measures';
+import { placeName } from './place-name';
+
+/** Returns whether the item is a heading with a time budget, such as "back squat 15 min". */
+function isTimedCaption({ tokens, name }: Item, block: Block, next: Statement | undefined): boolean {
+  if (tokens[0] !== name || name?.movement?.category === 'cardio' || getSourceLine(next) === name?.line)
+    return false;
+  if (!tokens.slice(1).every((token) => hasTag(token, 'time', 'open', 'close'))) return false;
+  if (!block.isClosed && (block.entries.length > 0 || hasStructure(block.values))) return false;
+  return next?.kind === 'directive'
+    ? next.hint === 'sets' || next.hint === 'superset' || next.values.format !== undefined
+    : includesTag(next?.tokens ?? [], 'find', 'sets', 'repMax');
+}
+
+/** Returns whether the item is prose about an unknown thing, or about a line that the block already has. */
+function isMention(item: Item, block: Block): boolean {
+  const isInSentence = isProse(item) && !isMeasure(item.tokens[0]) && !isOnPrescriptionLine(block, item);
+  // A death by is followed by its explanation: "1 burpee, then 2 burpees".
+  if (hasMovement(block, item)) return block.hints.has('deathBy') || (isInSentence && !hasOwnSets(item));
+  return isInSentence && !item.name?.movement && !hasOwnSets(item);
+}
+
+/** Returns whether the item gives more sets of the block's only lift. */
+function continuesSets(item: Item, block: Block): boolean {
+  const isOnlyLift =
+    block.entries.length === 1 && hasMovement(block, item) && findImplement(item.name?.movement);
+  return Boolean(isOnlyLift) && !hasStructure(block.values) && includesTag(item.tokens, 'percent', 'sets');
+}
+
+function isJoinedByPlus({ tokens: [first] }: Item): boolean {
+  return first?.line.text.slice(Math.max(0, first.start - 2), first.start).includes('+') ?? false;
+}
+
+/** A movement with sets of its own is a part, unless it is in a superset, in a slot, or cardio in a circuit. */
+function startsNewBlock(item: Item, lastItem: Item, { hints, values, isClosed, slotCount }: Block): boolean {
+  if (hints.has('superset') && !isClosed) return false;
+  if (hasOwnSets(item)) {
+    const fitsInCircuit = slotCount > 0 || item.name?.movement?.category === 'cardio';
+    return isClosed || !hasStructure(values) || hasOwnSets(lastItem) || !fitsInCircuit;
+  }
+  const extendsSet = isJoinedByPlus(item) && !includesTag(item.tokens, 'scheme');
+  return hasOwnSets(lastItem) && !hasStructure(values) && !extendsSet;
+}
+
+/** Inner rounds that list their movements on their own line ("2 rounds: 10 dips, 10 rows") end with that line. */
+function endsInlineRounds(item: Item, { boundary, values, directives, entries }: Block): boolean {
+  if (boundary === 'heading' || values.format || !values.rounds || entries.length < 2) return false;
+  const line = getSourceLine(directives[0]);
+  return line !== getSourceLine(item) && entries.every((entry) => getSourceLine(entry) === line);
+}
+
+export function placeItem(list: BlockList, item: Item, next: Statement | undefined): void {
+  const { block } = list;
+  const { name, tokens } = item;
+  if (block.entries.length + block.captions.length >= WORKOUT_LIMITS.lineCount) return flagTokens(tokens);
+  const lastItem = findLastItem(block);
+  const lastCaption = block.captions.at(-1);
+  if (!name || ((lastItem ?? lastCaption) && isPercentBasis(name, tokens)))
+    return placeMeasures(list, item, next);
+  if (!hasQuantity(item)) return placeName(list, item, next);
+  if (isMention(item, block)) return list.addText(item);
+
+  if (isTimedCaption(item, block, next)) {
+    const durationSec = getValue(tokens.find(isMeasure));
+    list.openBlock('heading', { label: name.line.text, role: 'strength', durationSec });
+    list.block.captions.push({ ...item, tokens: [name] });
+    consumeTokens(tokens);
+  } else if (lastItem && continuesSets(item, block)) {
+    lastItem.tokens.push(...tokens.filter((token) => token !== name));
+  } else {
+    if (lastItem && startsNewBlock(item, lastItem, block)) list.openBlock('paragraph');
+    else if (endsInlineRounds(item, block)) list.openBlock('transition');
+    // "Power clean + jerk 5x1"
+    else if (!lastItem && isJoinedByPlus(item) && getSourceLine(lastCaption) === name.line)
+      list.promoteCaptions();
+    list.addEntry(item);
+  }
+}

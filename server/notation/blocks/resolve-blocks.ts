@@ -1,0 +1,96 @@
+import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
+
+import { isProse } from '../statements/items';
+import { getSourceLine, hasStructure, type Directive } from '../statements/statement';
+import { flagTokens, hasTag, includesTag } from '../tokenizer/token';
+import { createWordTest } from '../tokenizer/token-classes';
+import { DISTRIBUTIVE_WORDS, REPETITION_WORDS } from '../vocabulary/cue-words';
+import { applyDirective, hasOwnSets, type Block } from './block';
+
+const MIN_REST_BETWEEN_TABATAS_SEC = 30;
+
+const isRepetitionWord = createWordTest(REPETITION_WORDS);
+const isDistributiveWord = createWordTest(DISTRIBUTIVE_WORDS);
+
+/** Turns the movements that are named above their format, as in "Burpees / Sit-ups / 21-15-9", into entries. */
+function promoteCaptions(block: Block): void {
+  const { entries, values, captions } = block;
+  if (
+    entries.length > 0 ||
+    !(hasStructure(values) || captions.some(({ tokens }) => includesTag(tokens, 'find')))
+  )
+    return;
+  block.entries = captions.splice(captions.findIndex(({ name }) => name?.movement));
+}
+
+function hasPrescription({ entries, values, section }: Block): boolean {
+  const isIntroduced = hasStructure(values) || section.label !== '';
+  return entries.some(
+    (entry) => entry.kind === 'item' && (isIntroduced || entry.name?.movement || hasOwnSets(entry)),
+  );
+}
+
+/** Returns whether a format or rounds that stand apart from the lines of `target` can describe them. */
+function fitsBlock(directive: Directive, { values: { format } }: Block): boolean {
+  const { values, tokens, hint } = directive;
+  if (values.format) return !format || format === 'forTime' || format === values.format;
+  // Rounds that are mentioned below an AMRAP are a target or a score, unless they are written as "x3" or as sets.
+  const mayBeTarget = format === 'amrap' && hasTag(tokens[0], 'roundCount') && hint !== 'sets';
+  return !mayBeTarget || Boolean(getSourceLine(directive)?.tokens.some(isRepetitionWord));
+}
+
+/** Gives the directives, footers and notes of `source`, which has no lines, to a neighbouring block. */
+function absorbBlock(target: Block, { boundary, directives, footers, notes }: Block): void {
+  const lacksStructure = !hasStructure(target.values) && !hasOwnSets(target.entries[0]);
+  const isContinuation = boundary === 'none' || (boundary === 'paragraph' && lacksStructure);
+  for (const directive of directives) {
+    if (!hasStructure(directive.values) || (isContinuation && fitsBlock(directive, target)))
+      applyDirective(target, directive);
+  }
+  target.footers.push(...footers);
+  target.notes.push(...notes);
+}
+
+/** Gives each movement its own Tabata when the text speaks of several, or rests between them. */
+function splitTabatas(block: Block): Block[] {
+  const { values, entries, directives } = block;
+  if (values.format !== 'tabata' || (values.rounds && values.rounds !== TABATA_DEFAULTS.rounds))
+    return [block];
+  const rests = entries.filter(
+    (entry) => entry.kind === 'rest' && (entry.durationSec ?? 0) >= MIN_REST_BETWEEN_TABATAS_SEC,
+  );
+  if (rests.length === 0 && !getSourceLine(directives.at(-1))?.tokens.some(isDistributiveWord))
+    return [block];
+  const notes = [...block.notes, ...rests.map(({ tokens }) => ({ kind: 'note' as const, tokens }))];
+  return entries
+    .filter((entry) => entry.kind === 'item')
+    .map((item, index) => ({
+      ...block,
+      values: { ...values },
+      entries: [item],
+      slotCount: 0,
+      notes: index === 0 ? notes : [],
+    }));
+}
+
+/** Returns the blocks that have lines, and each AMRAP whose lines are in the blocks below it. */
+export function resolveBlocks(blocks: readonly Block[]): Block[] {
+  const keptBlocks: Block[] = [];
+  blocks.forEach((block, index) => {
+    promoteCaptions(block);
+    const nextBlock = blocks[index + 1];
+    const isParent =
+      block.values.format === 'amrap' && nextBlock?.boundary === 'none' && hasPrescription(nextBlock);
+    if (isParent || hasPrescription(block)) {
+      keptBlocks.push(...splitTabatas(block));
+      return;
+    }
+    // A movement without a prescription may be a part that the text leaves open.
+    for (const caption of block.captions) {
+      if (caption.name?.movement && !isProse(caption)) flagTokens(caption.tokens);
+    }
+    const target = keptBlocks.at(-1) ?? nextBlock;
+    if (target) absorbBlock(target, block);
+  });
+  return keptBlocks;
+}

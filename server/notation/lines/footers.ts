@@ -1,0 +1,116 @@
+import { findMovement } from '@/lib/movements/catalog';
+import { WORKOUT_LIMITS, type LineDraft } from '@/lib/workout/schema';
+
+import type { Block, Entry } from '../blocks/block';
+import { getSourceLine, type Item } from '../statements/statement';
+import { consumeTokens, flagTokens, getValue, hasTag, isMeasure, type Token } from '../tokenizer/token';
+import { createWordTest } from '../tokenizer/token-classes';
+import { GENDER_INITIALS } from '../vocabulary/cue-words';
+import { findImplement, MAX_IMPLEMENT_COUNT, type Implement } from '../vocabulary/implements';
+import {
+  combineSetLoads,
+  findCustomaryUnit,
+  findNamedImplement,
+  isBoxHeight,
+  pairLoads,
+  readLoads,
+} from './loads';
+
+/** A line with the statement that it was built from. */
+export type SourcedLine = { line: LineDraft; entry: Entry };
+
+const isGenderInitial = createWordTest(GENDER_INITIALS);
+
+const hasLoad = ({ line }: SourcedLine) => Boolean(line.loadKg ?? line.loadPercent ?? line.setPrescriptions);
+const isOnBox = ({ line }: SourcedLine) => findMovement(line.movementId)?.equipment.includes('box');
+const isBarbellLift = (line: SourcedLine) => getImplement(line)?.equipment === 'barbell';
+
+function getImplement({ line, entry }: SourcedLine): Implement | undefined {
+  return findNamedImplement(entry.tokens) ?? findImplement(findMovement(line.movementId));
+}
+
+function isCustomaryLoad(token: Token, implement: Implement): boolean {
+  if (token.tag === 'percent') return implement.equipment === 'barbell';
+  const unit = findCustomaryUnit(implement, token.values);
+  return unit !== undefined && unit === (token.unit?.loadUnit ?? unit);
+}
+
+/** Returns the lines that a load belongs to; empty when it could belong to two different implements. */
+function findTargets(token: Token, footer: Item, candidates: readonly SourcedLine[]): SourcedLine[] {
+  const movementId = footer.name?.movement?.id;
+  const namedLines = candidates.filter(({ line }) => movementId && line.movementId === movementId);
+  if (namedLines.length > 0 && token.tag !== 'percent') return namedLines;
+
+  const namedImplement = findNamedImplement(footer.tokens);
+  const options = namedImplement
+    ? [namedImplement]
+    : [...new Set(candidates.flatMap((line) => getImplement(line) ?? []))];
+  const matches = options.filter((implement) => options.length === 1 || isCustomaryLoad(token, implement));
+  return matches.length === 1 ? candidates.filter((line) => getImplement(line) === matches[0]) : [];
+}
+
+function assignLoad(token: Token, { tokens }: Item, target: SourcedLine): void {
+  const loads = readLoads(token, getImplement(target));
+  const fields = hasLoad(target) ? pairLoads(target.line, loads[0]) : combineSetLoads(loads);
+  const count = tokens.find(
+    (other) => hasTag(other, 'sets', 'count') && getValue(other) <= MAX_IMPLEMENT_COUNT,
+  );
+  if (!fields) flagTokens(tokens);
+  Object.assign(target.line, fields, count && { implementCount: getValue(count) });
+  consumeTokens(count ? [token, count] : [token]);
+}
+
+function listLoads({ tokens }: Item, lines: readonly SourcedLine[]): Token[] {
+  const mayBeHeight = lines.some(isOnBox) && !findNamedImplement(tokens);
+  return tokens.filter(
+    (token) =>
+      hasTag(token, 'load', 'percent') || (token.tag === 'pair' && !(mayBeHeight && isBoxHeight(token))),
+  );
+}
+
+/** Applies the loads that stand apart from their movements, such as "Rx: 95/65 lb" or "♀ 65 lb ♂ 95 lb". */
+export function applyFooters({ footers, notes }: Block, lines: readonly SourcedLine[]): void {
+  // The targets of one category's loads, in order; the other category's loads complete them in the same order.
+  const unpairedTargets: SourcedLine[][] = [];
+  for (const footer of footers.slice(0, WORKOUT_LIMITS.lineCount)) {
+    const loads = listLoads(footer, lines);
+    const hasGender = getSourceLine(footer)?.tokens.some(
+      (token) => token.tag === 'gender' || isGenderInitial(token),
+    );
+    for (const token of loads.slice(0, WORKOUT_LIMITS.lineCount)) {
+      const newTargets = findTargets(
+        token,
+        footer,
+        lines.filter((line) => !hasLoad(line)),
+      );
+      if (newTargets.length > 0) unpairedTargets.push(newTargets);
+      const targets = newTargets.length === 0 && hasGender ? unpairedTargets.shift() : newTargets;
+      for (const target of targets ?? []) assignLoad(token, footer, target);
+    }
+    // Heights and the upper end of a range have no field.
+    const otherMeasures = footer.tokens.filter(
+      (token) => isMeasure(token) && !token.isConsumed && !loads.includes(token),
+    );
+    if (
+      otherMeasures.length > 0 ||
+      loads.some(({ separator, values }) => separator === '-' || values.length > 2)
+    ) {
+      notes.push({ kind: 'text', tokens: footer.tokens });
+      consumeTokens(otherMeasures);
+    }
+  }
+}
+
+/** Gives the load at the end of a barbell complex on one line to each of its movements. */
+export function shareComplexLoads(lines: readonly SourcedLine[]): void {
+  for (const last of lines.filter((line) => hasLoad(line) && isBarbellLift(line))) {
+    const complex = lines.filter(
+      ({ entry }) => entry.kind === 'item' && getSourceLine(entry) === getSourceLine(last.entry),
+    );
+    if (complex.pop() !== last || !complex.every((member) => isBarbellLift(member) && !hasLoad(member)))
+      continue;
+    const { loadKg, alternateLoadKg, loadUnit, loadPercent, setPrescriptions } = last.line;
+    for (const { line } of complex)
+      Object.assign(line, { loadKg, alternateLoadKg, loadUnit, loadPercent, setPrescriptions });
+  }
+}

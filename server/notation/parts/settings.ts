@@ -1,0 +1,47 @@
+import type { PartSettings, WorkoutFormat } from '@/lib/workout/schema';
+
+import { listValueNames, type Block } from '../blocks/block';
+import type { SourcedLine } from '../lines/footers';
+import { consumeTokens, flagTokens, getValue, type Token } from '../tokenizer/token';
+import { resolveTiming } from './timing';
+
+const isRange = ({ separator, tag }: Token) => separator === '-' && tag !== 'scheme';
+
+/** "AMRAP 6-4-2 min" is several parts. */
+const hasSeveralDurations = (token: Token) =>
+  token.tag === 'time' && (token.values.length > 2 || getValue(token, 1) < getValue(token));
+
+/** Returns the settings that the block's values mean in `format`, and assigns each line its interval. */
+export function resolveSettings(
+  block: Block,
+  format: WorkoutFormat,
+  lines: readonly SourcedLine[],
+): PartSettings {
+  const { repScheme, repIncrement, workSec = 0, restSec = 0 } = block.values;
+  const { settings, usedNames, isDoubtful, isRotating } = resolveTiming(
+    block,
+    format,
+    lines.map(({ line }) => line),
+  );
+  const acceptedNames = [...usedNames, 'format', 'repScheme', 'repIncrement'];
+  // "EMOM 12, 40 s on / 20 s off"
+  const dividesInterval = format === 'emom' && workSec + restSec === settings.workSec;
+
+  for (const { values, tokens } of block.directives) {
+    const names = listValueNames(values);
+    if (names.every((name) => acceptedNames.includes(name))) consumeTokens(tokens);
+    if ((isDoubtful && names.length > 0) || tokens.some(hasSeveralDurations)) flagTokens(tokens);
+    if (dividesInterval && (values.workSec ?? values.restSec)) block.notes.push({ kind: 'note', tokens });
+    else if (tokens.some(isRange)) block.notes.push({ kind: 'text', tokens });
+  }
+  if (isDoubtful && block.directives.length === 0) flagTokens(block.entries[0]?.tokens ?? []);
+
+  if (settings.workSec && lines.length > 1) {
+    const isEachLineTimed =
+      format !== 'emom' && lines.every(({ line }) => line.durationSec === settings.workSec);
+    const isOnePerInterval = isRotating && (block.slotCount === 0 || isEachLineTimed);
+    for (const [index, { line, entry }] of lines.entries())
+      line.intervalIndex = isOnePerInterval ? index : entry.slotIndex;
+  }
+  return { repScheme, repIncrement, ...settings };
+}

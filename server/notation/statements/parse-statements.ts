@@ -1,0 +1,112 @@
+import type { Movement } from '@/lib/movements/types';
+
+import { flagTokens, hasTag, includesTag, isMeasure, type SourceLine, type Token } from '../tokenizer/token';
+import { createWordTest, isQuantity } from '../tokenizer/token-classes';
+import { REPETITION_WORDS } from '../vocabulary/cue-words';
+import { parseLine } from './parse-line';
+import { isDigitMeasure, isPrescription, isSentence } from './sentences';
+import { getSourceLine, hasQuantity, type Statement } from './statement';
+
+/** `introducesLines` is true when lines of a board follow the comment. */
+type CommentContext = { introducesLines: boolean; isRepetition: boolean; hasTimeLimitWord: boolean };
+
+const isRepetitionWord = createWordTest(REPETITION_WORDS);
+
+/** A level or a condition that heads the first movements ("WOD principiantes: ...") starts no remark. */
+function clearOpeningRemark(lines: readonly SourceLine[]): void {
+  const tokens = lines.find((line) => includesTag(line.tokens, 'movement'))?.tokens ?? [];
+  const heading = tokens.slice(0, tokens.findIndex(({ tag }) => tag === 'colon') + 1);
+  if (includesTag(heading, 'movement')) return;
+  for (const token of heading) if (hasTag(token, 'level', 'condition')) token.tag = 'filler';
+}
+
+/** Returns whether `statement` keeps its meaning inside a comment: a cap, a rest, a load, or the next format. */
+function isKeptInComment(statement: Statement, context: CommentContext): boolean {
+  const { introducesLines, isRepetition, hasTimeLimitWord } = context;
+  const { tokens } = statement;
+  switch (statement.kind) {
+    case 'item':
+      if (hasQuantity(statement)) return !statement.name && includesTag(tokens, 'sets', 'repMax', 'find');
+      return tokens.some(isMeasure) || (introducesLines && statement.name?.movement !== undefined);
+    case 'directive': {
+      const { rounds, repScheme, workSec, totalSec, format } = statement.values;
+      const isStrayDuration = totalSec && !format && !hasTimeLimitWord;
+      return introducesLines || isRepetition || !(rounds ?? repScheme ?? workSec ?? isStrayDuration);
+    }
+    case 'heading':
+    case 'transition':
+      return introducesLines || includesTag(tokens, 'warmup', 'cooldown');
+    default:
+      return statement.kind === 'rest';
+  }
+}
+
+/** Returns whether a statement in a comment gives rounds, or a quantity for a movement that is not a line yet. */
+function mayPrescribe(statement: Statement, seenMovements: ReadonlySet<Movement>): boolean {
+  if (!statement.tokens.some(isDigitMeasure)) return false;
+  if (statement.kind !== 'item') return statement.kind === 'directive';
+  const movement = statement.name?.movement;
+  return movement ? !seenMovements.has(movement) : hasTag(statement.tokens[0], 'count');
+}
+
+/** Turns a coach's comment into notes, so that "Los 10 cleans van seguidos" adds no line. */
+function demoteComment(
+  statements: readonly Statement[],
+  nextLine: readonly Statement[],
+  seenMovements: ReadonlySet<Movement>,
+): Statement[] {
+  const tokens = getSourceLine(statements.at(-1))?.tokens ?? [];
+  const context = {
+    introducesLines: nextLine.some(({ kind }) => kind === 'item' || kind === 'directive'),
+    isRepetition: tokens.some(isRepetitionWord),
+    hasTimeLimitWord: includesTag(tokens, 'during'),
+  };
+  return statements.map((statement) => {
+    if (isKeptInComment(statement, context)) return statement;
+    if (mayPrescribe(statement, seenMovements)) flagTokens(statement.tokens);
+    return { kind: 'note', tokens: statement.tokens };
+  });
+}
+
+/** Flags a remark that measures a new movement, unless it is a substitution for the movements above it. */
+function checkRemark(tokens: readonly Token[], seenMovements: ReadonlySet<Movement>): void {
+  const isSubstitution = seenMovements.size > 0 && (!hasTag(tokens[0], 'remark') || tokens[0]?.key === '*');
+  const addsMovement = tokens.some(
+    ({ movement }, index) => movement && !seenMovements.has(movement) && isQuantity(tokens[index - 1]),
+  );
+  if (addsMovement && !isSubstitution) flagTokens(tokens);
+}
+
+function isComment(
+  statements: readonly Statement[],
+  movements: readonly Movement[],
+  seenMovements: ReadonlySet<Movement>,
+): boolean {
+  if ((seenMovements.size === 0 && movements.length > 0) || !isSentence(statements)) return false;
+  const hasTimer = statements.some(
+    (statement) => statement.kind === 'directive' && statement.values.format && statement.values.totalSec,
+  );
+  return (
+    !isPrescription(statements) || (!hasTimer && movements.every((movement) => seenMovements.has(movement)))
+  );
+}
+
+/** Parses each line, and tells the coach's comments from the prescription by the movements above them. */
+export function parseStatements(sourceLines: readonly SourceLine[]): Statement[] {
+  clearOpeningRemark(sourceLines);
+  const lines = sourceLines.map(parseLine);
+  const seenMovements = new Set<Movement>();
+  return lines.flatMap((statements, index) => {
+    const movements = statements
+      .map((statement) => (statement.kind === 'item' ? statement.name?.movement : undefined))
+      .filter((movement) => movement !== undefined);
+    if (isComment(statements, movements, seenMovements)) {
+      const nextLine = lines.slice(index + 1, index + 3).find(([first]) => first?.kind !== 'blank');
+      return demoteComment(statements, nextLine ?? [], seenMovements);
+    }
+    if (statements[0]?.kind === 'heading') seenMovements.clear();
+    for (const movement of movements) seenMovements.add(movement);
+    for (const { kind, tokens } of statements) if (kind === 'note') checkRemark(tokens, seenMovements);
+    return statements;
+  });
+}
