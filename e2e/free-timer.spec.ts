@@ -1,9 +1,10 @@
-import { getButton, getHistoryEntries } from './support/results';
+import { getHistoryEntries } from './support/results';
 import { getClock, pauseClock, runClock, takeCueTexts, tapButton } from './support/session';
 import {
   expect,
   expectNoSeriousViolations,
   failStorageWrites,
+  getButton,
   openApp,
   readRecords,
   test,

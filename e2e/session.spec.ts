@@ -1,6 +1,6 @@
 import { buildLine, buildPart, buildWorkout } from '../__tests__/support/workouts';
 
-import { getButton, getField, getHistoryEntries } from './support/results';
+import { getField, getHistoryEntries } from './support/results';
 import { openStoredWorkout } from './support/review';
 import {
   getClock,
@@ -15,6 +15,7 @@ import {
   expect,
   expectNoSeriousViolations,
   failStorageWrites,
+  getButton,
   readRecords,
   runDevCommand,
   test,

@@ -1,6 +1,5 @@
-import { getButton } from './results';
 import { openStoredWorkout } from './review';
-import { expect, runDevCommand } from './test';
+import { expect, getButton, runDevCommand } from './test';
 
 const TAP_GUARD_MS = 500;
 
