@@ -30,7 +30,9 @@ function getIntervalPlan(part: PartDraft) {
   const defaults = format === 'tabata' ? TABATA_DEFAULTS : undefined;
   const slots = listSlots(part);
   const workSec = settings.workSec ?? defaults?.workSec ?? DEFAULT_INTERVAL_SEC;
-  const restSec = format === 'emom' ? 0 : (settings.restSec ?? defaults?.restSec ?? 0);
+  const restLine = part.lines.find((line) => !isWorkLine(line) && line.intervalIndex === undefined);
+  const restSec =
+    format === 'emom' ? 0 : (settings.restSec ?? restLine?.durationSec ?? defaults?.restSec ?? 0);
   const impliedCount = settings.timeCapSec
     ? Math.ceil(settings.timeCapSec / (workSec + restSec))
     : (getSchemeLength(part) ?? Infinity) * slots.length;

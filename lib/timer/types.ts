@@ -1,7 +1,7 @@
 import type { LineDraft, WorkoutFormat } from '@/lib/workout/schema';
 
 /** A one-based position in a sequence. `count` is Infinity when the sequence is open-ended. */
-export type Ordinal = { number: number; count: number };
+type Ordinal = { number: number; count: number };
 
 /** A span of the timer that ends after `durationMs`, or on a tap when `durationMs` is undefined. */
 export type Segment = {

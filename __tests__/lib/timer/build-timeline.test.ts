@@ -158,6 +158,11 @@ describe('fixed intervals', () => {
     expect(listMovements(16)).toBe('aaaaaaaabbbbbbbb');
   });
 
+  test('a rest line gives the rest of intervals that have no restSec', () => {
+    const lines = [buildLine('a'), buildRest({ durationSec: 15 })];
+    expect(describeSegments('intervals', { rounds: 1, workSec: 45 }, lines)).toEqual(['a (45)', 'rest (15)']);
+  });
+
   test('distance intervals end on a tap', () => {
     expect(
       describeSegments('intervals', { rounds: 2, restSec: 90 }, [buildLine('run', { distanceM: 400 })]),
