@@ -1,21 +1,16 @@
+import { WORD_SYNONYMS } from '@/content/movements/catalog/name-words';
 import { COMMON_MOVEMENT_IDS, HYROX_MOVEMENT_IDS } from '@/content/movements/collections';
+import { SEARCH_KEYWORDS } from '@/content/movements/search-keywords';
+import { splitList } from '@/lib/text/split-list';
 
 import { MOVEMENTS } from './catalog';
 import { findMovements } from './find-movements';
 import { tokenizeText } from './search-terms';
-import type { Equipment, Movement } from './types';
+import type { Movement } from './types';
 
-/** Words that athletes combine with the name of any movement that uses the equipment. */
-const EQUIPMENT_KEYWORDS: Partial<Record<Equipment, readonly string[]>> = {
-  barbell: ['barbell', 'bb', 'barra'],
-  dumbbells: ['dumbbell', 'db', 'mancuerna'],
-  kettlebell: ['kettlebell', 'kb', 'pesa', 'rusa'],
-  rings: ['ring', 'anilla', 'aro'],
-  jumpRope: ['rope', 'cuerda'],
-  box: ['box', 'cajon'],
-  sandbag: ['sandbag', 'costal'],
-  band: ['band', 'liga'],
-};
+const synonymsByTerm = new Map(
+  Object.entries(WORD_SYNONYMS).map(([words, list]) => [tokenizeText(words).compactText, splitList(list)]),
+);
 
 /** A name or an alias. */
 export type IndexedName = { terms: string[]; wordCount: number; compactText: string; isAlias: boolean };
@@ -34,12 +29,14 @@ function indexMovement(movement: Movement): IndexedMovement {
     ...[movement.nameEs, movement.nameEn].map((name) => indexName(name, false)),
     ...movement.aliases.map((alias) => indexName(alias, true)),
   ];
-  const terms = new Set([
+  const traits = [movement.category, ...movement.equipment, movement.patterns[0]];
+  const terms = [
     ...names.flatMap((name) => name.terms),
-    ...movement.equipment.flatMap((equipment) => EQUIPMENT_KEYWORDS[equipment] ?? []),
+    ...traits.flatMap((trait) => SEARCH_KEYWORDS[trait] ?? []).flatMap(splitList),
     ...(HYROX_MOVEMENT_IDS.includes(movement.id) ? ['hyrox'] : []),
-  ]);
-  return { movement, names, terms: [...terms] };
+  ];
+  const synonyms = terms.flatMap((term) => synonymsByTerm.get(term) ?? []);
+  return { movement, names, terms: [...new Set([...terms, ...synonyms])] };
 }
 
 /** Every movement, the common ones first. */

@@ -28,7 +28,7 @@ export const movements: typeof source = {
     bike: 'Bike',
     skiErg: 'Ski erg',
     sled: 'Sled',
-    wallBall: 'Medicine ball',
+    wallBall: 'Wall ball',
     jumpRope: 'Jump rope',
     box: 'Box',
     rings: 'Rings',

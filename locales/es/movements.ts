@@ -26,7 +26,7 @@ export const movements = {
     bike: 'Bici',
     skiErg: 'SkiErg',
     sled: 'Trineo',
-    wallBall: 'Balón medicinal',
+    wallBall: 'Wall ball',
     jumpRope: 'Cuerda para saltar',
     box: 'Cajón',
     rings: 'Anillas',

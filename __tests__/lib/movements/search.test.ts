@@ -89,6 +89,17 @@ test('a correctly spelled word does not return similar words', () => {
   expect(searchIds('ruck')).not.toContain('hollow-rock');
 });
 
+test.each([
+  ['core', 'plank'],
+  ['olímpicos', 'split-jerk'],
+  ['calentamiento', 'cat-cow'],
+  ['sentadillas', 'squat-clean'],
+  ['dominadas negative', 'negative-pull-up'],
+  ['db', 'devil-press'],
+])('"%s" finds %s through a keyword or a synonym', (query, expectedId) => {
+  expect(searchIds(query)).toContain(expectedId);
+});
+
 test('"hyrox" returns the run and the stations', () => {
   expect(searchIds('hyrox').sort()).toEqual([...HYROX_MOVEMENT_IDS].sort());
 });
