@@ -64,6 +64,7 @@ export function HistoryBrowser({
         data={insertDateRows(listedEntries.slice(0, entryLimit))}
         onEndReached={() => listedEntries.length > entryLimit && setEntryLimit(entryLimit + PAGE_SIZE)}
         onEndReachedThreshold={3}
+        overrideProps={{ initialDrawBatchSize: 8 }}
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
         maintainVisibleContentPosition={{ disabled: true }}

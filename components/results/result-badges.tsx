@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Row } from '@/components/ui/layout';
 import { Tag } from '@/components/ui/tag';
 import { hasMovements } from '@/lib/results/attempt-group';
 import type { Attempt } from '@/lib/results/records';
@@ -9,9 +10,9 @@ export function ResultBadges({ attempt: { result, isPR } }: { attempt: Attempt }
   const { t } = useTranslation('results');
   if (!hasMovements(result.partSnapshot)) return null;
   return (
-    <>
+    <Row>
       <Tag tone={result.rx ? 'accent' : 'neutral'} label={t(result.rx ? 'rx' : 'scaled')} />
       {isPR && <Tag tone="amber" icon="star" label={t('pr')} />}
-    </>
+    </Row>
   );
 }

@@ -9,6 +9,7 @@ import { compareScores, getScore, splitAmrapScore, type Score, type ScoredValues
 
 export type ScoreDisplayOptions = { language: Language; loadUnit: LoadUnit };
 
+const NO_BREAK_SPACE = '\u00A0';
 const TERMS = {
   es: {
     round: 'ronda',
@@ -108,7 +109,7 @@ export function formatScoreChange(
       if (repChange === 0) return roundText;
       return repsPerRound
         ? formatRepChange(roundChange * repsPerRound + repChange)
-        : `${roundText}, ${formatRepChange(repChange)}`;
+        : `${roundText}, ${formatRepChange(repChange).replace(' ', NO_BREAK_SPACE)}`;
     }
     default:
       return formatRepChange(score.value - previousScore.value);

@@ -26,7 +26,7 @@ test.each([
   ['load', 62.6, 'load', 60.1, '+2.5 kg'],
   ['roundsAndReps', 5012, 'roundsAndReps', 5015, '−3 reps'],
   ['roundsAndReps', 7002, 'roundsAndReps', 5002, '+2 rounds'],
-  ['roundsAndReps', 6002, 'roundsAndReps', 5015, '+1 round, −13 reps'],
+  ['roundsAndReps', 6002, 'roundsAndReps', 5015, '+1 round, −13\u00A0reps'],
 ])('the change to %s %d from %s %d is %s', (type, value, previousType, previousValue, expected) => {
   expect(formatScoreChange({ type, value }, { type: previousType, value: previousValue }, DISPLAY)).toBe(
     expected,
