@@ -5,6 +5,7 @@ import { goBack } from '@/components/ui/screen-header';
 import { useProfile } from '@/hooks/use-profile';
 import { useRecord } from '@/hooks/use-storage';
 import { createDefaultResult } from '@/lib/results/create-result';
+import { getPartTitle } from '@/lib/results/part-title';
 import { getMainPart } from '@/lib/workout/main-part';
 import { createId } from '@/services/create-id';
 import { workoutDefinition } from '@/storage/definitions/workout';
@@ -21,6 +22,6 @@ export function NewResultScreen({ workoutId, partIndex }: { workoutId: string; p
   if (!isLoaded) return <LoadingScreen />;
   const part = workout && (partIndex === undefined ? getMainPart(workout.parts) : workout.parts[partIndex]);
   if (!workout || !part) return <MissingRecordScreen />;
-  const attempt = { id, workoutId, workoutTitle: workout.title, partSnapshot: part };
+  const attempt = { id, workoutId, workoutTitle: getPartTitle(workout, part), partSnapshot: part };
   return <ResultEntry initialResult={createDefaultResult(attempt, openedAt, profile)} onDone={goBack} />;
 }

@@ -1,5 +1,5 @@
 import { getLocalDate } from '@/lib/dates/local-date';
-import { compareByDate, getResultTitleKey, getTextKey } from '@/lib/results/attempt-group';
+import { compareByDate, getTextKey } from '@/lib/results/attempt-group';
 import { memoizeByIdentity } from '@/lib/results/memoize-by-identity';
 import type { Result } from '@/lib/results/schema';
 import type { Workout } from '@/lib/workout/schema';
@@ -15,7 +15,7 @@ export type HistoryRow = HistoryEntry | { type: 'date'; id: string; localDate: s
 
 const getResultEntry = memoizeByIdentity((result: Result): HistoryEntry => {
   const { id, date, localDate } = result;
-  return { type: 'result', id, date, localDate, titleKey: getResultTitleKey(result), result };
+  return { type: 'result', id, date, localDate, titleKey: getTextKey(result.workoutTitle), result };
 });
 
 const getWorkoutEntry = memoizeByIdentity((workout: Workout): HistoryEntry => {

@@ -1,4 +1,4 @@
-import { compareByDate, findMatchingResults, getResultTitleKey } from '@/lib/results/attempt-group';
+import { compareByDate, findMatchingResults, getCandidateKey } from '@/lib/results/attempt-group';
 import { memoizeByIdentity } from '@/lib/results/memoize-by-identity';
 import { rankAttempts, type Attempt } from '@/lib/results/records';
 import type { Result } from '@/lib/results/schema';
@@ -15,12 +15,12 @@ export type HistoryIndex = {
 
 function createHistoryIndex(records: ReadonlyMap<string, Result>): HistoryIndex {
   const results = [...records.values()].sort((first, second) => compareByDate(second, first));
-  const resultsByTitleKey = new Map<string, Result[]>();
+  const candidatesByKey = new Map<string, Result[]>();
   for (const result of results) {
-    const titleKey = getResultTitleKey(result);
-    const group = resultsByTitleKey.get(titleKey);
+    const key = getCandidateKey(result.partSnapshot);
+    const group = candidatesByKey.get(key);
     if (group) group.push(result);
-    else resultsByTitleKey.set(titleKey, [result]);
+    else candidatesByKey.set(key, [result]);
   }
   const rankingsById = new Map<string, { attempt: Attempt; attempts: Attempt[] }>();
 
@@ -28,7 +28,7 @@ function createHistoryIndex(records: ReadonlyMap<string, Result>): HistoryIndex 
   function getRanking(result: Result) {
     const { id, workoutTitle, partSnapshot } = result;
     if (!rankingsById.has(id)) {
-      const candidates = resultsByTitleKey.get(getResultTitleKey(result)) ?? [];
+      const candidates = candidatesByKey.get(getCandidateKey(partSnapshot)) ?? [];
       const attempts = rankAttempts(findMatchingResults(candidates, workoutTitle, partSnapshot));
       for (const attempt of attempts) rankingsById.set(attempt.result.id, { attempt, attempts });
     }

@@ -1,4 +1,6 @@
 import { normalizeText } from '@/lib/text/normalize-text';
+import { isWorkLine } from '@/lib/timer/round-lines';
+import { isTitleDerived } from '@/lib/workout/edit-draft';
 import type { PartDraft } from '@/lib/workout/schema';
 
 import { memoizeByIdentity } from './memoize-by-identity';
@@ -9,7 +11,19 @@ export function getTextKey(text: string): string {
   return normalizeText(text).replaceAll(' ', '');
 }
 
-export const getResultTitleKey = memoizeByIdentity((result: Result) => getTextKey(result.workoutTitle));
+/** A title derived from `part` has the same key in either language. */
+function getTitleKey(title: string, part: PartDraft): string {
+  return isTitleDerived({ title, parts: [part] }) ? '' : getTextKey(title);
+}
+
+const getResultTitleKey = memoizeByIdentity((result: Result) =>
+  getTitleKey(result.workoutTitle, result.partSnapshot),
+);
+
+/** A cheap key that all matching results share, which narrows the input of `findMatchingResults`. */
+export const getCandidateKey = memoizeByIdentity(({ format, lines }: PartDraft) =>
+  [format, ...lines.filter(isWorkLine).map((line) => line.movementId)].join(),
+);
 
 /** Reduces `[5, 5, 5]` to `5`, so that "5-5-5" and "3 x 5" are the same prescription. */
 function simplifyRepScheme(repScheme: number[] | undefined) {
@@ -29,7 +43,7 @@ const getPartSignature = memoizeByIdentity(({ format, settings, lines }: PartDra
     format === 'amrap' && settings.timeCapSec,
     (format === 'emom' || format === 'intervals') && settings.workSec,
     lines
-      .filter((line) => line.lineType !== 'rest')
+      .filter(isWorkLine)
       .map((line) => [
         line.movementId ?? getTextKey(line.rawName),
         line.lineType ?? 'work',
@@ -53,7 +67,7 @@ export function hasMovements(part: PartDraft): boolean {
  */
 export function findMatchingResults(results: Iterable<Result>, workoutTitle: string, part: PartDraft) {
   if (!hasMovements(part)) return [];
-  const titleKey = getTextKey(workoutTitle);
+  const titleKey = getTitleKey(workoutTitle, part);
   const signature = getPartSignature(part);
   return [...results].filter(
     (result) => getResultTitleKey(result) === titleKey && getPartSignature(result.partSnapshot) === signature,

@@ -10,8 +10,10 @@ import {
 } from '@/__tests__/support/results';
 import { buildLine, buildPart } from '@/__tests__/support/workouts';
 import { getHistoryIndex } from '@/lib/history/history-index';
+import { getPartTitle } from '@/lib/results/part-title';
 import { findBestResult } from '@/lib/results/records';
 import { convertToKg } from '@/lib/units/load';
+import { deriveTitle } from '@/lib/workout/format-part';
 
 const createIndex = (results) => getHistoryIndex(new Map(results.map((result) => [result.id, result])));
 
@@ -90,6 +92,18 @@ test('"5-5-5" matches "3 x 5", and a longer AMRAP is another workout', () => {
     false,
     false,
   ]);
+});
+
+test('the same lift competes across unnamed classes and languages, and a named class keeps its title', () => {
+  function getLiftTitle(metcon, language) {
+    const parts = [STRENGTH_PART, metcon];
+    return getPartTitle({ title: deriveTitle(parts, language), parts }, STRENGTH_PART);
+  }
+  const titles = [getLiftTitle(AMRAP_PART, 'es'), getLiftTitle(buildPart(), 'en')];
+  expect(titles).toEqual(['Fuerza: Back squat', 'Strength: Back squat']);
+  const attempts = titles.map((workoutTitle, index) => ({ workoutTitle, loadKg: 100 + index }));
+  expect(listPRFlags(attempts, STRENGTH_PART)).toEqual([false, true]);
+  expect(getPartTitle({ title: 'Fran', parts: [STRENGTH_PART, buildPart()] }, STRENGTH_PART)).toBe('Fran');
 });
 
 test('findBestResult prefers Rx unless a status is given', () => {
