@@ -1,5 +1,5 @@
-import { getButton, getClock, tapButton } from './support/session';
-import { expect, test } from './support/test';
+import { getClock, tapButton } from './support/session';
+import { expect, getButton, test } from './support/test';
 
 // An offline browser cannot fetch the beep files, which a phone has in its bundle.
 test.use({ expectedErrorPattern: /^Failed to load|no supported source/ });

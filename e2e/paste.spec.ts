@@ -5,11 +5,11 @@ import {
   recordParseRequests,
   routeToFakeApi,
 } from './support/reading';
-import { getButton } from './support/session';
 import {
   expect,
   expectNoSeriousViolations,
   failStorageWrites,
+  getButton,
   getVisibleText,
   openApp,
   readRecords,
@@ -186,4 +186,12 @@ test('a workout that cannot be stored uses no reading', async ({ page }) => {
   await restoreWrites();
   await getButton(page, 'Read').click();
   await expectReviewAfterOneReading(page);
+});
+
+test('manual entry is offered offline, also with no text', async ({ page, context }) => {
+  await openApp(page, '/paste');
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await context.setOffline(true);
+  await getButton(page, 'Edit manually').click();
+  await expect(page).toHaveURL(/\/workout\//);
 });

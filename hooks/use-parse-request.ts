@@ -41,6 +41,8 @@ export function useParseRequest() {
   const [failure, setFailure] = useState<ReadingFailure>();
 
   async function requestWorkout({ loadInput, signal }: { loadInput: InputLoader; signal: AbortSignal }) {
+    // An aborted request fails like a dropped connection, so it reaches this point again as a retry.
+    if (signal.aborted) throw new Error('The request was aborted');
     await refreshNetworkState();
     if (networkStore.getState().isOffline) throw new ReadingError('unreachable');
     const installId = await loadInstallId(database, createId);

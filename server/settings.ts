@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
 
-const countSchema = z.coerce.number().int().min(0);
+const countSchema = z.coerce.number('Expected an integer').int().min(0);
 
 const originSchema = z
   .string()
@@ -40,7 +40,7 @@ function omitBlankValues(environment: Environment): Environment {
   return Object.fromEntries(entries.filter(([, value]) => value));
 }
 
-/** Validates `environment`, in which a blank value means unset. The error names every invalid variable. */
+/** Validates `environment`, in which a blank value means unset. The error names the invalid variables. */
 export function readSettings(environment: Environment, defaults: Environment = {}) {
   const { data, error } = environmentSchema.safeParse({ ...defaults, ...omitBlankValues(environment) });
   if (error) throw new Error(`Invalid server settings:\n${z.prettifyError(error)}`);

@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { sizes, spacing, tabularFigures } from '@/constants/theme';
+import type { InputLoader } from '@/hooks/use-parse-request';
 import { useReading } from '@/hooks/use-reading';
 import { TEXT_LENGTH_RANGE, textInputSchema } from '@/lib/reading/parse-request';
 import { showToast } from '@/services/toast';
@@ -38,6 +39,7 @@ export function PasteScreen() {
       isDestructive: true,
     });
   const reading = useReading(length > 0 ? confirmDiscard : undefined);
+  const loadInput: InputLoader = async () => ({ kind: 'text', text: value.trim() });
 
   function changeText(text: string) {
     onChange(text);
@@ -62,10 +64,8 @@ export function PasteScreen() {
         <ReadingFooter
           kind="text"
           reading={reading}
-          onSubmit={handleSubmit(({ text }) => reading.startReading(async () => ({ kind: 'text', text })))}
-          onEditManually={handleSubmit(({ text }) =>
-            reading.editManually(async () => ({ kind: 'text', text })),
-          )}
+          onSubmit={handleSubmit(() => reading.startReading(loadInput))}
+          onEditManually={() => !isTooLong && reading.editManually(loadInput)}
         />
       }
     >

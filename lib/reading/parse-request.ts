@@ -53,5 +53,8 @@ const SOURCES_BY_KIND = { text: 'text', photo: 'photo', build: 'generated' } as 
 
 /** Returns the fields that record which input a workout comes from. */
 export function getOriginFields(input: ReadingInput): Pick<Workout, 'source' | 'rawText'> {
-  return { source: SOURCES_BY_KIND[input.kind], rawText: input.kind === 'text' ? input.text : undefined };
+  return {
+    source: SOURCES_BY_KIND[input.kind],
+    rawText: input.kind === 'text' && input.text ? input.text : undefined,
+  };
 }
