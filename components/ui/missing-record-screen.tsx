@@ -5,13 +5,19 @@ import { Button } from './button';
 import { EmptyMessage } from './empty-message';
 import { Screen } from './screen';
 
+/** `dismissTo` cannot switch tabs, so the current stack is emptied first. */
+function goHome(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}
+
 /** Shown for an unknown route or id. */
 export function MissingRecordScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('appName')}>
       <EmptyMessage icon="search-off" title={t('notFound.title')} message={t('notFound.message')}>
-        <Button label={t('goHome')} variant="secondary" onPress={() => router.dismissTo('/')} />
+        <Button label={t('goHome')} variant="secondary" onPress={goHome} />
       </EmptyMessage>
     </Screen>
   );
