@@ -1,5 +1,7 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { RecentWorkoutsSection } from '@/components/history/recent-workouts-section';
 import { DailyWorkoutSection } from '@/components/library/daily-workout-section';
@@ -14,8 +16,12 @@ import { WorkoutActions } from './workout-actions';
 
 export function HomeScreen() {
   const { t } = useTranslation(['home', 'common']);
+  const scrollRef = useRef<ScrollView>(null);
+  // Notices appear at the top while another screen is open, so Home returns there when it regains focus.
+  useFocusEffect(useCallback(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), []));
   return (
     <Screen
+      scrollRef={scrollRef}
       title={t('common:appName')}
       hasBackButton={false}
       headerActions={

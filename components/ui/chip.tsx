@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing, tabularFigures } from '@/constants/theme';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -21,7 +21,12 @@ export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps) 
   return (
     <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        <Text variant="chip" color={isSelected ? 'inverse' : 'secondary'} align="center">
+        <Text
+          variant="chip"
+          color={isSelected ? 'inverse' : 'secondary'}
+          align="center"
+          style={tabularFigures}
+        >
           {label}
         </Text>
       </View>

@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   side: { flex: 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
   actions: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });
