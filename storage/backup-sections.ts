@@ -1,6 +1,7 @@
 import { mergeProfiles } from '@/lib/backup/merge';
 import { getPlanProgressId } from '@/lib/plans/schema';
 
+import { mealDayDefinition } from './definitions/meal-day';
 import { pendingResultDefinition } from './definitions/pending-result';
 import { planProgressDefinition } from './definitions/plan-progress';
 import { profileDefinition } from './definitions/profile';
@@ -41,4 +42,5 @@ export const BACKUP_SECTIONS: readonly BackupSection[] = [
   defineCollection(planProgressDefinition, ({ planId, sessionIndex }) =>
     getPlanProgressId(planId, sessionIndex),
   ),
+  defineCollection(mealDayDefinition, ({ date }) => date),
 ];
