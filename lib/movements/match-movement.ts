@@ -25,14 +25,19 @@ const nearMissWords = new Set(splitList(NEAR_MISS_WORDS).map(getStem));
 
 /** Removes a plural ending in either language, and a final "e" so that both numbers share a stem. */
 function getStem(word: string): string {
-  return word.endsWith('ss') ? word : word.replace(/^(.{3,}?)(?:es|e|s)$/, '$1');
+  if (word.length > 4 && word.endsWith('es')) return word.slice(0, -2);
+  const hasEnding = word.endsWith('e') || (word.endsWith('s') && !word.endsWith('ss'));
+  return word.length > 3 && hasEnding ? word.slice(0, -1) : word;
 }
 
 function splitWords(name: string): string[] {
-  return normalizeText(name)
-    .replace(/['’]/g, '')
-    .split(/[^a-z0-9]+/)
-    .filter((word) => !ignoredWords.has(word));
+  // The tokenizer's names are already normalized, and normalization would dominate their matching time.
+  const plainName = /[^a-z ]/.test(name)
+    ? normalizeText(name)
+        .replace(/['’]/g, '')
+        .replace(/[^a-z0-9]/g, ' ')
+    : name;
+  return plainName.split(' ').filter((word) => !ignoredWords.has(word));
 }
 
 export function getMovementSpellings({ nameEs, nameEn, aliases }: Movement): string[] {
@@ -116,7 +121,7 @@ function matchMisspelledWords(words: readonly string[]): MovementMatch | undefin
   const minLength = MIN_CORRECTABLE_LENGTH[words.length === 1 ? 'alone' : 'inPhrase'];
   const isCorrectable = unknownWord.length >= minLength && !nearMissWords.has(getStem(unknownWord));
   if (!isCorrectable || unknownWords.length > MAX_MISSPELLING_COUNT) return undefined;
-  return [unknownWord, unknownWord.replace(/s$/, '')]
+  return [...new Set([unknownWord, unknownWord.replace(/s$/, '')])]
     .flatMap(suggestSpellings)
     .map((suggestion) =>
       matchMisspelledWords(words.map((word) => (word === unknownWord ? suggestion : word))),

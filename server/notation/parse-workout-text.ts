@@ -14,7 +14,7 @@ import { isMeasure, type SourceLine } from './tokenizer/token';
 import { tokenizeLine } from './tokenizer/tokenize';
 
 /** `isComplete` is false when the draft has an unknown movement or an unparsed line. */
-export type ParsedWorkout = { draft: WorkoutDraft; isComplete: boolean };
+type ParsedWorkout = { draft: WorkoutDraft; isComplete: boolean };
 
 function isUnparsed({ isFlagged, tokens }: SourceLine): boolean {
   return isFlagged || tokens.some((token) => isMeasure(token) && !token.isConsumed);

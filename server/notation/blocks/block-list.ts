@@ -1,4 +1,4 @@
-import { getSourceLine, type Item } from '../statements/statement';
+import { getSourceLine, type Statement } from '../statements/statement';
 import type { SourceLine } from '../tokenizer/token';
 import { createBlock, type Block, type Entry, type Section } from './block';
 
@@ -32,7 +32,7 @@ export class BlockList {
     if (entry.kind === 'item') block.isClosed = false;
   }
 
-  addText({ tokens }: Item): void {
+  addText({ tokens }: Pick<Statement, 'tokens'>): void {
     this.block.notes.push({ kind: 'text', tokens });
   }
 

@@ -1,5 +1,7 @@
+import { WORKOUT_LIMITS } from '@/lib/workout/schema';
+
 import { getSourceLine, hasStructure, type Rest, type Statement } from '../statements/statement';
-import { hasTag, isMeasure } from '../tokenizer/token';
+import { flagTokens, hasTag, isMeasure } from '../tokenizer/token';
 import { applyDirective, type Block } from './block';
 import { BlockList } from './block-list';
 import { placeDirective } from './place-directive';
@@ -10,6 +12,7 @@ import { resolveBlocks } from './resolve-blocks';
 function placeRest(list: BlockList, rest: Rest): void {
   const { block } = list;
   const { tokens, durationSec } = rest;
+  if (block.entries.length >= WORKOUT_LIMITS.lineCount) return flagTokens(tokens);
   const previousBlock = list.blocks.at(-2);
   block.isClosed ||= block.entries.length > 0 && rest.scope !== undefined;
   if (block.entries.length > 0 || block.slotCount > 0) list.addEntry(rest);

@@ -43,4 +43,9 @@ export function placeDirective(list: BlockList, directive: Directive, endsLine: 
     (entries.length === 0 ? prepareEmptyBlock : prepareFilledBlock)(list, directive, endsLine);
   }
   applyDirective(list.block, directive);
+  // A cap on a line of its own is the last line of a board.
+  list.block.isClosed ||=
+    Boolean(directive.values.timeCapSec) &&
+    entries.length > 0 &&
+    getSourceLine(entries.at(-1)) !== getSourceLine(directive);
 }

@@ -37,7 +37,7 @@ export function placeHeading(list: BlockList, { tokens, role, durationSec }: Hea
 export function placeMarker(list: BlockList, { tokens, style }: Marker, next: Statement | undefined): void {
   const { block } = list;
   consumeTokens(tokens);
-  if (style === 'minute' && block.hints.has('deathBy')) return;
+  if (style === 'minute' && block.hints.has('deathBy')) return list.addText({ tokens });
   const isInList =
     block.entries.length === 0 ? hasStructure(block.values) : block.slotCount > 0 && !block.isClosed;
   if (
@@ -46,9 +46,10 @@ export function placeMarker(list: BlockList, { tokens, style }: Marker, next: St
     (isInList && (next?.kind === 'item' || next?.kind === 'rest'))
   ) {
     if (style === 'minute') block.values.format ??= 'emom';
-    // "Zone 1" directly above "1A" is one slot, while a minute without a line would shift the later ones.
+    // "Zone 1" directly above "1A" is one slot. A skipped number would shift the later slots.
     if (!isSlotEmpty(block)) block.slotCount++;
-    else if (style === 'minute') flagTokens(tokens);
+    const slotNumber = getValue(tokens.find(({ tag }) => tag === 'count'));
+    if (slotNumber > block.slotCount && style !== 'letter' && !block.values.intervalSec) flagTokens(tokens);
     block.isClosed = false;
   } else if (style === 'letter') {
     // "A1" opens a superset and "A2" continues it.

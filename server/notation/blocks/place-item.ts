@@ -1,6 +1,6 @@
 import { WORKOUT_LIMITS } from '@/lib/workout/schema';
 
-import { isPercentBasis, isProse } from '../statements/items';
+import { extendItem, isPercentBasis, isProse } from '../statements/items';
 import { getSourceLine, hasQuantity, hasStructure, type Item, type Statement } from '../statements/statement';
 import { consumeTokens, flagTokens, getValue, hasTag, includesTag, isMeasure } from '../tokenizer/token';
 import { findImplement } from '../vocabulary/implements';
@@ -16,7 +16,9 @@ function isTimedCaption({ tokens, name }: Item, block: Block, next: Statement | 
   if (!tokens.slice(1).every((token) => hasTag(token, 'time', 'open', 'close'))) return false;
   if (!block.isClosed && (block.entries.length > 0 || hasStructure(block.values))) return false;
   return next?.kind === 'directive'
-    ? next.hint === 'sets' || next.hint === 'superset' || next.values.format !== undefined
+    ? next.hint === 'sets' ||
+        next.hint === 'superset' ||
+        Boolean(next.values.format ?? next.values.repScheme ?? findImplement(name?.movement))
     : includesTag(next?.tokens ?? [], 'find', 'sets', 'repMax');
 }
 
@@ -25,7 +27,8 @@ function isMention(item: Item, block: Block): boolean {
   const isInSentence = isProse(item) && !isMeasure(item.tokens[0]) && !isOnPrescriptionLine(block, item);
   // A death by is followed by its explanation: "1 burpee, then 2 burpees".
   if (hasMovement(block, item)) return block.hints.has('deathBy') || (isInSentence && !hasOwnSets(item));
-  return isInSentence && !item.name?.movement && !hasOwnSets(item);
+  const followsPart = block.isClosed && item.tokens[0] === item.name;
+  return (isInSentence || followsPart) && !item.name?.movement && !hasOwnSets(item);
 }
 
 /** Returns whether the item gives more sets of the block's only lift. */
@@ -66,15 +69,19 @@ export function placeItem(list: BlockList, item: Item, next: Statement | undefin
   if (!name || ((lastItem ?? lastCaption) && isPercentBasis(name, tokens)))
     return placeMeasures(list, item, next);
   if (!hasQuantity(item)) return placeName(list, item, next);
-  if (isMention(item, block)) return list.addText(item);
 
   if (isTimedCaption(item, block, next)) {
     const durationSec = getValue(tokens.find(isMeasure));
     list.openBlock('heading', { label: name.line.text, role: 'strength', durationSec });
     list.block.captions.push({ ...item, tokens: [name] });
     consumeTokens(tokens);
+  } else if (isMention(item, block)) {
+    list.addText(item);
   } else if (lastItem && continuesSets(item, block)) {
-    lastItem.tokens.push(...tokens.filter((token) => token !== name));
+    extendItem(
+      lastItem,
+      tokens.filter((token) => token !== name),
+    );
   } else {
     if (lastItem && startsNewBlock(item, lastItem, block)) list.openBlock('paragraph');
     else if (endsInlineRounds(item, block)) list.openBlock('transition');

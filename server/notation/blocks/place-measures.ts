@@ -1,5 +1,6 @@
 import { findMovement } from '@/lib/movements/catalog';
 
+import { extendItem } from '../statements/items';
 import { getSourceLine, hasQuantity, type Item, type Statement } from '../statements/statement';
 import { createToken, flagTokens, hasTag, includesTag } from '../tokenizer/token';
 import { findLastItem } from './block';
@@ -31,7 +32,7 @@ export function placeMeasures(list: BlockList, item: Item, next: Statement | und
     if (!hasEntries && (addsSets || hasMovementAbove)) list.promoteCaptions();
     const previousBlock = block.boundary === 'transition' ? list.blocks.at(-2) : undefined;
     const target = findLastItem(block) ?? (previousBlock && findLastItem(previousBlock));
-    if (target && (addsSets || !hasQuantity(target))) target.tokens.push(...item.tokens);
+    if (target && (addsSets || !hasQuantity(target))) extendItem(target, item.tokens);
     else placeUnattachedMeasures(list, item);
   }
 }

@@ -1,10 +1,12 @@
-import { applyDirective, hasOwnSets, type Block, type Entry } from '../blocks/block';
+import { applyDirective, findLastItem, hasOwnSets, type Block, type Entry } from '../blocks/block';
 import { isFormatObject, isProse } from '../statements/items';
 import { getSourceLine, hasQuantity, type Rest } from '../statements/statement';
 import { consumeTokens, flagTokens, includesTag } from '../tokenizer/token';
 import { buildLine } from './build-line';
 import { shareComplexLoads, type SourcedLine } from './footers';
 import { hasLineQuantity } from './quantities';
+
+type RestRole = 'line' | 'setting' | 'note' | 'unplaced';
 
 /** Moves a name between the format and the first real line, such as a title, back to the captions. */
 function demoteLeadingNames(block: Block): void {
@@ -44,25 +46,25 @@ function flagUnusedCaptions({ captions }: Block, lines: readonly SourcedLine[]):
   }
 }
 
-/** Returns whether a rest is a line of its own, the part's rest between rounds, or a remark. */
-function getRestRole(rest: Rest & Entry, index: number, block: Block, precedesPart: boolean) {
+/** Returns whether a rest is a line of its own, the rest between rounds, or a remark. */
+function getRestRole(rest: Rest & Entry, index: number, block: Block, precedesPart: boolean): RestRole {
   const { entries, values, hints, section } = block;
-  const isOwnSlot = rest.slotIndex !== undefined && rest.slotIndex !== entries[index - 1]?.slotIndex;
-  const isLast = entries.slice(index + 1).every((entry) => entry.kind === 'rest' && !entry.scope);
-  if (isOwnSlot) return 'line';
-  if (rest.durationSec === undefined)
-    return values.format === 'emom' && hints.has('alternate') ? 'line' : 'note';
-  if (values.format === 'emom') return isLast && (precedesPart || !hints.has('alternate')) ? 'note' : 'line';
-  const isRepeated = Boolean(values.rounds ?? values.repScheme ?? values.workSec) || hasOwnSets(entries[0]);
+  if (rest.slotIndex !== undefined && rest.slotIndex !== entries[index - 1]?.slotIndex) return 'line';
+  const isLast = entries.findLastIndex((entry) => entry.kind !== 'rest' || entry.scope) <= index;
+  if (values.format === 'emom') {
+    const isSlot = hints.has('alternate') && !(isLast && precedesPart && rest.durationSec);
+    return isSlot || (!isLast && rest.durationSec) ? 'line' : 'note';
+  }
+  if (rest.durationSec === undefined) return 'note';
+
+  const hasSets = hasOwnSets(entries[0]) || includesTag(findLastItem(block)?.tokens ?? [], 'times');
+  const isRepeated = hasSets || Boolean(values.rounds ?? values.repScheme ?? values.workSec);
   if (rest.scope === 'other')
     return values.workSec || (values.format === 'amrap' && isRepeated) ? 'setting' : 'note';
   if (!rest.scope && !isLast) return 'line';
-  if (!isRepeated || values.restSec !== undefined) return 'note';
+  if (!isRepeated || values.restSec !== undefined) return rest.scope && !values.format ? 'unplaced' : 'note';
   const isPerSet =
-    Boolean(rest.scope ?? values.workSec) ||
-    hasOwnSets(entries[0]) ||
-    hints.has('sets') ||
-    section.role === 'strength';
+    hasSets || hints.has('sets') || section.role === 'strength' || (rest.scope ?? values.workSec);
   return isPerSet || !precedesPart ? 'setting' : 'note';
 }
 

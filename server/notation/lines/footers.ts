@@ -1,5 +1,5 @@
 import { findMovement } from '@/lib/movements/catalog';
-import { WORKOUT_LIMITS, type LineDraft } from '@/lib/workout/schema';
+import type { LineDraft } from '@/lib/workout/schema';
 
 import type { Block, Entry } from '../blocks/block';
 import { getSourceLine, type Item } from '../statements/statement';
@@ -18,6 +18,9 @@ import {
 
 /** A line with the statement that it was built from. */
 export type SourcedLine = { line: LineDraft; entry: Entry };
+
+/** Further loads stay unconsumed. */
+const MAX_FOOTER_LOAD_COUNT = 16;
 
 const isGenderInitial = createWordTest(GENDER_INITIALS);
 
@@ -68,24 +71,34 @@ function listLoads({ tokens }: Item, lines: readonly SourcedLine[]): Token[] {
   );
 }
 
+/** Returns the men's or women's label of a load: the one before it, or after it where the line puts labels last. */
+function findGenderLabel(load: Token): string | undefined {
+  const tokens = load.line.tokens.filter(
+    (token) => hasTag(token, 'load', 'gender') || isGenderInitial(token),
+  );
+  const index = tokens.indexOf(load);
+  const neighbors = hasTag(tokens[0], 'load') ? tokens.slice(index) : tokens.slice(0, index + 1).reverse();
+  return neighbors.find(({ tag }) => tag !== 'load')?.key;
+}
+
 /** Applies the loads that stand apart from their movements, such as "Rx: 95/65 lb" or "♀ 65 lb ♂ 95 lb". */
 export function applyFooters({ footers, notes }: Block, lines: readonly SourcedLine[]): void {
-  // The targets of one category's loads, in order; the other category's loads complete them in the same order.
-  const unpairedTargets: SourcedLine[][] = [];
-  for (const footer of footers.slice(0, WORKOUT_LIMITS.lineCount)) {
+  // The other category's loads complete these in the same order.
+  const unpairedLoads: { label: string; targets: SourcedLine[] }[] = [];
+  for (const footer of footers.slice(0, MAX_FOOTER_LOAD_COUNT)) {
     const loads = listLoads(footer, lines);
-    const hasGender = getSourceLine(footer)?.tokens.some(
-      (token) => token.tag === 'gender' || isGenderInitial(token),
-    );
-    for (const token of loads.slice(0, WORKOUT_LIMITS.lineCount)) {
-      const newTargets = findTargets(
-        token,
-        footer,
-        lines.filter((line) => !hasLoad(line)),
-      );
-      if (newTargets.length > 0) unpairedTargets.push(newTargets);
-      const targets = newTargets.length === 0 && hasGender ? unpairedTargets.shift() : newTargets;
-      for (const target of targets ?? []) assignLoad(token, footer, target);
+    for (const token of loads.slice(0, MAX_FOOTER_LOAD_COUNT)) {
+      const label = findGenderLabel(token);
+      const counterpart = label && label !== unpairedLoads[0]?.label ? unpairedLoads.shift() : undefined;
+      const targets =
+        counterpart?.targets ??
+        findTargets(
+          token,
+          footer,
+          lines.filter((line) => !hasLoad(line)),
+        );
+      if (label && !counterpart) unpairedLoads.push({ label, targets });
+      for (const target of targets) assignLoad(token, footer, target);
     }
     // Heights and the upper end of a range have no field.
     const otherMeasures = footer.tokens.filter(

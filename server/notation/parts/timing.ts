@@ -97,7 +97,10 @@ const resolveEmom: TimingResolver = ({ values, section, slotCount, hints, notes 
   }
   // "EMOM x 5 rounds" over three minutes counts cycles; "EMOM x 15" counts intervals.
   const countsCycles =
-    cycleCount && slotCount > 1 && (!intervalSec || cycleCount % slotCount !== 0 || cycleCount === slotCount);
+    cycleCount &&
+    slotCount > 1 &&
+    lines.some((line) => line.movementId !== lines[0]?.movementId) &&
+    (!intervalSec || cycleCount % slotCount !== 0 || cycleCount === slotCount);
   const rounds = countsCycles ? cycleCount * slotCount : cycleCount;
   return {
     settings: { rounds, workSec },

@@ -1,9 +1,11 @@
-import { hasTag, isMeasure, type Token } from '../tokenizer/token';
+import { flagTokens, hasTag, isMeasure, type Token } from '../tokenizer/token';
 import { createTagTest, createWordTest, isName, isQuantity } from '../tokenizer/token-classes';
 import { RECURRENCE_WORDS } from '../vocabulary/cue-words';
 import { hasQuantity, type Item } from './statement';
 
 const MAX_BRIDGE_LENGTH = 4;
+/** Bounds the work per item, which keeps parse time linear. */
+const MAX_ITEM_TOKEN_COUNT = 80;
 
 /** Words that can stand between a quantity and its movement, as in "10 reps de" and "20 alternating". */
 const isBridgeWord = createTagTest(
@@ -26,6 +28,12 @@ export const isProse = ({ tokens }: Item) => tokens.some(isProseWord);
 /** Returns whether the item is what a format is "of", as in "3 rounds of Cindy". */
 export const isFormatObject = ({ tokens }: Item) => tokens.length === 2 && isGenitive(tokens[0]);
 
+/** Adds `tokens` to `item`, or flags them when the item is full. */
+export function extendItem(item: Item, tokens: readonly Token[]): void {
+  if (item.tokens.length + tokens.length > MAX_ITEM_TOKEN_COUNT) flagTokens(tokens);
+  else item.tokens.push(...tokens);
+}
+
 /** Returns whether `token` becomes the name of `item`; `previous` is the token before it and its bridge words. */
 function namesItem(token: Token, previous: Token | undefined, item: Item, isQuantityFirst: boolean): boolean {
   const { name } = item;
@@ -43,14 +51,15 @@ function namesItem(token: Token, previous: Token | undefined, item: Item, isQuan
   return name.key.startsWith('sprint') && token.movement.category === 'cardio' && !isQuantity(previous);
 }
 
-/** Splits a clause into one item per movement. Each token goes to exactly one item. */
+/** Splits a clause into one item per movement. */
 export function splitItems(tokens: readonly Token[]): Item[] {
   let item: Item = { kind: 'item', tokens: [], name: undefined };
   const items = [item];
   let isQuantityFirst = false;
 
   for (const token of tokens) {
-    item.tokens.push(token);
+    extendItem(item, [token]);
+    if (item.tokens.at(-1) !== token) break;
     if (!isName(token) && token.tag !== 'implement') continue;
     const minIndex = item.tokens.length - 2 - MAX_BRIDGE_LENGTH;
     const previousIndex = item.tokens.findLastIndex(

@@ -88,7 +88,7 @@ export const LAYOUT_RULES: readonly Rule[] = [
   createMarkerRule('number', 'count dash =count|calories|distance|time|max|rest', { position: 'lineStart' }),
   createMarkerRule('number', 'unit count =colon|dash', {
     position: 'lineStart',
-    isMatch: ([word]) => word?.unit === UNITS.set,
+    isMatch: (tokens) => tokens[0]?.unit === UNITS.set && isSingleNumber(tokens),
   }),
   createMarkerRule('letter', `${LETTER} count? stop|close|colon|dash`, {
     position: 'clauseStart',

@@ -1,7 +1,7 @@
 import { hasTag, includesTag, isMeasure, type Token } from '../tokenizer/token';
 import { createTagTest, createWordTest } from '../tokenizer/token-classes';
 import { WHOLE_PART_WORDS } from '../vocabulary/cue-words';
-import { isPercentBasis } from './items';
+import { extendItem, isPercentBasis } from './items';
 import { extractDirectives, type LineContext } from './part-values';
 import { hasQuantity, type Item, type Statement } from './statement';
 
@@ -51,8 +51,8 @@ function continuesItem(lastItem: Item, separator: Token, item: Item): boolean {
 /** Adds a clause without a movement to the line's last one, as in "10 thrusters, 95 lb", or else on its own. */
 function linkUnnamedItem(item: Item, { lastItem, statements }: LineState): void {
   const { tokens } = item;
-  const isText = !hasMeasure(item) || includesTag(tokens, 'name');
-  if (lastItem && (!isText || tokens.some(isItemDetail))) lastItem.tokens.push(...tokens);
+  const isText = !hasMeasure(item) || (includesTag(tokens, 'name') && !includesTag(tokens, 'percent'));
+  if (lastItem && (!isText || tokens.some(isItemDetail))) extendItem(lastItem, tokens);
   else if (!isText) pushItem(item, statements);
   else if (tokens.length > 0) statements.push({ kind: 'text', tokens });
 }
@@ -72,7 +72,7 @@ export function linkItem(item: Item, separator: Token | undefined, state: LineSt
   if (!name) {
     linkUnnamedItem(item, state);
   } else if (state.lastItem && separator && continuesItem(state.lastItem, separator, item)) {
-    state.lastItem.tokens.push(separator, ...tokens);
+    extendItem(state.lastItem, [separator, ...tokens]);
   } else {
     pushItem(item, state.statements);
     state.lastItem = name.movement || hasMeasure(item) || !includesTag(tokens, 'filler') ? item : undefined;

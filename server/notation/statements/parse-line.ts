@@ -9,7 +9,7 @@ const MIN_SCORE_SEC = 120;
 const FOOTNOTE_OPENING_LENGTH = 4;
 
 const isScoreContext = createTagTest('name unit calendar rx level colon dash comma slash open close');
-const isProseOpener = createTagTest('name filler link then manner remark condition');
+const isProseOpener = createTagTest('name filler link then manner tempo pause remark condition');
 const isPrescriptionCue = createTagTest('amrap emom tabata roundCount load pair during section');
 
 /** A line such as "16:42", "5 + 27" or "Ana 7+12 Rx" is a score; a round time such as "12:00" needs a name. */

@@ -41,10 +41,13 @@ function isKeptInComment(statement: Statement, context: CommentContext): boolean
   }
 }
 
-/** Returns whether a statement in a comment gives rounds, or a quantity for a movement that is not a line yet. */
+/** Returns whether a statement in a comment gives rounds, a load, or a quantity for a new movement. */
 function mayPrescribe(statement: Statement, seenMovements: ReadonlySet<Movement>): boolean {
   if (!statement.tokens.some(isDigitMeasure)) return false;
-  if (statement.kind !== 'item') return statement.kind === 'directive';
+  if (statement.kind !== 'item')
+    return (
+      statement.kind === 'directive' || (statement.kind === 'text' && includesTag(statement.tokens, 'load'))
+    );
   const movement = statement.name?.movement;
   return movement ? !seenMovements.has(movement) : hasTag(statement.tokens[0], 'count');
 }

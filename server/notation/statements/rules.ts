@@ -156,7 +156,12 @@ export const DIRECTIVE_RULES: readonly Rule[] = [
   ...REST_PATTERNS.map((pattern) => ({ pattern, build: buildRest })),
   { pattern: `time manner? ${BETWEEN}`, position: 'clauseStart', build: buildRest },
   { pattern: 'rest unit? =end|stop|comma|slash|close', position: 'clauseStart', build: buildRest },
-  createRule('pair|timePair close? x|during? =times|roundCount|time', ([pair]) => getWorkRest(pair), {
+  createRule(
+    'pair|timePair close? times',
+    ([pair, count]) => ({ rounds: getValue(count), ...getWorkRest(pair) }),
+    { isMatch: isWorkRestPair },
+  ),
+  createRule('pair|timePair close? x|during? =roundCount|time', ([pair]) => getWorkRest(pair), {
     isMatch: isWorkRestPair,
   }),
   createRule(
@@ -171,6 +176,7 @@ export const DIRECTIVE_RULES: readonly Rule[] = [
     isMatch: isWorkRestPair,
   }),
 
+  createRule('roundCount =every', () => ({}), { isMatch: ([count]) => getValue(count) === 1 }),
   { pattern: 'x roundCount', build: buildRounds },
   { pattern: 'roundCount', build: buildRounds },
   createRule('count part', ([count]) => ({ rounds: getValue(count) }), {

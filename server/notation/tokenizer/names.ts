@@ -3,6 +3,8 @@ import { isQualifierPhrase, matchMovement } from '@/lib/movements/match-movement
 import { IMPLEMENTS } from '../vocabulary/implements';
 import { getValue, hasTag, type Token } from './token';
 
+type NameClass = Pick<Token, 'tag'> & Partial<Pick<Token, 'movement' | 'isVariant'>>;
+
 /** From this count, "50 doubles" are rope jumps rather than sets of two reps. */
 const MIN_ROPE_JUMP_COUNT = 15;
 
@@ -17,20 +19,15 @@ function findRunEnd(tokens: readonly Token[], startIndex: number): number {
   return lastIndex;
 }
 
-function tagName(token: Token, name: string): void {
+function classifyName(name: string): NameClass {
   const match = matchMovement(name);
-  if (match) {
-    token.tag = 'movement';
-    token.movement = match.movement;
-    token.isVariant = match.isVariant;
-    return;
-  }
+  if (match) return { tag: 'movement', ...match };
   const isQualifier = isQualifierPhrase(name);
   const isImplement = IMPLEMENTS.some(({ pattern }) =>
     isQualifier ? pattern.test(name) : pattern.exec(name)?.[0] === name,
   );
-  if (isImplement) token.tag = 'implement';
-  else token.tag = isQualifier ? 'manner' : 'name';
+  if (isImplement) return { tag: 'implement' };
+  return { tag: isQualifier ? 'manner' : 'name' };
 }
 
 /** Merges each run of words into one `movement`, `implement`, `manner` or `name` token. */
@@ -44,10 +41,10 @@ export function tagNames(tokens: readonly Token[]): Token[] {
         token.key += ` ${key}`;
         token.end = end;
       }
-      tagName(token, token.key);
+      Object.assign(token, classifyName(token.key));
     } else if (hasTag(tokens[index - 1], 'number') && getValue(tokens[index - 1]) >= MIN_ROPE_JUMP_COUNT) {
-      if (token.tag === 'multiple') tagName(token, `${token.key} under`);
-      if (token.key === 'su') tagName(token, token.key);
+      if (token.tag === 'multiple') Object.assign(token, classifyName(`${token.key} under`));
+      if (token.key === 'su') Object.assign(token, classifyName(token.key));
     }
     return true;
   });

@@ -33,10 +33,13 @@ function addTerm(phrases: readonly string[], term: Term): void {
   }
 }
 
-function findChild({ children }: TrieNode, key: string): TrieNode | undefined {
-  return (
-    children.get(key) ?? (key.length > 2 && key.endsWith('s') ? children.get(key.slice(0, -1)) : undefined)
-  );
+/** Each word of the vocabulary also matches with a final "s". */
+const listForms = (key: string) => (key.length > 2 && key.endsWith('s') ? [key, key.slice(0, -1)] : [key]);
+
+function findWordTerm(key: string): Term | undefined {
+  return listForms(key)
+    .map((form) => root.children.get(form)?.term)
+    .find(Boolean);
 }
 
 for (const unit of Object.values(UNITS)) addTerm(splitList(unit.spellings), { tag: 'unit', unit });
@@ -53,7 +56,7 @@ for (const [tag, table] of [
 const spellings = MOVEMENTS.flatMap(getMovementSpellings);
 const movementKeys = new Set(spellings.flatMap(splitKeys));
 const isReservedKey = (key: string) =>
-  /^\d/.test(key) || !['link', 'word', 'dash'].includes(findChild(root, key)?.term?.tag ?? 'word');
+  /^\d/.test(key) || !['link', 'word', 'dash'].includes(findWordTerm(key)?.tag ?? 'word');
 addTerm(
   spellings.filter((spelling) => splitKeys(spelling).length > 1 && splitKeys(spelling).some(isReservedKey)),
   { tag: 'word' },
@@ -67,7 +70,8 @@ function findLongestTerm(
 ): { term: Term; lastIndex: number } | undefined {
   const key = lexemes[index]?.key ?? '';
   let longestMatch = node.term && { term: node.term, lastIndex: index - 1 };
-  for (const form of key.length > 2 && key.endsWith('s') ? [key, key.slice(0, -1)] : [key]) {
+  if (node.children.size === 0) return longestMatch;
+  for (const form of listForms(key)) {
     const child = node.children.get(form);
     const match = child && findLongestTerm(child, lexemes, index + 1);
     if (match && (!longestMatch || match.lastIndex > longestMatch.lastIndex)) longestMatch = match;
@@ -79,7 +83,7 @@ function findLongestTerm(
 function guessTerm({ tag, key }: Token, previous: Token | undefined): Term | undefined {
   if (tag !== 'word' || key.length < 4 || movementKeys.has(key)) return undefined;
   const [keyword] = suggestKeywords(key);
-  if (keyword) return findChild(root, keyword)?.term;
+  if (keyword) return findWordTerm(keyword);
   return SPANISH_VERB.test(key) && !hasTag(previous, 'number', 'word') ? { tag: 'filler' } : undefined;
 }
 

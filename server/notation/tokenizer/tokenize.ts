@@ -11,6 +11,7 @@ const MAX_PAUSE_SEC = 10;
 
 /** A tempo such as 31X1 has two digits of at most 5 before the "x"; "tempo 5x3" and "10x1" are sets. */
 const hasTempoDigits = (tokens: Token[]) => /^[2-5][0-4]$/.test(tokens.find(isMeasure)?.key ?? '');
+const hasDayOrYear = (tokens: Token[]) => /^(?:[0-3]?\d|20\d\d)$/.test(tokens[1]?.key ?? '');
 const isRatio = (tokens: Token[]) => /^\d:\d$/.test(getText(tokens));
 const isShortPause = (tokens: Token[]) => getValue(tokens.find(isMeasure)) <= MAX_PAUSE_SEC;
 
@@ -18,9 +19,11 @@ const isShortPause = (tokens: Token[]) => getValue(tokens.find(isMeasure)) <= MA
 const COMPOUND_RULES: readonly (PatternRule & { tag: Tag })[] = [
   { pattern: 'weekday comma? count|pair|ordinal link? month link? count? !movement|name', tag: 'calendar' },
   {
-    pattern: 'weekday|identifier|month count|pair|ordinal|calendar !movement|x|roundsForTime',
+    pattern: 'weekday|month count|pair|ordinal|calendar !movement|x|roundsForTime',
     tag: 'calendar',
+    isMatch: hasDayOrYear,
   },
+  { pattern: 'identifier count|pair|calendar !movement|x|roundsForTime', tag: 'calendar' },
   { pattern: 'count|ordinal link|dash|slash? month', tag: 'calendar' },
   { pattern: 'identifier time !movement|amrap|emom', tag: 'calendar' },
   { pattern: 'effort colon|link|at? count|pair|scheme', tag: 'manner' },
@@ -49,6 +52,12 @@ const MULTIPLE_WORDS = ['singles', 'doubles', 'triples'];
 
 const findCompounds = createRuleMatcher(COMPOUND_RULES);
 
+/** "12/10 Row Calories" */
+function precedesCalorieName(tokens: readonly Token[], index: number): boolean {
+  if (!hasTag(tokens[index], 'count', 'pair') || !hasTag(tokens[index + 1], 'movement')) return false;
+  return hasTag(tokens[index + 2], 'unit') && tokens[index + 2]?.unit === UNITS.calorie;
+}
+
 function tagCompounds(tokens: readonly Token[]): Token[] {
   let nextIndex = 0;
   let previousTag: Tag | undefined;
@@ -62,6 +71,7 @@ function tagCompounds(tokens: readonly Token[]): Token[] {
     } else if (token.tag === 'multiple' && previousTag === 'sets') {
       Object.assign(token, { tag: 'reps', unit: UNITS.rep, values: [MULTIPLE_WORDS.indexOf(token.key) + 1] });
     }
+    if (precedesCalorieName(tokens, index)) token.tag = 'calories';
     // These hold no quantity: a date is dropped, and the others are kept as text in a note.
     if (hasTag(token, 'calendar', 'manner', 'zone', 'team')) token.values = [];
     previousTag = token.tag;

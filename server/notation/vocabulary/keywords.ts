@@ -16,7 +16,7 @@ export const KEYWORDS = {
     acumula, acumulen, acumular`,
   /** Phrases that belong to a movement name although they hold a keyword, a number or a period. */
   word: `touch and go, touch & go, touch n go, 1 arm, 1-arm, one arm, one-arm, two hand, two-hand, scap.,
-    med., steps up, good morning, to target, al target, to a target`,
+    med., steps up, good morning, to target, al target, to a target, the seven, one legged`,
 
   forTime: `for time, por tiempo, x tiempo, a tiempo de, contra reloj, contrarreloj, contra el reloj, afap,
     fortime, as fast as possible, as fast as you can, as quickly as possible, lo mas rapido posible,
@@ -30,7 +30,7 @@ export const KEYWORDS = {
     mayor cantidad de vuelta, mas rondas que, mas vueltas que, cuantas ronda, cuantas vuelta, how many round`,
   emom: `emom, e.m.o.m, emotm, otm, every minute, every min, each minute, on the minute, cada minuto, cada min,
     al minuto`,
-  every: 'every, cada, each, e, ot, on the, c/',
+  every: 'every, cada, each, e, ot, on the, c/, on every',
   tabata: 'tabata',
   deathBy: 'death by, muerte por',
   intervals: 'interval, intervalo, each for time, repeats, hiit',
@@ -113,7 +113,8 @@ export const KEYWORDS = {
     inventory, llegaron, arrived, arriving, compramos, comprar, bought, perdido, perdio, lost, resultado,
     result, leaderboard, lugar, felicidades, congrats, congratulations, cumple, cumpleanos, birthday, pago,
     mensualidad, promo, descuento, discount, hice, hizo, did, multa, pr, prs, record, reglas, rules,
-    reglamento, finished, terminaron, ganador, ganadora, winner`,
+    reglamento, finished, terminaron, ganador, ganadora, winner, vende, venden, regalo, rifa, donated,
+    delivery, shipped`,
 
   weekday: WEEKDAY_WORDS,
   month: MONTH_WORDS,

@@ -15,7 +15,9 @@ export const FILLER_WORDS = `hoy, manana, toca, tocan, hay, va, van, vamos, vaya
   as, can, get, got, have, let's, please, thanks, ok, start, starting, begin, finish, repeat, use, using,
   stay, keep, hit, same, some, whole, possible, following, about, class, circuit, complex, ladder, practice,
   weight, load, clock, running clock, exercise, movement, good luck, have fun, go, benchmark, hero, testing,
-  retesting, retest, test, hitting, tackling, timer, crossfit, cross fit`;
+  retesting, retest, test, hitting, tackling, timer, crossfit, cross fit, aerobic, anaerobic, lactate,
+  endurance, stamina, hypertrophy, capacity, muscular, absolute strength, relative strength,
+  explosive power, aerobico, resistencia, hipertrofia`;
 
 /** Words that describe how a line is done. They end a movement name, and are kept in the line's note. */
 export const MANNER_WORDS = `per, each side, per side, each arm, per arm, each leg, per leg, each hand,

@@ -39,7 +39,10 @@ export const UNITS = {
   pound: { dimension: 'load', spellings: 'lb, #, pound, libra', loadUnit: 'lb' },
   pood: { dimension: 'load', spellings: 'pood, pd', factor: 16, loadUnit: 'kg' },
   percent: { dimension: 'percent', spellings: '%, percent, por ciento, porciento' },
-  rep: { dimension: 'reps', spellings: 'rep, repe, repetition, repeticion, repeticiones, steps, pasos' },
+  rep: {
+    dimension: 'reps',
+    spellings: 'rep, repe, repetition, repeticion, repeticiones, steps, pasos, ascents',
+  },
   repMax: { dimension: 'repMax', spellings: 'rm, rep max, rep-max, repeticion maxima' },
   round: {
     dimension: 'roundCount',

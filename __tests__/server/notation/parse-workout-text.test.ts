@@ -1,0 +1,189 @@
+import { GIRL_WORKOUTS } from '@/content/workouts/benchmarks/girls';
+import { HERO_WORKOUTS } from '@/content/workouts/benchmarks/heroes';
+import { MOVEMENTS } from '@/lib/movements/catalog';
+import { getMovementSpellings } from '@/lib/movements/match-movement';
+import { WORKOUT_LIMITS } from '@/lib/workout/schema';
+import { localizeWorkout } from '@/lib/workout/template';
+import { inferLoadUnit } from '@/server/notation/lines/loads';
+import { parseWorkoutText } from '@/server/notation/parse-workout-text';
+
+import { EXAMPLES } from './examples';
+import { parseDraft, summarizeParts } from './summarize';
+
+describe.each(Object.entries(EXAMPLES))('%s', (_, examples) => {
+  test.each(examples)('%j', (text, ...expectedParts) => {
+    const draft = parseDraft(text);
+    expect({ parts: summarizeParts(draft), unparsedLines: draft.unparsedLines }).toEqual({
+      parts: expectedParts,
+    });
+    expect(parseWorkoutText(text, 'es').isComplete).toBe(true);
+  });
+});
+
+test('every spelling of the catalog is read as a line', () => {
+  const misreadSpellings = MOVEMENTS.flatMap((movement) =>
+    getMovementSpellings(movement).filter(
+      (spelling) =>
+        parseDraft(`AMRAP 10\n120 ${spelling}\n10 burpees`).parts[0].lines[0].movementId !== movement.id,
+    ),
+  );
+  expect(misreadSpellings).toEqual([]);
+});
+
+describe.each(['es', 'en'])('benchmarks in %s', (language) => {
+  test.each([...GIRL_WORKOUTS, ...HERO_WORKOUTS])('$title is read from its name', (template) => {
+    const { draft, isComplete } = parseWorkoutText(`Hoy toca ${template.title}`, language);
+    expect(summarizeParts(draft)).toEqual(summarizeParts(localizeWorkout(template, language)));
+    expect({ title: draft.title, isComplete }).toEqual({ title: template.title, isComplete: true });
+  });
+});
+
+describe('text that no field holds', () => {
+  test.each([
+    ['8-12 pull ups', '8-12'],
+    ['10/10 lunges', '10/10'],
+    ['10 box jumps 30"', '30"'],
+    ['2 rope climbs 4.5 m', '4.5 m'],
+    ['10 strict toes to bar', 'strict toes to bar'],
+    ['10 pistols (5 por pierna)', '5 por pierna'],
+    ['10 pull ups *Con liga si hace falta', 'Con liga si hace falta'],
+    ['5 deadlifts 1.5 x bodyweight', '1.5 x bodyweight'],
+    ['800 m run @ Zona 2', 'Zona 2'],
+  ])('the note of %j is %j', (line, expectedNote) => {
+    const draft = parseDraft(`AMRAP 10\n${line}`);
+    expect(draft.parts[0].lines[0].note).toBe(expectedNote);
+    expect(draft.unparsedLines).toBeUndefined();
+  });
+
+  test('targets, partner rules and the cool-down go to the note of the part', () => {
+    const text =
+      'Equipos de 3\nAMRAP 20\n30 cal remo\n30 fondos\nObjetivo: 6 rondas\nEnfriamiento: 3 min de bici';
+    expect(parseDraft(text).parts[0].note).toBe(
+      'Equipos de 3\nObjetivo: 6 rondas\nEnfriamiento: 3 min de bici',
+    );
+  });
+
+  test("a line keeps the coach's words", () => {
+    expect(parseDraft('AMRAP 5: 10 Sentadillas Búlgaras').parts[0].lines[0].rawName).toBe(
+      'Sentadillas Búlgaras',
+    );
+  });
+
+  test.each([
+    ['Calentamiento\nAMRAP 5\n10 sentadillas\n\n', 'Calentamiento\nAMRAP 5\n10 sentadillas'],
+    ['Warm up\n2 rounds\n10 lunges\nWOD\n', 'Warm up\n2 rounds\n10 lunges'],
+    ['Warm up\n2 rounds\n10 lunges\n', 'Warm up\n2 rounds\n10 lunges'],
+    ['Warm-up: AMRAP 5 of 10 inchworms\n', 'Warm-up: AMRAP 5 of 10 inchworms'],
+    ['Calientan 10 min y luego ', 'Calientan 10 min'],
+  ])('the warm-up %j is kept as text', (warmup, expectedWarmup) => {
+    const draft = parseDraft(`${warmup}EMOM 8: 9 burpees`);
+    expect(draft.coachWarmup).toBe(expectedWarmup);
+    expect(summarizeParts(draft)).toEqual(['emom rounds=8 workSec=60: 9 burpee']);
+  });
+
+  test('a text that is only a warm-up is the workout', () => {
+    expect(summarizeParts(parseDraft('Warm up\n2 rounds\n10 lunges'))).toEqual([
+      'forTime rounds=2: 10 lunge',
+    ]);
+  });
+
+  test.each([
+    ['WOD "El Patrón"', 'El Patrón'],
+    ['Metcon\nTormenta Eléctrica', 'Tormenta Eléctrica'],
+    ['WOD jueves 4 de marzo', 'AMRAP: Burpee'],
+    ['Buenas tardes, familia', 'AMRAP: Burpee'],
+  ])('the heading %j gives the title %j', (heading, expectedTitle) => {
+    expect(parseDraft(`${heading}\nAMRAP 5\n10 burpees`).title).toBe(expectedTitle);
+  });
+});
+
+describe('flags', () => {
+  test.each([
+    ['AMRAP 8\n10 vuelos de guajolote con 10 kg\n5 dips', '10 ?vuelos de guajolote 10 kg; 5 dip'],
+    ['21-15-9\nDips\nFlamingo twists', 'dip; ?Flamingo twists'],
+    ['Zercher squat\n4x6 @ 60 kg', '6 ?Zercher squat 60 kg'],
+    ['4 vueltas: 20 m de trineo y 5 dips', '20 m ?trineo; 5 dip'],
+    ['For time\n3 rounds of Cindy\n30 snatches', '?Cindy; 30 snatch'],
+  ])('%j has an unknown movement', (text, expectedLines) => {
+    const { draft, isComplete } = parseWorkoutText(text, 'es');
+    expect(summarizeParts(draft)[0].split(': ')[1]).toBe(expectedLines);
+    expect(isComplete).toBe(false);
+  });
+
+  test.each([
+    ['a load that could be in either unit', '10 db snatch 30/20'],
+    ['a number without a unit on a machine', '15 row'],
+    ['a distance without a movement', '400 m'],
+    ['a second quantity', '10 burpees 25'],
+    ['a movement without a quantity', 'pistols'],
+    ['unknown words between two movements', 'molinos invertidos'],
+    ['a load on an air squat', '10 squats 40 kg'],
+    ['a word of prose before a name', '10 clock lunges'],
+    ['a list number that looks like a range', '1-10 burpees'],
+    ['a remark that adds a movement', 'Nota: agreguen 400m run'],
+    ['an open end', 'Etc.'],
+  ])('%s is flagged', (_, line) => {
+    expect(parseDraft(`AMRAP 10\n5 dips\n${line}\n5 lunges`).unparsedLines).toEqual([line]);
+  });
+
+  test.each([
+    ['AMRAP\n10 burpees', 'AMRAP'],
+    ['Every 3 min for 10 min\n10 burpees', 'Every 3 min for 10 min'],
+    ['AMRAP 6-4-2 min\n10 burpees', 'AMRAP 6-4-2 min'],
+    ['AMRAP 12\n10 burpees\n5 rondas', '5 rondas'],
+    ['For time, cap 10\n50 burpees\nCap 12', 'Cap 12'],
+    ['2 sets\nAMRAP 4\n5 dips\nAMRAP 4\n5 burpees', '2 sets'],
+    ['3 rondas 40"/20"\nburpees\nplancha\nremo', '3 rondas 40"/20"'],
+    ['AMRAP 9\n5 cleans\n5 swings\nPeso: 20 kg', 'Peso: 20 kg'],
+    ['Rope climbs\nAMRAP 9\n5 cleans', 'Rope climbs'],
+    ['Nivel 1:\nEMOM 6\n5 dips', 'Nivel 1:'],
+  ])('%j flags %j', (text, expectedLine) => {
+    expect(parseDraft(text).unparsedLines).toEqual([expectedLine]);
+  });
+
+  test('a number outside the schema is flagged and left out, not clamped', () => {
+    const lines = ['AMRAP 999', '99999 burpees', '10 deadlifts 900 kg', '0 dips', '2.5 pistols'];
+    const draft = parseDraft(lines.join('\n'));
+    expect(summarizeParts(draft)).toEqual(['amrap: burpee; 10 deadlift; dip; pistol']);
+    expect(draft.unparsedLines).toEqual(lines);
+  });
+
+  test('lines, parts and notes past their limits are flagged', () => {
+    const { lineCount, partCount } = WORKOUT_LIMITS;
+    const longRemark = `Nota: ${'respira '.repeat(150)}`.trim();
+    expect(parseDraft(`For time\n${'5 dips\n'.repeat(lineCount)}7 burpees`).unparsedLines).toEqual([
+      '7 burpees',
+    ]);
+    expect(parseDraft(`${'Tabata dips\n'.repeat(partCount)}Tabata row`).unparsedLines).toEqual([
+      'Tabata row',
+    ]);
+    expect(parseDraft(`Tabata dips\n${longRemark}`).unparsedLines).toEqual([longRemark]);
+  });
+});
+
+test.each([
+  '',
+  'AMRAP 12',
+  'Hola Karen, tu clase de mañana es a las 7, trae 2 toallas',
+  'Nancy y Diane ya pagaron, faltan 3',
+  'La coach de hoy es Helen',
+  'Se venden 3 remos y 8 wall balls de 9 kg, poco uso',
+  'Receta: 2 tazas de avena, 3 huevos. Hornear 20 min y dejar reposar 5 min',
+  'Ayer hice 5 rondas de burpees y hoy no me puedo mover',
+  'La pelea es a 12 rounds de 3 minutos, empieza a las 9',
+  'Tabla de hoy AMRAP 12\nCaro 7+3\nMemo 6+20',
+  'Traffic is bad, running 15 minutes behind',
+  'El remo 3 no sirve y a la bici 2 le falta un pedal',
+])('%j holds no workout', (text) => {
+  expect(parseWorkoutText(text, 'es')).toBeUndefined();
+});
+
+test.each([
+  ['thruster', [95, 65], 'lb'],
+  ['thruster', [42.5, 30], 'kg'],
+  ['wall-ball', [9, 6], 'kg'],
+  ['dumbbell-snatch', [30, 20], undefined],
+  ['burpee', [20], undefined],
+])('the unit of %s at %j is %s', (movementId, values, expectedUnit) => {
+  expect(inferLoadUnit(movementId, values)).toBe(expectedUnit);
+});
