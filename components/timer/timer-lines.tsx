@@ -11,8 +11,8 @@ import { sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
 import { useProfile } from '@/hooks/use-profile';
 import { findMovement } from '@/lib/movements/catalog';
-import { formatAthleteLoad, getVisibleLines } from '@/lib/timer/visible-lines';
-import { formatLine, formatLineName } from '@/lib/workout/format-line';
+import { formatAthleteLoad, formatGroupedLine, getVisibleLines } from '@/lib/timer/visible-lines';
+import { formatLineName } from '@/lib/workout/format-line';
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 
 import { ClockText } from './clock-text';
@@ -22,10 +22,12 @@ import type { TimerProps } from './timer-props';
 const SINGLE_LINE_SCALE = 1.25;
 const NEXT_LINE_SCALE = 0.8;
 const LOAD_SCALE = 0.75;
+const LONG_SUMMARY_SCALE = 0.75;
 const THUMBNAIL_SCALE = 1.45;
 const ANIMATION_SCALE = 4.2;
 /** A longer list has smaller text and no thumbnails, so that it fits without scrolling. */
 const MAX_FULL_SIZE_LINE_COUNT = 4;
+const MAX_TWO_ROW_SUMMARY_LENGTH = 60;
 
 type LineProps = { line: LineDraft; part: PartDraft; fontSize: number; drawing?: 'thumbnail' | 'animation' };
 
@@ -34,7 +36,7 @@ function TimerLine({ line, part, fontSize, drawing }: LineProps) {
   const language = useLanguage();
   const load = formatAthleteLoad(line, part, useProfile().profile);
   const id = findMovement(line.movementId)?.id;
-  const { groupRoundCount = 1, note } = line;
+  const { note } = line;
   return (
     <Row gap="md">
       {drawing && id ? (
@@ -55,7 +57,7 @@ function TimerLine({ line, part, fontSize, drawing }: LineProps) {
       <View style={styles.flexible}>
         <View style={styles.prescription}>
           <ClockText fontSize={fontSize} numberOfLines={3} style={styles.name}>
-            {(groupRoundCount > 1 ? `${groupRoundCount} × ` : '') + formatLine(line, language)}
+            {formatGroupedLine(line, language)}
           </ClockText>
           {load ? <ClockText fontSize={fontSize * LOAD_SCALE}>{load}</ClockText> : null}
         </View>
@@ -112,7 +114,7 @@ export function TimerLines({ step, state, fontSize }: TimerProps & { fontSize: n
   );
 }
 
-/** `TimerLines` in two rows of text, for a phone in landscape. */
+/** `TimerLines` as running text, for a phone in landscape. */
 export function TimerLineSummary({ step, state, fontSize }: TimerProps & { fontSize: number }) {
   const { t } = useTranslation('session');
   const language = useLanguage();
@@ -120,15 +122,24 @@ export function TimerLineSummary({ step, state, fontSize }: TimerProps & { fontS
   const { currentLines, nextLines } = getVisibleLines(step.timeline, state);
   const formatLines = (lines: readonly LineDraft[]) =>
     lines
-      .map((line) => `${formatLine(line, language)} ${formatAthleteLoad(line, step.part, profile)}`.trim())
+      .map((line) =>
+        `${formatGroupedLine(line, language)} ${formatAthleteLoad(line, step.part, profile)}`.trim(),
+      )
       .join(' · ');
   const rows = [
     formatLines(currentLines),
     nextLines.length > 0 && `${t('lines.next')}: ${formatLines(nextLines)}`,
   ];
+  const text = rows.filter(Boolean).join('\n');
+  const rowCount = text.length > MAX_TWO_ROW_SUMMARY_LENGTH ? 3 : 2;
   return (
-    <ClockText testID="current-lines" fontSize={fontSize} numberOfLines={2} style={styles.summary}>
-      {rows.filter(Boolean).join('\n')}
+    <ClockText
+      testID="current-lines"
+      fontSize={fontSize * (rowCount > 2 ? LONG_SUMMARY_SCALE : 1)}
+      numberOfLines={rowCount}
+      style={styles.summary}
+    >
+      {text}
     </ClockText>
   );
 }

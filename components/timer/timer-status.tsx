@@ -90,7 +90,7 @@ export function TimerStatus({
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
-  compact: { maxWidth: 200 },
+  compact: { maxWidth: 230 },
   heading: { justifyContent: 'space-between' },
   phase: { textTransform: 'uppercase' },
 });

@@ -1,5 +1,6 @@
 import type { ProfileValues } from '@/lib/profile/schema';
-import { formatRxLoad } from '@/lib/workout/format-line';
+import type { Language } from '@/lib/text/language';
+import { formatLine, formatRxLoad } from '@/lib/workout/format-line';
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 
 import { getAthleteLoads } from './strength-sets';
@@ -31,4 +32,10 @@ export function getVisibleLines(timeline: Timeline, state: TimerState) {
 export function formatAthleteLoad(line: LineDraft, part: PartDraft, profile: ProfileValues): string {
   const [loadKg, alternateLoadKg] = getAthleteLoads(line, part, profile);
   return formatRxLoad({ ...line, loadKg, alternateLoadKg, loadUnit: profile.loadUnit });
+}
+
+/** Prefixes the line with its inner round count, as in `3 × 5 Pull-up`. */
+export function formatGroupedLine(line: LineDraft, language: Language): string {
+  const { groupRoundCount = 1 } = line;
+  return (groupRoundCount > 1 ? `${groupRoundCount} × ` : '') + formatLine(line, language);
 }

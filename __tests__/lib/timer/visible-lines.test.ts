@@ -1,7 +1,7 @@
 import { createTimer } from '@/__tests__/support/timer';
 import { buildLine, buildPart } from '@/__tests__/support/workouts';
 import { DEFAULT_PROFILE_VALUES } from '@/lib/profile/schema';
-import { formatAthleteLoad, getVisibleLines } from '@/lib/timer/visible-lines';
+import { formatAthleteLoad, formatGroupedLine, getVisibleLines } from '@/lib/timer/visible-lines';
 import { formatLine } from '@/lib/workout/format-line';
 
 test.each([
@@ -31,4 +31,10 @@ test.each([
 ])('the profile %o lifts %s', (profile, expected) => {
   const line = buildLine('thruster', { loadKg: 60, alternateLoadKg: 40, implementCount: 2 });
   expect(formatAthleteLoad(line, buildPart(), { ...DEFAULT_PROFILE_VALUES, ...profile })).toBe(expected);
+});
+
+test('an AMRAP lists its inner rounds within one segment', () => {
+  const lines = [buildLine('row'), buildLine('pull-up', { reps: 5, groupIndex: 0, groupRoundCount: 3 })];
+  const { segment } = createTimer({ format: 'amrap', settings: {}, lines }).getState(1);
+  expect(segment.lines.map((line) => formatGroupedLine(line, 'en'))).toEqual(['Row', '3 × 5 Pull-up']);
 });
