@@ -15,13 +15,12 @@ import { useStableCallback } from './use-stable-callback';
 import { useWriteErrorHandler } from './use-storage-write';
 
 /** Plays the cues of `step` and records its finish, without rendering, so that both work with the screen locked. */
-export function useTimerRunner({ session, isWarmup, timeline, events }: SessionStep): void {
+export function useTimerRunner({ session, isWarmup, title, timeline, events }: SessionStep): void {
   const { cueAudio, database } = useServices();
   const { settings } = useSettings();
   const handleWriteError = useWriteErrorHandler();
   const [dispatchDueCue] = useState(createCueDispatcher);
   const lastTickMsRef = useRef(0);
-  const { title } = session.workout;
 
   const playCue = useStableCallback((cue: Cue) => {
     cueAudio.playCue(cue, settings);

@@ -5,6 +5,7 @@ import { createMemoryStorage } from '@/dev/memory-storage';
 import { DEFAULT_PROFILE_VALUES } from '@/lib/profile/schema';
 import { createFreeTimerSession } from '@/lib/session/free-timer';
 import { createSession } from '@/lib/session/session';
+import { deriveTitle } from '@/lib/workout/format-part';
 import { createDatabase } from '@/storage/database';
 import {
   appendSessionEvents,
@@ -110,4 +111,14 @@ test('saving a free timer again after a failure stores it once, under the local 
   expect(readRecords('result')).toMatchObject([{ timeSec: 600, localDate: '2027-01-06' }]);
   expect(readRecords('workout')).toMatchObject([{ source: 'free', format: 'free' }]);
   expect(entries.size).toBe(2);
+});
+
+test('a part of an unnamed workout is logged under its own title', async () => {
+  const parts = [buildPart({ format: 'strength' }), AMRAP];
+  const workout = buildWorkout({ title: deriveTitle(parts, 'es'), parts });
+  await startSessionIfIdle(database, createSession(workout, DEFAULT_PROFILE_VALUES, randomUUID));
+  await leaveSessionStep(database, readSession(), Date.now());
+  await sendEvent('finish');
+  await leaveFinishedPart(database);
+  expect(readRecords('pendingResult')).toMatchObject([{ workoutTitle: 'Fuerza: Thruster, Pull-up' }]);
 });

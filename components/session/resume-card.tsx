@@ -49,7 +49,7 @@ export function ResumeCard({ step }: { step: SessionStep }) {
     <Card testID="resume-card" style={styles.card}>
       <ResumeStatus step={step} state={state} />
       <Text variant="header" color="inverse" numberOfLines={2}>
-        {workout.title}
+        {step.title}
       </Text>
       {(step.isWarmup || total > 1) && (
         <Text variant="footnote" color="inverse">

@@ -43,7 +43,7 @@ export function WarmupPreview({ step: { session }, onClose }: Props) {
   );
 }
 
-export function PartPreview({ step: { session, part }, onClose }: Props) {
+export function PartPreview({ step: { session, part, title }, onClose }: Props) {
   const { t } = useTranslation(['session', 'common']);
   const { sendEvent, leaveStep } = useSessionActions(session);
   const { workout, partIndex } = session;
@@ -59,7 +59,7 @@ export function PartPreview({ step: { session, part }, onClose }: Props) {
         </Row>
       }
     >
-      <StepIntroduction title={workout.title} message={t('part.hint')} />
+      <StepIntroduction title={title} message={t('part.hint')} />
       <PartCard part={part} />
     </Screen>
   );

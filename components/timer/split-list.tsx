@@ -67,8 +67,7 @@ export function HyroxSplits({ step, state }: TimerProps) {
   const { t } = useTranslation('session');
   const language = useLanguage();
   const { records } = useCollection(resultDefinition);
-  const bestSplits =
-    findBestResult(records.values(), step.session.workout.title, step.part)?.hyroxSplits ?? [];
+  const bestSplits = findBestResult(records.values(), step.title, step.part)?.hyroxSplits ?? [];
   const formatDifference = (durationSec: number, bestSec: number) =>
     formatScoreChange(
       { type: 'time', value: durationSec },

@@ -76,7 +76,7 @@ export function TimerLayout({ onClose, onCompleteSet, hasLines = true, children,
               numberOfLines={2}
               style={styles.flexible}
             >
-              {step.isWarmup ? t('warmup.title') : step.session.workout.title}
+              {step.isWarmup ? t('warmup.title') : step.title}
             </Text>
           )}
           <SoundButton />

@@ -1,4 +1,5 @@
 import type { ProfileValues } from '@/lib/profile/schema';
+import { getPartTitle } from '@/lib/results/part-title';
 import type { PendingResult } from '@/lib/results/schema';
 import { buildTimeline } from '@/lib/timer/build-timeline';
 import { isDoubleTap, type TimerEvent } from '@/lib/timer/events';
@@ -14,6 +15,8 @@ export type SessionStep = {
   session: Session;
   isWarmup: boolean;
   part: PartDraft;
+  /** The title under which the part is logged; the workout's title during the warm-up. */
+  title: string;
   timeline: Timeline;
   events: TimerEvent[];
 };
@@ -40,10 +43,12 @@ export function getSessionStep(session: Session): SessionStep {
     isLoadFixed: true,
     lines: warmupDrills.map(({ stage, ...drill }) => ({ ...drill, rawName: drill.movementId })),
   };
+  const isWarmup = partIndex === WARMUP_PART_INDEX;
   return {
     session,
-    isWarmup: partIndex === WARMUP_PART_INDEX,
+    isWarmup,
     part,
+    title: isWarmup ? workout.title : getPartTitle(workout, part),
     timeline: buildTimeline(part, session.loadCategory),
     events: session.events.filter((event) => event.partIndex === partIndex),
   };
@@ -66,7 +71,7 @@ export function advanceSession(session: Session, startAtMs?: number): Session | 
 
 /** Returns the pending result of a finished part; undefined for the warm-up and for an unfinished part. */
 export function createPendingResult(
-  { session, timeline }: SessionStep,
+  { session, timeline, title }: SessionStep,
   state: TimerState,
 ): PendingResult | undefined {
   const { workout, partIndex } = session;
@@ -77,7 +82,7 @@ export function createPendingResult(
     ...getResultValues(timeline, state),
     id,
     workoutId: workout.id,
-    workoutTitle: workout.title,
+    workoutTitle: title,
     partId: part.id,
     partSnapshot: part,
     finishedAt: new Date(state.atMs).toISOString(),
