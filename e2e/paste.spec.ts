@@ -1,3 +1,5 @@
+import frozenLink from '@/__tests__/fixtures/share-link-v1.json';
+
 import {
   enterWorkoutText,
   getReadingsUsed,
@@ -194,4 +196,15 @@ test('manual entry is offered offline, also with no text', async ({ page, contex
   await context.setOffline(true);
   await getButton(page, 'Edit manually').click();
   await expect(page).toHaveURL(/\/workout\//);
+});
+
+test('a pasted share link opens offline and with no reading left', async ({ page, context }) => {
+  const requests = recordParseRequests(page);
+  await openApp(page, '/', { records: { 'entitlement:0': { isPro: false, freeReadingsUsed: 3 } } });
+  await enterWorkoutText(page, `El WOD de hoy:\n${frozenLink.link}`);
+  await context.setOffline(true);
+  await getButton(page, 'Read').click();
+  await expect(getButton(page, 'Start session')).toBeVisible();
+  expect(await readRecords(page, 'workout')).toMatchObject([{ source: 'shared' }]);
+  expect(requests).toEqual([]);
 });

@@ -69,5 +69,20 @@ export function useReading(confirmDiscard?: () => Promise<boolean>) {
     });
   }
 
-  return { isPending, isWriting, failure, startReading, editManually, resetReading: () => endRequest() };
+  /** Imports the workout of a share link, with no request and no reading. */
+  function openSharedWorkout(payload: string): void {
+    if (isOpeningReviewRef.current) return;
+    isOpeningReviewRef.current = true;
+    router.replace({ pathname: '/w', params: { payload } });
+  }
+
+  return {
+    isPending,
+    isWriting,
+    failure,
+    startReading,
+    editManually,
+    openSharedWorkout,
+    resetReading: () => endRequest(),
+  };
 }

@@ -14,6 +14,8 @@ import { sizes, spacing, tabularFigures } from '@/constants/theme';
 import type { InputLoader } from '@/hooks/use-parse-request';
 import { useReading } from '@/hooks/use-reading';
 import { TEXT_LENGTH_RANGE, textInputSchema } from '@/lib/reading/parse-request';
+import { findSharePayload } from '@/lib/sharing/link';
+import { decodePayload } from '@/lib/sharing/payload';
 import { showToast } from '@/services/toast';
 
 import { ReadingFooter } from './reading-footer';
@@ -46,6 +48,13 @@ export function PasteScreen() {
     if (reading.failure) reading.resetReading();
   }
 
+  function submitText() {
+    // A message whose link is damaged is still read as text.
+    const payload = findSharePayload(value);
+    if (payload && decodePayload(payload).status === 'valid') reading.openSharedWorkout(payload);
+    else void handleSubmit(() => reading.startReading(loadInput))();
+  }
+
   async function pasteFromClipboard() {
     // iOS returns an empty string when the athlete denies access, so both causes share one message.
     const text = await getStringAsync().catch(() => '');
@@ -64,7 +73,7 @@ export function PasteScreen() {
         <ReadingFooter
           kind="text"
           reading={reading}
-          onSubmit={handleSubmit(() => reading.startReading(loadInput))}
+          onSubmit={submitText}
           onEditManually={() => !isTooLong && reading.editManually(loadInput)}
         />
       }

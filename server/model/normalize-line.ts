@@ -1,7 +1,7 @@
 import { matchMovementId } from '@/lib/movements/match-movement';
 import { convertToKg } from '@/lib/units/load';
 import { lineDraftSchema, type LineDraft } from '@/lib/workout/schema';
-import { inferLoadUnit } from '@/server/notation/assembly/loads';
+import { inferLoadUnit } from '@/server/notation/lines/loads';
 import { UNITS } from '@/server/notation/vocabulary/units';
 
 import type { ModelLine } from './output-schema';

@@ -68,7 +68,6 @@ export const modelOutputSchema = z.strictObject({
 });
 
 export type ModelLine = z.infer<typeof lineSchema>;
-export type ModelPart = z.infer<typeof partSchema>;
 export type ModelOutput = z.infer<typeof modelOutputSchema>;
 
 /** The schema in the subset that strict mode accepts, in which every property is required. */

@@ -1,1 +1,0 @@
-export { inferLoadUnit } from '../lines/loads';
