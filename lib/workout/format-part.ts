@@ -74,6 +74,7 @@ export function formatPartSettings(
   const roundTerm = format === 'strength' ? terms.set : terms.round;
   const roundsText = rounds !== repScheme?.length && `${rounds} ${roundTerm}${rounds === 1 ? '' : 's'}`;
   return [
+    format === 'amrap' && timeCapSec && formatDuration(timeCapSec),
     // The `rounds` of an EMOM are intervals, not passes through its lines, so its total duration is shown.
     rounds && (format === 'emom' && workSec ? formatDuration(rounds * workSec) : roundsText),
     repScheme?.join('-'),
@@ -81,7 +82,7 @@ export function formatPartSettings(
     workSec && `${format === 'emom' ? terms.every : terms.work} ${formatDuration(workSec)}`,
     format === 'emom' && !(rounds ?? timeCapSec ?? repScheme) && terms.untilFailure,
     restSec && `${terms.rest} ${formatDuration(restSec)}`,
-    timeCapSec && `${format === 'amrap' ? '' : 'cap '}${formatDuration(timeCapSec)}`,
+    format !== 'amrap' && timeCapSec && `cap ${formatDuration(timeCapSec)}`,
     repeatCount > 1 && `${repeatCount} ${terms.blocks}`,
     repeatRestSec && `${formatDuration(repeatRestSec)} ${terms.betweenBlocks}`,
   ]

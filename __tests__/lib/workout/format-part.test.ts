@@ -8,6 +8,7 @@ test.each([
   ['forTime', { rounds: 3, timeCapSec: 900 }, '3 rounds · cap 15:00'],
   ['forTime', { rounds: 3, repScheme: [21, 15, 9] }, '21-15-9'],
   ['amrap', { timeCapSec: 240, repeatCount: 3, repeatRestSec: 120 }, '4:00 · 3 blocks · 2:00 between blocks'],
+  ['amrap', { timeCapSec: 480, repIncrement: 3 }, '8:00 · +3 per round'],
   ['emom', { rounds: 5, workSec: 180 }, '15:00 · every 3:00'],
   ['emom', { workSec: 60, repIncrement: 1 }, '+1 per round · every 1:00 · until failure'],
   ['tabata', {}, '8 rounds · work 0:20 · rest 0:10'],
