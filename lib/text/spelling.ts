@@ -4,17 +4,15 @@ const TWO_EDIT_MIN_LENGTH = 9;
 
 const sortLetters = (word: string) => [...word].sort().join('');
 
-function isMisspelling(word: string, candidate: string): boolean {
+/** Returns whether `word` is one edit or one transposition from `candidate`; a long word may have two edits. */
+export function isMisspelling(word: string, candidate: string): boolean {
   const maxDistance = word.length >= TWO_EDIT_MIN_LENGTH ? 2 : 1;
   if (Math.abs(word.length - candidate.length) > maxDistance) return false;
   const editDistance = distance(word, candidate);
   return editDistance <= maxDistance || (editDistance === 2 && sortLetters(word) === sortLetters(candidate));
 }
 
-/**
- * Returns a function that lists the entries of `vocabulary` with a word's initial that are one edit or one
- * transposition away from it (two edits for a long word), nearest first.
- */
+/** Returns a function that lists the entries of `vocabulary` with a word's initial that it may misspell, nearest first. */
 export function createSpellingSuggester(vocabulary: Iterable<string>): (word: string) => string[] {
   const wordsByInitial = new Map<string, string[]>();
   for (const word of new Set(vocabulary)) {

@@ -63,6 +63,10 @@ describe('text that no field holds', () => {
     );
   });
 
+  test('a greeting is no note', () => {
+    expect(parseDraft('Muy buenas noches, equipo 🌙\nAMRAP 5: 10 fondos').parts[0].note).toBeUndefined();
+  });
+
   test("a line keeps the coach's words", () => {
     expect(parseDraft('AMRAP 5: 10 Sentadillas Búlgaras').parts[0].lines[0].rawName).toBe(
       'Sentadillas Búlgaras',

@@ -1,7 +1,7 @@
 import { WORKOUT_LIMITS } from '@/lib/workout/schema';
 
 import { getSourceLine, hasStructure, type Rest, type Statement } from '../statements/statement';
-import { flagTokens, hasTag, isMeasure } from '../tokenizer/token';
+import { flagTokens, getText, hasTag, isMeasure, type Token } from '../tokenizer/token';
 import { applyDirective, type Block } from './block';
 import { BlockList } from './block-list';
 import { placeDirective } from './place-directive';
@@ -22,7 +22,24 @@ function placeRest(list: BlockList, rest: Rest): void {
   else applyDirective(block, { kind: 'directive', tokens, values: { restSec: durationSec } });
 }
 
+/** "Equipo" and "team" on their own address the class; "equipos de 3" and "en parejas" are rules. */
+const isPartnerRule = (token: Token) =>
+  token.tag === 'team' && !/^(?:equipo|team|grupo)$/i.test(getText([token]));
+
+/** Returns whether `note` is conversation before the first heading, format or movement. */
+function isGreeting({ tokens }: Statement, { block, blocks }: BlockList): boolean {
+  const hasStarted =
+    blocks.length > 1 ||
+    block.section.label !== '' ||
+    block.directives.length + block.entries.length > 0 ||
+    block.captions.some(({ name }) => name?.movement);
+  return (
+    !hasStarted && !tokens.some((token) => isMeasure(token) || isPartnerRule(token) || token.tag === 'remark')
+  );
+}
+
 function placeNote(list: BlockList, note: Statement): void {
+  if (isGreeting(note, list)) return;
   const lastEntry = list.block.entries.at(-1);
   const [opener] = note.tokens;
   const isOnItemLine = lastEntry?.kind === 'item' && lastEntry.tokens.at(-1)?.line === opener?.line;
