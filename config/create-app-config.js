@@ -75,7 +75,8 @@ function createAppConfig(repositoryPath) {
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
       intentFilters: shareHost && [createShareIntentFilter(shareHost)],
     },
-    web: { output: 'single', lang: 'es', favicon: getImagePath('favicon') },
+    // The CLI resolves the favicon against the working directory, not the project root.
+    web: { output: 'single', lang: 'es', favicon: require.resolve('../assets/images/favicon.png') },
     plugins: [
       // Mods run in reverse order, so the first plugin sees the entitlement that expo-notifications adds.
       `${repositoryPath}/config/without-push-entitlement`,
@@ -99,7 +100,7 @@ function createAppConfig(repositoryPath) {
       [`${repositoryPath}/config/with-async-storage-size`, { sizeInMb: 200 }],
       `${repositoryPath}/config/with-release-settings-check`,
     ],
-    experiments: { typedRoutes: true, reactCompiler: true },
+    experiments: { typedRoutes: repositoryPath === '.', reactCompiler: true },
   };
 }
 

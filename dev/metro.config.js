@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const { createMetroConfig } = require('../config/create-metro-config');
 
-module.exports = { ...createMetroConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+module.exports = createMetroConfig(__dirname);
