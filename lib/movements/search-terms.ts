@@ -1,13 +1,11 @@
-import { distance } from 'fastest-levenshtein';
-
 import { normalizeText } from '@/lib/text/normalize-text';
+import { isMisspelling } from '@/lib/text/spelling';
 
 const STOP_WORDS = new Set('a al and con de del el en la las los of on the to with y'.split(' '));
 
 const PREFIX_COST = 2;
 const EDIT_COST = 3;
-const MIN_LENGTH_FOR_ONE_EDIT = 4;
-const MIN_LENGTH_FOR_TWO_EDITS = 7;
+const MIN_LENGTH_FOR_MISSPELLING = 4;
 const MIN_LENGTH_FOR_MISSPELLED_PREFIX = 5;
 
 export type TokenizedText = {
@@ -39,23 +37,14 @@ export const getLiteralCost: TermCostFunction = (word, term) => {
   return term.startsWith(word) ? PREFIX_COST : Infinity;
 };
 
-const sortLetters = (word: string) => [...word].sort().join('');
-
-function getEditCost(word: string, term: string): number {
-  const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
-  if (Math.abs(word.length - term.length) > maxEditCount) return Infinity;
-  const editCount = distance(word, term);
-  // Levenshtein distance counts a transposition as two edits, although it is one typing error.
-  if (editCount === 2 && sortLetters(word) === sortLetters(term)) return EDIT_COST;
-  return editCount <= maxEditCount ? editCount * EDIT_COST : Infinity;
-}
+const getEditCost: TermCostFunction = (word, term) => (isMisspelling(word, term) ? EDIT_COST : Infinity);
 
 /** Also accepts a misspelling of `term` or of its start. */
 export const getFuzzyCost: TermCostFunction = (word, term) => {
   const literalCost = getLiteralCost(word, term);
-  if (literalCost < Infinity || word.length < MIN_LENGTH_FOR_ONE_EDIT) return literalCost;
+  if (literalCost < Infinity || word.length < MIN_LENGTH_FOR_MISSPELLING) return literalCost;
   const canBePrefix = word.length >= MIN_LENGTH_FOR_MISSPELLED_PREFIX && word.length < term.length;
-  const canBePlural = word.length > MIN_LENGTH_FOR_ONE_EDIT && word.endsWith('s');
+  const canBePlural = word.length > MIN_LENGTH_FOR_MISSPELLING && word.endsWith('s');
   return Math.min(
     getEditCost(word, term),
     canBePlural ? getEditCost(word.slice(0, -1), term) : Infinity,
