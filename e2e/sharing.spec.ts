@@ -25,7 +25,7 @@ test('acceptance check 10: a link opens on a second device as a shared workout w
 }) => {
   await openStoredWorkout(page, { ...buildWorkout(CLASS_DRAFT), rawText: 'private' });
   const message = await copySharedMessage(page);
-  expect(message).toContain('15 Thruster @ 95/65 lb');
+  expect(message).toContain('15 Thrusters @ 95/65 lb');
   const link = message.split('\n').at(-1);
 
   const recipientPage = await browser.newPage();

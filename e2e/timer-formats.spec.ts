@@ -24,7 +24,7 @@ test('For Time steps through a rep scheme and its rests, and prefills the time',
     profile: { level: 'beginner' },
   });
   await runClock(page, 30);
-  await expect(page.getByTestId('current-lines')).toHaveText(/21 Thruster30 kg21 Pull-up/);
+  await expect(page.getByTestId('current-lines')).toHaveText(/21 Thrusters30 kg21 Pull-up/);
   await expect(page.getByTestId('next-lines')).toContainText('15 Thruster');
   await tapButton(page, 'Round done');
   await expect(page.getByTestId('timer-phase')).toHaveText('Rest');

@@ -89,11 +89,11 @@ describe('daily workouts', () => {
 
 test.each([
   ['Fran', { repScheme: [21, 15, 9] }, ['Thruster 95/65 lb', 'Pull-up']],
-  ['Cindy', { timeCapSec: 1200 }, ['5 Pull-up', '10 Push-up', '15 Air squat']],
+  ['Cindy', { timeCapSec: 1200 }, ['5 Pull-ups', '10 Push-ups', '15 Air squats']],
   [
     'DT',
     { rounds: 5 },
-    ['12 Deadlift 155/105 lb', '9 Hang power clean 155/105 lb', '6 Push jerk 155/105 lb'],
+    ['12 Deadlifts 155/105 lb', '9 Hang power cleans 155/105 lb', '6 Push jerks 155/105 lb'],
   ],
 ])('%s reads as published', (title, expectedSettings, expectedLines) => {
   const [{ settings, lines }] = getBundledDraft(title).parts;

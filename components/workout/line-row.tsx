@@ -12,6 +12,7 @@ import { colors, sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
 import type { ProfileValues } from '@/lib/profile/schema';
 import {
+  formatBoardName,
   formatConvertedLoad,
   formatLineName,
   formatLineQuantity,
@@ -57,7 +58,6 @@ export function LineRow({ line, part, profile, onPress, actions, footer }: Props
   const { t } = useTranslation('review');
   const language = useLanguage();
   const isUnknown = isUnknownMovement(line);
-  const name = formatLineName(line, language);
   const quantity = formatLineQuantity(line, language);
   const rxLoad = formatRxLoad(line);
   const scaledLoad = formatScaledLoad(line, part, profile);
@@ -65,13 +65,13 @@ export function LineRow({ line, part, profile, onPress, actions, footer }: Props
   return (
     <View testID="workout-line" style={[styles.container, isUnknown && styles.flagged]}>
       <Row gap="md">
-        <LineThumbnail line={line} name={name} />
+        <LineThumbnail line={line} name={formatLineName(line, language)} />
         <EditTarget onPress={onPress}>
           <Text variant="label" color={isUnknown ? 'amber' : 'title'}>
             {quantity ? (
               <Text variant="cardTitle" color={isUnknown ? 'amber' : 'accent'}>{`${quantity} `}</Text>
             ) : null}
-            {name}
+            {formatBoardName(line, language, part.settings.repScheme)}
           </Text>
           <View style={styles.loads}>
             {rxLoad ? (

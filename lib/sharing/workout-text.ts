@@ -6,9 +6,9 @@ import type { LineDraft, PartDraft, WorkoutDraft } from '@/lib/workout/schema';
 
 const WARMUP_HEADING: LocalizedText = { es: 'Calentamiento', en: 'Warm-up' };
 
-function formatLineText(line: LineDraft, language: Language): string {
+function formatLineText(line: LineDraft, { settings }: PartDraft, language: Language): string {
   const load = formatRxLoad(line);
-  return [formatLine(line, language), load && `@ ${load}`, line.note && `(${line.note})`]
+  return [formatLine(line, language, settings.repScheme), load && `@ ${load}`, line.note && `(${line.note})`]
     .filter(Boolean)
     .join(' ');
 }
@@ -19,7 +19,7 @@ function formatPartText(part: PartDraft, language: Language): string {
     [getFormatName(part.format, language), formatPartSettings(part, language)].filter(Boolean).join(' · '),
     ...getLineSections(part, language).flatMap(({ heading, lines }) => [
       heading && `${heading}:`,
-      ...lines.map((line) => formatLineText(line, language)),
+      ...lines.map((line) => formatLineText(line, part, language)),
     ]),
     part.note,
   ]

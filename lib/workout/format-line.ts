@@ -1,3 +1,4 @@
+import { NOUN_NAMES, PLURAL_NAMES } from '@/content/movements/board-names';
 import { findMovement, getMovementName } from '@/lib/movements/catalog';
 import type { ProfileValues } from '@/lib/profile/schema';
 import type { Language, LocalizedText } from '@/lib/text/language';
@@ -19,6 +20,19 @@ export function formatLineName(line: LineDraft, language: Language): string {
   if (line.lineType === 'rest') return REST_LABEL[language];
   const movement = findMovement(line.movementId);
   return movement ? getMovementName(movement, language) : line.rawName;
+}
+
+/**
+ * Returns the name as a board writes it after the line's quantity or under `partRepScheme`, such as `Thrusters`.
+ * Titles and speech use `formatLineName`, which does not depend on the quantity.
+ */
+export function formatBoardName(line: LineDraft, language: Language, partRepScheme: number[] = []): string {
+  const name = formatLineName(line, language);
+  const repCounts = line.repScheme ?? (line.reps ? [line.reps] : partRepScheme);
+  const hasQuantity = repCounts.length > 0 || formatLineQuantity(line, language) !== '';
+  if (!hasQuantity || isUnknownMovement(line)) return name;
+  const isSingle = repCounts.length === 1 && repCounts[0] === 1;
+  return NOUN_NAMES[name] ?? (isSingle ? name : (PLURAL_NAMES[name] ?? name));
 }
 
 /** Formats the line's own quantity, such as `21`, `15/12 cal` or `400 m`; empty when it has none. */
@@ -82,7 +96,7 @@ export function formatConvertedLoad(line: LineDraft, { loadUnit, loadCategory }:
     .join(', ');
 }
 
-/** Formats quantity and name, such as `21 Thruster`. */
-export function formatLine(line: LineDraft, language: Language): string {
-  return `${formatLineQuantity(line, language)} ${formatLineName(line, language)}`.trim();
+/** Formats quantity and name, such as `21 Thrusters`. */
+export function formatLine(line: LineDraft, language: Language, partRepScheme?: number[]): string {
+  return `${formatLineQuantity(line, language)} ${formatBoardName(line, language, partRepScheme)}`.trim();
 }

@@ -5,7 +5,7 @@ import { formatAthleteLoad, formatGroupedLine, getVisibleLines } from '@/lib/tim
 import { formatLine } from '@/lib/workout/format-line';
 
 test.each([
-  ['the next round of a scheme', {}, ['15 Thruster', '15 Pull-up']],
+  ['the next round of a scheme', {}, ['15 Thrusters', '15 Pull-ups']],
   ['nothing when the next round is the same', { settings: { rounds: 3 } }, []],
   [
     'the remainder of a chipper',
@@ -36,5 +36,5 @@ test.each([
 test('an AMRAP lists its inner rounds within one segment', () => {
   const lines = [buildLine('row'), buildLine('pull-up', { reps: 5, groupIndex: 0, groupRoundCount: 3 })];
   const { segment } = createTimer({ format: 'amrap', settings: {}, lines }).getState(1);
-  expect(segment.lines.map((line) => formatGroupedLine(line, 'en'))).toEqual(['Row', '3 × 5 Pull-up']);
+  expect(segment.lines.map((line) => formatGroupedLine(line, 'en'))).toEqual(['Row', '3 × 5 Pull-ups']);
 });

@@ -1,7 +1,11 @@
 import { buildLine, buildPart } from '@/__tests__/support/workouts';
+import { NOUN_NAMES, PLURAL_NAMES } from '@/content/movements/board-names';
+import { MOVEMENTS } from '@/lib/movements/catalog';
+import { matchMovementId } from '@/lib/movements/match-movement';
 import { DEFAULT_PROFILE_VALUES } from '@/lib/profile/schema';
 import { convertToKg } from '@/lib/units/load';
 import {
+  formatBoardName,
   formatConvertedLoad,
   formatLine,
   formatRxLoad,
@@ -13,15 +17,31 @@ const POUND_PAIR = { loadKg: convertToKg(95, 'lb'), alternateLoadKg: convertToKg
 const SET_LOADS = { setPrescriptions: [{ loadKg: 60 }, { loadKg: 80 }] };
 
 test.each([
-  [buildLine('thruster', { reps: 21 }), '21 Thruster'],
-  [buildLine('thruster', { repScheme: [5, 3] }), '5-3 Thruster'],
+  [buildLine('thruster', { reps: 21 }), '21 Thrusters'],
+  [buildLine('thruster', { reps: 1 }), '1 Thruster'],
+  [buildLine('thruster'), 'Thruster'],
+  [{ rawName: 'constructor', reps: 2 }, '2 constructor'],
+  [buildLine('thruster', { repScheme: [5, 3] }), '5-3 Thrusters'],
   [buildLine('row', { calories: 15, alternateQuantity: 12 }), '15/12 cal Row'],
   [buildLine('run', { reps: 4, distanceM: 400 }), '4 × 400 m Run'],
-  [buildLine('burpee', { isMaxEffort: true, durationSec: 45 }), 'Max 45 s Burpee'],
+  [buildLine('burpee', { isMaxEffort: true, durationSec: 45 }), 'Max 45 s Burpees'],
   [{ rawName: 'descansa', lineType: 'rest', durationSec: 90 }, '1:30 Rest'],
   [{ rawName: 'Zorbax', movementId: 'removed-id' }, 'Zorbax'],
 ])('%j is formatted as %s', (line, expected) => {
   expect(formatLine(line, 'en')).toBe(expected);
+});
+
+test("a Spanish name agrees with its quantity or with the part's scheme", () => {
+  expect(formatLine(buildLine('run', { distanceM: 400 }), 'es')).toBe('400 m Carrera');
+  expect(formatBoardName(buildLine('strict-pull-up'), 'es', [21, 15, 9])).toBe('Pull-ups estrictos');
+});
+
+test('each board name belongs to a catalog name and is read back as the same movement', () => {
+  const mismatches = Object.entries({ ...NOUN_NAMES, ...PLURAL_NAMES }).filter(([name, boardName]) => {
+    const movement = MOVEMENTS.find(({ nameEs, nameEn }) => name === nameEs || name === nameEn);
+    return !movement || matchMovementId(boardName) !== movement.id;
+  });
+  expect(mismatches).toEqual([]);
 });
 
 test('a line is unknown when it is neither a rest nor a dictionary movement', () => {
