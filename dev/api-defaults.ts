@@ -1,9 +1,8 @@
 import { DEV_API_PORT } from './api-port';
 
-/** Lets a phone on the local network, and a browser at any origin, reach a development server. */
+/** Lets a phone on the local network reach a development server. */
 export const DEV_API_DEFAULTS = {
   HOST: '0.0.0.0',
   PORT: String(DEV_API_PORT),
-  CORS_ORIGINS: '*',
   RATE_LIMIT_PER_MINUTE: '120',
 };

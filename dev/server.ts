@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
 import { parseEnv } from 'node:util';
 
 import { pino } from 'pino';
@@ -18,6 +19,15 @@ function readModelVariables(): Environment {
   return Object.fromEntries(Object.entries(variables).filter(([name]) => name.startsWith('MODEL_')));
 }
 
+/** Matches pages served by this machine, so that another site open in the browser cannot spend the model key. */
+function createLocalOriginPattern(): RegExp {
+  const addresses = Object.values(networkInterfaces())
+    .flatMap((entries = []) => entries)
+    .filter(({ family }) => family === 'IPv4')
+    .map(({ address }) => address.replaceAll('.', '\\.'));
+  return new RegExp(`^http://(${['localhost', ...addresses].join('|')}):\\d+$`);
+}
+
 async function startDevApi(): Promise<void> {
   const settings = readSettings({ ...readModelVariables(), ...process.env }, DEV_API_DEFAULTS);
   const { model } = settings;
@@ -25,7 +35,9 @@ async function startDevApi(): Promise<void> {
   const modelClient = model && createModelClient(model);
   const photoModelClient = modelClient ?? readPhotoWithStandIn;
   const readWorkout = createWorkoutReader({ logger, modelClient, photoModelClient });
-  const { port } = await startServer(createApp({ settings, logger, readWorkout }), settings);
+  const corsOrigins = [...settings.corsOrigins, createLocalOriginPattern()];
+  const app = createApp({ settings: { ...settings, corsOrigins }, logger, readWorkout });
+  const { port } = await startServer(app, settings);
   console.log(`API on http://localhost:${port} (listening on ${settings.host})`);
   console.log(
     model

@@ -16,7 +16,9 @@ import { MAX_BODY_BYTES, validateParseRequest } from './validate-request';
 import type { WorkoutReader } from './workout-reader';
 
 type Dependencies = {
-  settings: Pick<ServerSettings, 'rateLimitPerMinute' | 'trustedProxyCount' | 'corsOrigins'>;
+  settings: Pick<ServerSettings, 'rateLimitPerMinute' | 'trustedProxyCount'> & {
+    corsOrigins: (string | RegExp)[];
+  };
   logger: Logger;
   readWorkout: WorkoutReader;
 };
