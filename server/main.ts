@@ -1,5 +1,5 @@
-import { pino } from 'pino';
+import { destination, pino } from 'pino';
 
 import { runApi } from './run-api';
 
-void runApi(process.env, pino());
+void runApi(process.env, pino(destination({ sync: false })));
