@@ -5,12 +5,19 @@ process.env.TZ = 'America/Mexico_City';
 
 const ESM_PACKAGES = 'd3-.*|internmap|pako';
 const NODE_TEST_DIRECTORIES = 'lib|content|storage|server|locales|config';
+const MIN_COVERAGE = { statements: 90, branches: 90, functions: 90, lines: 90 };
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 module.exports = {
   testTimeout: 30_000,
   collectCoverageFrom: ['{lib,storage,server}/**/*.ts'],
   coverageReporters: ['text-summary', 'json-summary'],
+  coverageThreshold: {
+    global: {},
+    './lib/': MIN_COVERAGE,
+    './storage/': MIN_COVERAGE,
+    './server/': MIN_COVERAGE,
+  },
   projects: [
     {
       displayName: 'node',

@@ -146,7 +146,6 @@ export type LineDraft = z.infer<typeof lineDraftSchema>;
 export type PartSettings = z.infer<typeof partSettingsSchema>;
 export type PartDraft = z.infer<typeof partDraftSchema>;
 export type WorkoutDraft = z.infer<typeof workoutDraftSchema>;
-export type MovementLine = z.infer<typeof movementLineSchema>;
 export type WorkoutPart = z.infer<typeof workoutPartSchema>;
 export type Workout = z.infer<typeof workoutSchema>;
 export type WorkoutFormat = Workout['format'];
