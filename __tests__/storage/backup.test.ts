@@ -15,18 +15,29 @@ import {
 import { buildWorkout } from '@/__tests__/support/workouts';
 import { generateSampleBackup } from '@/dev/sample-history';
 import { assertBackupSize } from '@/lib/backup/backup-file';
+import { selectMenu } from '@/lib/meals/menu';
 import { DEFAULT_PROFILE_VALUES } from '@/lib/profile/schema';
 import { DEFAULT_SETTINGS } from '@/lib/settings/schema';
 import { exportBackup } from '@/storage/backup-export';
 import { importBackup } from '@/storage/backup-import';
+import { BACKUP_SECTIONS } from '@/storage/backup-sections';
 import { createDatabase } from '@/storage/database';
+import { mealDayDefinition } from '@/storage/definitions/meal-day';
 import { resultDefinition } from '@/storage/definitions/result';
 
 // The fixture is frozen: every later version of the app must import it.
 const FIXTURE_TEXT = readFileSync('__tests__/fixtures/backup-v1.json', 'utf8');
 const FIXTURE = JSON.parse(FIXTURE_TEXT);
-const FIXTURE_COUNTS = { profile: 1, settings: 1, workout: 2, result: 6, pendingResult: 1, planProgress: 1 };
-const FIXTURE_RECORD_COUNT = 12;
+const FIXTURE_COUNTS = {
+  profile: 1,
+  settings: 1,
+  workout: 2,
+  result: 6,
+  pendingResult: 1,
+  planProgress: 1,
+  mealDay: 1,
+};
+const FIXTURE_RECORD_COUNT = 13;
 const NOW = '2027-01-07T18:00:00.000Z';
 const SKIPPED_PROFILE = { ...DEFAULT_PROFILE_VALUES, id: 'new-phone', createdAt: NOW };
 
@@ -69,6 +80,19 @@ test('a version 1 backup restores every record after onboarding was skipped, and
 
   fault.remainingWriteCount = 0;
   expect(await importBackup(database, FIXTURE_TEXT)).toMatchObject({ existingCount: FIXTURE_RECORD_COUNT });
+});
+
+test('the fixture has a record for every backup section', () => {
+  expect(BACKUP_SECTIONS.map(({ definition }) => definition.name)).toEqual(Object.keys(FIXTURE.records));
+});
+
+test('a version 1 backup restores a swapped dish on its date', async () => {
+  const { database } = createDevice();
+  const date = '2027-01-07';
+  await importBackup(database, FIXTURE_TEXT);
+  const storedDay = await database.getCollection(mealDayDefinition).load(date);
+  expect(selectMenu({ date, storedDay }).lunch.id).toBe('pescado-a-la-veracruzana');
+  expect(selectMenu({ date }).lunch.id).not.toBe('pescado-a-la-veracruzana');
 });
 
 test('export then import reproduces the storage', async () => {
