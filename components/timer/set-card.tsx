@@ -154,5 +154,12 @@ const styles = StyleSheet.create({
   narrowColumn: { minWidth: sizes.touchTarget, alignItems: 'center' },
   wideColumn: { flex: 1 },
   cell: { flex: 1, paddingVertical: spacing.xs, borderRadius: radii.control, backgroundColor: colors.inset },
-  input: { ...typography.figure, flex: 1, paddingHorizontal: spacing.xs, textAlign: 'center' },
+  // iOS draws the text of a single-line input below its centre when it has a line height.
+  input: {
+    ...typography.figure,
+    lineHeight: undefined,
+    flex: 1,
+    paddingHorizontal: spacing.xs,
+    textAlign: 'center',
+  },
 });

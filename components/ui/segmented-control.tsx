@@ -6,6 +6,9 @@ import type { ChoiceProps } from './chip';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** Above this system font scale, "Principiante" breaks inside the word in a third of a 360 px screen. */
+const MAX_FONT_SCALE = 1.25;
+
 export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -19,7 +22,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.thumb]}
           >
-            <Text variant="chip" color={isSelected ? 'accent' : 'secondary'} align="center">
+            <Text
+              variant="chip"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              color={isSelected ? 'accent' : 'secondary'}
+              align="center"
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -44,10 +44,12 @@ export function Stepper({ label, value, min, max, step = 1, formatValue = String
 
 const styles = StyleSheet.create({
   stepper: {
+    // With `flexGrow` on the value instead, Yoga would widen the stepper over the title of its row.
+    justifyContent: 'space-between',
     borderWidth: 1,
     borderColor: colors.inputBorder,
     borderRadius: radii.control,
     backgroundColor: colors.screen,
   },
-  value: { ...tabularFigures, flexGrow: 1, minWidth: 48 },
+  value: { ...tabularFigures, minWidth: 48 },
 });
