@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MonthGrid } from '@/components/history/month-grid';
 import { LabeledField } from '@/components/ui/fields';
@@ -23,11 +23,7 @@ export function DateField({ control }: { control: ResultFormControl }) {
   /** Undefined while the picker is closed. */
   const [visibleMonth, setVisibleMonth] = useState<string>();
   const closePicker = () => setVisibleMonth(undefined);
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setVisibleMonth(getMonth(field.value));
-  }
+  const openPicker = () => setVisibleMonth(getMonth(field.value));
 
   function selectDate(localDate: string) {
     field.onChange(localDate);

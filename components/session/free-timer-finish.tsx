@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,10 +27,7 @@ export function FreeTimerFinish({ session, state }: { session: Session; state: T
     if (!canSave) void discardShortSession();
   }, [canSave, discardShortSession]);
 
-  // The sheet is a modal, which would also cover a screen that is above the session.
-  const isFocused = useIsFocused();
-
-  if (!canSave || !isFocused) return null;
+  if (!canSave) return null;
   return (
     <Sheet title={t('free.saveTitle')} onClose={canUndo ? undoFinish : () => router.dismissTo('/')}>
       <Card>

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import { colors, radii, spacing } from '@/constants/theme';
 
 import { Button } from './button';
 import { Column } from './layout';
+import { QueuedModal } from './queued-modal';
 import { Text } from './text';
 
 type ConfirmationOptions = {
@@ -24,7 +25,7 @@ function settleRequest(isConfirmed: boolean): void {
   useConfirmationStore.setState({ request: undefined });
 }
 
-/** Opens the dialog and resolves to the answer. iOS presents one modal at a time: close any `Sheet` first. */
+/** Opens the dialog, once any `Sheet` has closed, and resolves to the answer. */
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
   settleRequest(false);
   return new Promise((resolve) => useConfirmationStore.setState({ request: { ...options, resolve } }));
@@ -35,14 +36,7 @@ export function ConfirmationDialog() {
   const request = useConfirmationStore((state) => state.request);
   if (!request) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={request.title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => settleRequest(false)}
-    >
+    <QueuedModal label={request.title} onClose={() => settleRequest(false)}>
       <View style={styles.backdrop}>
         <Column gap="lg" style={styles.dialog}>
           <Column>
@@ -65,7 +59,7 @@ export function ConfirmationDialog() {
           </Column>
         </Column>
       </View>
-    </Modal>
+    </QueuedModal>
   );
 }
 

@@ -1,7 +1,8 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +10,7 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 
 import { IconButton } from './icon-button';
 import { Row } from './layout';
+import { QueuedModal } from './queued-modal';
 import { Text } from './text';
 import { ToastHost } from './toast-host';
 
@@ -24,15 +26,10 @@ type Props = { title: string; onClose: () => void; children: ReactNode };
 export function Sheet({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // A modal would also cover a screen that a link or a reminder opens above this one.
+  if (!useIsFocused()) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <QueuedModal label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={styles.column}>
@@ -61,7 +58,7 @@ export function Sheet({ title, onClose, children }: Props) {
         </View>
         <ToastHost />
       </GestureHandlerRootView>
-    </Modal>
+    </QueuedModal>
   );
 }
 
