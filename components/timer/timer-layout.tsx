@@ -2,9 +2,10 @@ import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { KeyboardAvoider } from '@/components/ui/keyboard-avoider';
 import { Column } from '@/components/ui/layout';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { Text } from '@/components/ui/text';
@@ -56,7 +57,7 @@ export function TimerLayout({ onClose, onCompleteSet, hasLines = true, children,
   return (
     <SafeAreaView testID="timer-screen" style={[styles.flexible, { backgroundColor }]}>
       {isFocused && <StatusBar style="light" hidden={isCompact} />}
-      <KeyboardAvoidingView behavior="padding" style={styles.flexible}>
+      <KeyboardAvoider style={styles.flexible}>
         <View style={styles.header}>
           <TimerIconButton
             icon="expand-more"
@@ -109,7 +110,7 @@ export function TimerLayout({ onClose, onCompleteSet, hasLines = true, children,
           </>
         )}
         <TimerControls {...timerProps} isSingleRow={isLandscape} onCompleteSet={onCompleteSet} />
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </SafeAreaView>
   );
 }

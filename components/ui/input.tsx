@@ -1,13 +1,27 @@
-import { useState, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useContext, useEffect, useState, type Ref } from 'react';
+import { Keyboard, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
+
+import { RevealViewContext } from './screen-scroll-view';
 
 export type InputProps = TextInputProps & { label: string; isInvalid?: boolean; ref?: Ref<TextInput> };
 
 /** A bordered text input. `label` is its accessible name; `TextField` also displays it. */
 export function Input({ label, isInvalid, style, onFocus, onBlur, ...props }: InputProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const revealView = useContext(RevealViewContext);
+
+  // iOS does not scroll a multiline input above the keyboard, nor does either platform reveal a field's hint.
+  useEffect(() => {
+    if (!isFocused || !revealView) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const focusedInput = TextInput.State.currentlyFocusedInput();
+      if (focusedInput) revealView(focusedInput);
+    });
+    return () => subscription.remove();
+  }, [isFocused, revealView]);
+
   return (
     <TextInput
       aria-label={label}

@@ -1,10 +1,15 @@
 import { createContext, useCallback, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
+/** The number pads of iOS have no key that closes them. */
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'ios' ? 'on-drag' : 'none';
+
+type Measurable = Pick<View, 'measureLayout'>;
+
 /** Scrolls a descendant into view. Of several calls in one frame, the first wins. */
-export const RevealViewContext = createContext<((view: View) => void) | undefined>(undefined);
+export const RevealViewContext = createContext<((view: Measurable) => void) | undefined>(undefined);
 
 export function ScreenScrollView({ ref, children }: { ref?: Ref<ScrollView | null>; children: ReactNode }) {
   const scrollRef = useRef<ScrollView>(null);
@@ -12,7 +17,7 @@ export function ScreenScrollView({ ref, children }: { ref?: Ref<ScrollView | nul
   const frameIdRef = useRef<number>(undefined);
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollRef.current, []);
 
-  const revealView = useCallback((view: View) => {
+  const revealView = useCallback((view: Measurable) => {
     if (frameIdRef.current !== undefined) return;
     frameIdRef.current = requestAnimationFrame(() => {
       frameIdRef.current = undefined;
@@ -28,6 +33,7 @@ export function ScreenScrollView({ ref, children }: { ref?: Ref<ScrollView | nul
       ref={scrollRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       contentContainerStyle={styles.container}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>

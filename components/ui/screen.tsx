@@ -1,9 +1,10 @@
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/constants/theme';
 
+import { KeyboardAvoider } from './keyboard-avoider';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ScreenScrollView } from './screen-scroll-view';
 
@@ -25,7 +26,7 @@ export function Screen({ title, children, footer, isScrollable = true, scrollRef
   const paddingBottom = useContext(TabBarContext) ? 0 : insets.bottom;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      <KeyboardAvoider style={styles.column}>
         {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
         {isScrollable ? (
           <ScreenScrollView ref={scrollRef}>{children}</ScreenScrollView>
@@ -33,7 +34,7 @@ export function Screen({ title, children, footer, isScrollable = true, scrollRef
           <View style={styles.screen}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </View>
   );
 }
