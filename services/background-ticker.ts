@@ -32,12 +32,13 @@ export function createBackgroundTicker(onRelease: () => void, onError: (error: u
     onRelease();
   }
 
+  function releaseIfIdle() {
+    if (!onTick && Math.abs(Date.now() - stoppedAtMs) >= RELEASE_DELAY_MS) releasePlayer();
+  }
+
   function handleStatus({ playing }: { playing: boolean }) {
+    if (!onTick) return releaseIfIdle();
     const nowMs = Date.now();
-    if (!onTick) {
-      if (!playing || Math.abs(nowMs - stoppedAtMs) >= RELEASE_DELAY_MS) releasePlayer();
-      return;
-    }
     // A phone call or a headphone disconnection pauses every player. On iOS, `play` throws during the call.
     if (!playing && Math.abs(nowMs - restartedAtMs) >= RESTART_INTERVAL_MS) {
       restartedAtMs = nowMs;
@@ -68,7 +69,8 @@ export function createBackgroundTicker(onRelease: () => void, onError: (error: u
     stop(): void {
       onTick = undefined;
       stoppedAtMs = Date.now();
-      if (player && !player.playing) releasePlayer();
+      // A paused player sends no status. `playing` cannot identify one: on iOS it is also false at each loop restart.
+      setTimeout(releaseIfIdle, RELEASE_DELAY_MS + TICK_INTERVAL_MS);
     },
   };
 }

@@ -117,9 +117,17 @@ test('the silent loop ticks, and restarts after an interruption', async () => {
 test('every player is released once the finish cue has had time to play', async () => {
   const { stopTicks, loopPlayer, emitStatus } = await startTicks();
   stopTicks();
-  emitStatus({ playing: true });
+  // iOS reports this status at each loop restart.
+  emitStatus({ playing: false });
   expect(loopPlayer.release).not.toHaveBeenCalled();
   jest.advanceTimersByTime(3000);
   emitStatus({ playing: true });
   for (const player of listPlayers()) expect(player.release).toHaveBeenCalledTimes(1);
+});
+
+test('a paused loop, which sends no status, is also released', async () => {
+  const { stopTicks, loopPlayer } = await startTicks();
+  stopTicks();
+  jest.runAllTimers();
+  expect(loopPlayer.release).toHaveBeenCalledTimes(1);
 });
