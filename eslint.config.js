@@ -17,6 +17,37 @@ const importZones = [
 ];
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
+const MISSING_GLOBALS = ['crypto', 'Buffer', 'Iterator', 'FinalizationRegistry', 'WebAssembly'];
+const MISSING_METHODS = [
+  ...['toSorted', 'groupBy', 'fromAsync', 'isWellFormed', 'toWellFormed', 'formatToParts', 'formatRange'],
+  ...['toBase64', 'fromBase64', 'toHex', 'fromHex'],
+  ...['isSubsetOf', 'isSupersetOf', 'isDisjointFrom', 'symmetricDifference'],
+];
+const MISSING_STATIC_MEMBERS = {
+  AbortSignal: ['timeout', 'any'],
+  Intl: [
+    'PluralRules',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'Segmenter',
+    'Locale',
+    'DisplayNames',
+    'DurationFormat',
+  ],
+  Promise: ['withResolvers', 'try'],
+  RegExp: ['escape'],
+};
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'location',
+  'localStorage',
+  'sessionStorage',
+  'caches',
+  'DOMException',
+];
+const restrictGlobals = (names, message) => names.map((name) => ({ name, message }));
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'coverage/', 'test-results/', '**/expo-env.d.ts'] },
@@ -53,24 +84,14 @@ module.exports = defineConfig([
   {
     files: APP_DIRECTORIES.map((directory) => `${directory}/**`),
     rules: {
-      'no-restricted-globals': [
-        'error',
-        ...['crypto', 'Buffer', 'Iterator'].map((name) => ({ name, message: HERMES_MESSAGE })),
-      ],
+      'no-restricted-globals': ['error', ...restrictGlobals(MISSING_GLOBALS, HERMES_MESSAGE)],
       'no-restricted-properties': [
         'error',
         ...[
-          ...['toSorted', 'toBase64', 'fromBase64', 'formatToParts', 'groupBy', 'fromAsync'].map(
-            (property) => ({ property }),
+          ...MISSING_METHODS.map((property) => ({ property })),
+          ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+            properties.map((property) => ({ object, property })),
           ),
-          ...['isSubsetOf', 'isSupersetOf', 'isDisjointFrom', 'symmetricDifference'].map((property) => ({
-            property,
-          })),
-          ...['timeout', 'any'].map((property) => ({ object: 'AbortSignal', property })),
-          ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
-            object: 'Intl',
-            property,
-          })),
         ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
       ],
       'no-restricted-syntax': [
@@ -84,6 +105,18 @@ module.exports = defineConfig([
           // Set methods.
           "CallExpression[callee.property.name=/^(union|intersection|difference)$/][callee.object.name!='z']",
         ].map((selector) => ({ selector, message: HERMES_MESSAGE })),
+      ],
+    },
+  },
+  {
+    // Browser-only branches belong in services/ and hooks/.
+    files: APP_DIRECTORIES.map((directory) => `${directory}/**`),
+    ignores: ['{services,hooks}/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...restrictGlobals(MISSING_GLOBALS, HERMES_MESSAGE),
+        ...restrictGlobals(BROWSER_GLOBALS, 'This browser global is missing or incomplete on a phone.'),
       ],
     },
   },
