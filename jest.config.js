@@ -8,6 +8,19 @@ const NODE_TEST_DIRECTORIES = 'lib|content|storage|server|locales|config';
 const MIN_COVERAGE = { statements: 90, branches: 90, functions: 90, lines: 90 };
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
+/** Returns a project that runs the tests in `directories` with the module resolution of `platform`. */
+const createNativeProject = (platform, directories) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [`<rootDir>/__tests__/${directories}/**/*.test.ts?(x)`],
+  moduleNameMapper,
+  setupFiles: ['<rootDir>/jest.setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|@gorhom|@shopify|`),
+  ),
+});
+
 module.exports = {
   testTimeout: 30_000,
   collectCoverageFrom: ['{lib,storage,server}/**/*.ts'],
@@ -28,15 +41,7 @@ module.exports = {
       moduleNameMapper,
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES}|expo/virtual)/)`],
     },
-    {
-      displayName: 'native',
-      preset: 'jest-expo',
-      testMatch: [`<rootDir>/__tests__/!(${NODE_TEST_DIRECTORIES})/**/*.test.ts?(x)`],
-      moduleNameMapper,
-      setupFiles: ['<rootDir>/jest.setup.js'],
-      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|@gorhom|@shopify|`),
-      ),
-    },
+    createNativeProject('ios', `!(${NODE_TEST_DIRECTORIES})`),
+    createNativeProject('android', 'app'),
   ],
 };
