@@ -4,12 +4,12 @@ import { getSourceLine, hasStructure, type Rest, type Statement } from '../state
 import { flagTokens, getText, hasTag, isMeasure, type Token } from '../tokenizer/token';
 import { applyDirective, type Block } from './block';
 import { BlockList } from './block-list';
-import { placeDirective } from './place-directive';
-import { placeHeading, placeMarker } from './place-heading';
-import { placeItem } from './place-item';
+import { collectDirective } from './collect-directive';
+import { collectHeading, collectMarker } from './collect-heading';
+import { collectItem } from './collect-item';
 import { resolveBlocks } from './resolve-blocks';
 
-function placeRest(list: BlockList, rest: Rest): void {
+function collectRest(list: BlockList, rest: Rest): void {
   const { block } = list;
   const { tokens, durationSec } = rest;
   if (block.entries.length >= WORKOUT_LIMITS.lineCount) return flagTokens(tokens);
@@ -38,7 +38,7 @@ function isGreeting({ tokens }: Statement, { block, blocks }: BlockList): boolea
   );
 }
 
-function placeNote(list: BlockList, note: Statement): void {
+function collectNote(list: BlockList, note: Statement): void {
   if (isGreeting(note, list)) return;
   const lastEntry = list.block.entries.at(-1);
   const [opener] = note.tokens;
@@ -80,15 +80,15 @@ export function collectBlocks(statements: readonly Statement[]): Block[] {
     const { block } = list;
     switch (statement.kind) {
       case 'heading':
-        return placeHeading(list, statement);
+        return collectHeading(list, statement);
       case 'marker':
-        return placeMarker(list, statement, statements[index + 1]);
+        return collectMarker(list, statement, statements[index + 1]);
       case 'directive':
-        return placeDirective(list, statement, lineEndings.has(statement));
+        return collectDirective(list, statement, lineEndings.has(statement));
       case 'item':
-        return placeItem(list, statement, statements[index + 1]);
+        return collectItem(list, statement, statements[index + 1]);
       case 'rest':
-        return placeRest(list, statement);
+        return collectRest(list, statement);
       case 'lineType':
         return list.setLineType(
           statement.lineType,
@@ -103,7 +103,7 @@ export function collectBlocks(statements: readonly Statement[]): Block[] {
           block.entries.length > 0 || (block.captions.length > 0 && !hasStructure(block.values));
         return;
       default:
-        return placeNote(list, statement);
+        return collectNote(list, statement);
     }
   });
   return resolveBlocks(list.blocks);

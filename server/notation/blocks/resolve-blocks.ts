@@ -31,7 +31,7 @@ function hasPrescription({ entries, values, section }: Block): boolean {
 }
 
 /** Returns whether a format or rounds that stand apart from the lines of `target` can describe them. */
-function fitsBlock(directive: Directive, { values: { format } }: Block): boolean {
+function isApplicableDirective(directive: Directive, { values: { format } }: Block): boolean {
   const { values, tokens, hint } = directive;
   if (values.format) return !format || format === 'forTime' || format === values.format;
   // Rounds that are mentioned below an AMRAP are a target or a score, unless they are written as "x3" or as sets.
@@ -40,11 +40,11 @@ function fitsBlock(directive: Directive, { values: { format } }: Block): boolean
 }
 
 /** Gives the directives, footers and notes of `source`, which has no lines, to a neighbouring block. */
-function absorbBlock(target: Block, { boundary, directives, footers, notes }: Block): void {
+function mergeBlockSettings(target: Block, { boundary, directives, footers, notes }: Block): void {
   const lacksStructure = !hasStructure(target.values) && !hasOwnSets(target.entries[0]);
   const isContinuation = boundary === 'none' || (boundary === 'paragraph' && lacksStructure);
   for (const directive of directives) {
-    if (!hasStructure(directive.values) || (isContinuation && fitsBlock(directive, target)))
+    if (!hasStructure(directive.values) || (isContinuation && isApplicableDirective(directive, target)))
       applyDirective(target, directive);
   }
   target.footers.push(...footers);
@@ -75,22 +75,22 @@ function splitTabatas(block: Block): Block[] {
 
 /** Returns the blocks that have lines, and each AMRAP whose lines are in the blocks below it. */
 export function resolveBlocks(blocks: readonly Block[]): Block[] {
-  const keptBlocks: Block[] = [];
+  const resolvedBlocks: Block[] = [];
   blocks.forEach((block, index) => {
     promoteCaptions(block);
     const nextBlock = blocks[index + 1];
     const isParent =
       block.values.format === 'amrap' && nextBlock?.boundary === 'none' && hasPrescription(nextBlock);
     if (isParent || hasPrescription(block)) {
-      keptBlocks.push(...splitTabatas(block));
+      resolvedBlocks.push(...splitTabatas(block));
       return;
     }
     // A movement without a prescription may be a part that the text leaves open.
     for (const caption of block.captions) {
       if (caption.name?.movement && !isProse(caption)) flagTokens(caption.tokens);
     }
-    const target = keptBlocks.at(-1) ?? nextBlock;
-    if (target) absorbBlock(target, block);
+    const target = resolvedBlocks.at(-1) ?? nextBlock;
+    if (target) mergeBlockSettings(target, block);
   });
-  return keptBlocks;
+  return resolvedBlocks;
 }

@@ -38,7 +38,7 @@ function findSectionEnd(statements: readonly Statement[], startIndex: number, he
     }
     if (
       (lastItemLine || (hasContent && statement.kind === 'item')) &&
-      heading.role !== 'aside' &&
+      heading.role !== 'otherLevel' &&
       startsTraining(statement)
     ) {
       // A section that is written on its heading's line ends with that line.
@@ -59,7 +59,7 @@ export function extractUntimedSections(statements: readonly Statement[]) {
   const training: Statement[] = [];
   const warmup: Statement[] = [];
   for (let index = 0, statement; (statement = statements[index]);) {
-    if (statement.kind !== 'heading' || !['warmup', 'cooldown', 'aside'].includes(statement.role)) {
+    if (statement.kind !== 'heading' || !['warmup', 'cooldown', 'otherLevel'].includes(statement.role)) {
       training.push(statement);
       index++;
       continue;

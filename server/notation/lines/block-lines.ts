@@ -6,7 +6,7 @@ import { buildLine } from './build-line';
 import { shareComplexLoads, type SourcedLine } from './footers';
 import { hasLineQuantity } from './quantities';
 
-type RestRole = 'line' | 'setting' | 'note' | 'unplaced';
+type RestRole = 'line' | 'setting' | 'note' | 'unassigned';
 
 /** Moves a name between the format and the first real line, such as a title, back to the captions. */
 function demoteLeadingNames(block: Block): void {
@@ -62,7 +62,8 @@ function getRestRole(rest: Rest & Entry, index: number, block: Block, precedesPa
   if (rest.scope === 'other')
     return values.workSec || (values.format === 'amrap' && isRepeated) ? 'setting' : 'note';
   if (!rest.scope && !isLast) return 'line';
-  if (!isRepeated || values.restSec !== undefined) return rest.scope && !values.format ? 'unplaced' : 'note';
+  if (!isRepeated || values.restSec !== undefined)
+    return rest.scope && !values.format ? 'unassigned' : 'note';
   const isPerSet =
     hasSets || hints.has('sets') || section.role === 'strength' || (rest.scope ?? values.workSec);
   return isPerSet || !precedesPart ? 'setting' : 'note';

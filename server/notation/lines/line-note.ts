@@ -5,13 +5,13 @@ import { RECURRENCE_WORDS } from '../vocabulary/cue-words';
 import { UNITS } from '../vocabulary/units';
 import type { Role } from './measure-roles';
 
-/** The longest separator, such as " - ", across which two tokens are quoted as one passage. */
+/** The longest separator, such as " - ", across which two tokens are quoted as one span. */
 const MAX_GAP_LENGTH = 3;
 
 const isDescription = createTagTest(
   'manner name movement alternate zone pace tempo pause bodyweight team multiple quoted',
 );
-const isPassageBoundary = createTagTest('open close at max gender');
+const isSpanBoundary = createTagTest('open close at max gender');
 const isRecurrenceWord = createWordTest(RECURRENCE_WORDS);
 
 /** Returns whether a field cannot hold all that the measure says: a range, "10/10", three levels, or "3RM". */
@@ -22,7 +22,7 @@ function isPartlyStored({ tag, values, separator, unit }: Token): boolean {
   return values[0] === values[1] || values.length > 2 || tag === 'percent' || tag === 'timePair';
 }
 
-function isWorthNoting(token: Token, roles: ReadonlyMap<Token, Role>): boolean {
+function isNoteContent(token: Token, roles: ReadonlyMap<Token, Role>): boolean {
   return roles.has(token) || isDescription(token) || isRecurrenceWord(token) || token.unit === UNITS.calorie;
 }
 
@@ -31,26 +31,26 @@ export function buildLineNote(
   { tokens, name, comments = [] }: Item,
   roles: ReadonlyMap<Token, Role>,
 ): string | undefined {
-  const passages: Token[][] = [];
+  const spans: Token[][] = [];
   let previous: Token | undefined;
   for (const token of tokens) {
     const role = roles.get(token);
     const isInField = token === name ? !name.isVariant : role && role !== 'note' && !isPartlyStored(token);
-    if (isInField || isPassageBoundary(token) || (!previous && hasTag(token, 'colon'))) {
+    if (isInField || isSpanBoundary(token) || (!previous && hasTag(token, 'colon'))) {
       previous = undefined;
       continue;
     }
     if (previous?.line === token.line && token.start - previous.end <= MAX_GAP_LENGTH)
-      passages.at(-1)?.push(token);
-    else passages.push([token]);
+      spans.at(-1)?.push(token);
+    else spans.push([token]);
     previous = token;
   }
-  const notedPassages = [
-    ...passages.filter((passage) => passage.some((token) => isWorthNoting(token, roles))),
+  const noteSpans = [
+    ...spans.filter((span) => span.some((token) => isNoteContent(token, roles))),
     ...comments,
   ];
-  if (notedPassages.length === 0) return undefined;
-  notedPassages.forEach(consumeTokens);
-  const texts = notedPassages.map((passage) => getText(passage).replace(/^[([](.*)[)\]]$|^\* ?/, '$1'));
+  if (noteSpans.length === 0) return undefined;
+  noteSpans.forEach(consumeTokens);
+  const texts = noteSpans.map((span) => getText(span).replace(/^[([](.*)[)\]]$|^\* ?/, '$1'));
   return [...new Set(texts)].join(', ');
 }

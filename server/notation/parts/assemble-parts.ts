@@ -8,8 +8,8 @@ import { flagTokens } from '../tokenizer/token';
 import { buildPart, isRepeated, type BuiltBlock } from './build-part';
 import { inferFormat } from './infer-format';
 
-/** Blocks that run on one clock; `lead` is the member that sets the format. */
-type BlockGroup = { lead: BuiltBlock; members: BuiltBlock[] };
+/** Blocks that run on one clock; `primary` is the member that sets the format. */
+type BlockGroup = { primary: BuiltBlock; members: BuiltBlock[] };
 
 /** A footer after "then", or one that names its implement, also covers the section's earlier blocks. */
 function hasSectionFooter({ boundary, values, footers }: Block): boolean {
@@ -38,17 +38,18 @@ function hasOnlyLineType({ lines }: BuiltBlock, lineType: 'buyIn' | 'cashOut'): 
   return lines.length > 0 && lines.every(({ line }) => line.lineType === lineType);
 }
 
-/** Returns whether `next` runs on the same clock as the blocks from `lead` to `previous`. */
-function continuesPart(lead: BuiltBlock, previous: BuiltBlock, next: BuiltBlock): boolean {
+/** Returns whether `next` runs on the same clock as the blocks from `primary` to `previous`. */
+function continuesPart(primary: BuiltBlock, previous: BuiltBlock, next: BuiltBlock): boolean {
   const { boundary, values } = next.block;
   if (boundary === 'heading') return false;
   if (previous.lines.length === 0 || hasOnlyLineType(previous, 'buyIn') || hasOnlyLineType(next, 'cashOut'))
     return true;
   if (!isRoundsFormat(next)) return false;
-  if (lead.format === 'amrap') return lead.lines.length === 0 && !values.format && boundary !== 'paragraph';
-  if (!isRoundsFormat(lead) || (values.timeCapSec && previous.block.values.timeCapSec)) return false;
+  if (primary.format === 'amrap')
+    return primary.lines.length === 0 && !values.format && boundary !== 'paragraph';
+  if (!isRoundsFormat(primary) || (values.timeCapSec && previous.block.values.timeCapSec)) return false;
   if (values.format)
-    return boundary !== 'paragraph' && !lead.block.values.format && !isRepeated(previous.block);
+    return boundary !== 'paragraph' && !primary.block.values.format && !isRepeated(previous.block);
   return boundary !== 'paragraph' || !isRepeated(previous.block);
 }
 
@@ -64,12 +65,12 @@ function groupBlocks(builtBlocks: readonly BuiltBlock[]): BlockGroup[] {
     const group = groups.at(-1);
     const previous = group?.members.at(-1);
     if (previous) flagOuterRounds(previous, built);
-    if (group && previous && continuesPart(group.lead, previous, built)) {
+    if (group && previous && continuesPart(group.primary, previous, built)) {
       group.members.push(built);
-      if (group.lead.lines.length > 0 && (built.block.values.format || !isRoundsFormat(built)))
-        group.lead = built;
+      if (group.primary.lines.length > 0 && (built.block.values.format || !isRoundsFormat(built)))
+        group.primary = built;
     } else {
-      groups.push({ lead: built, members: [built] });
+      groups.push({ primary: built, members: [built] });
     }
   }
   return groups;
@@ -80,5 +81,5 @@ export function assembleParts(blocks: readonly Block[]): PartDraft[] {
   for (const { members } of groups.splice(WORKOUT_LIMITS.partCount)) {
     for (const { tokens } of members.flatMap(({ block }) => block.entries)) flagTokens(tokens);
   }
-  return groups.map(({ members, lead }) => buildPart(members, lead));
+  return groups.map(({ members, primary }) => buildPart(members, primary));
 }

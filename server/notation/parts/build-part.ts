@@ -12,7 +12,7 @@ import { hasLineQuantity } from '../lines/quantities';
 import { flagTokens } from '../tokenizer/token';
 import { buildPartNote } from './part-note';
 import { resolveSettings } from './settings';
-import { keepValidFields } from './valid-fields';
+import { pickValidFields } from './valid-fields';
 
 export type BuiltBlock = { block: Block; lines: SourcedLine[]; format: WorkoutFormat };
 
@@ -40,14 +40,14 @@ function nestLines({ block, lines }: BuiltBlock, groupIndex: number): SourcedLin
 }
 
 /** Joins blocks that run on one clock. Plain lines around a single repeated block are its buy-in and cash-out. */
-function joinBlocks(builtBlocks: readonly BuiltBlock[], lead: BuiltBlock): BuiltBlock {
-  const block = createBlock(lead.block.section, lead.block.boundary);
+function joinBlocks(builtBlocks: readonly BuiltBlock[], primary: BuiltBlock): BuiltBlock {
+  const block = createBlock(primary.block.section, primary.block.boundary);
   const repeatedBlocks = builtBlocks.filter((built) => isRepeated(built.block));
-  const isNested = repeatedBlocks.length > 1 || (lead.format === 'amrap' && repeatedBlocks[0] !== lead);
+  const isNested = repeatedBlocks.length > 1 || (primary.format === 'amrap' && repeatedBlocks[0] !== primary);
   const mainIndex = isNested ? -1 : builtBlocks.findIndex((built) => isRepeated(built.block));
 
   const lines = builtBlocks.flatMap((built, index) => {
-    const isInner = isNested && !(built === lead && lead.format === 'amrap');
+    const isInner = isNested && !(built === primary && primary.format === 'amrap');
     for (const directive of built.block.directives) {
       const values = isInner
         ? { ...directive.values, rounds: undefined, repScheme: undefined }
@@ -67,20 +67,20 @@ function joinBlocks(builtBlocks: readonly BuiltBlock[], lead: BuiltBlock): Built
       for (const { line } of built.lines) line.lineType ??= index < mainIndex ? 'buyIn' : 'cashOut';
     return built.lines;
   });
-  return { block, lines, format: lead.format };
+  return { block, lines, format: primary.format };
 }
 
-/** Builds one valid part; `lead` is the one of `builtBlocks` that sets the format. */
-export function buildPart(builtBlocks: readonly BuiltBlock[], lead: BuiltBlock): PartDraft {
+/** Builds one valid part; `primary` is the one of `builtBlocks` that sets the format. */
+export function buildPart(builtBlocks: readonly BuiltBlock[], primary: BuiltBlock): PartDraft {
   const {
     block,
     lines: sourcedLines,
     format,
-  } = builtBlocks.length > 1 ? joinBlocks(builtBlocks, lead) : lead;
+  } = builtBlocks.length > 1 ? joinBlocks(builtBlocks, primary) : primary;
   const settingTokens = (block.directives.length > 0 ? block.directives : block.entries).flatMap(
     ({ tokens }) => tokens,
   );
-  const settings = keepValidFields(
+  const settings = pickValidFields(
     resolveSettings(block, format, sourcedLines),
     partDraftSchema.shape.settings.shape,
     settingTokens,
@@ -90,7 +90,7 @@ export function buildPart(builtBlocks: readonly BuiltBlock[], lead: BuiltBlock):
   const lines = sourcedLines.slice(0, WORKOUT_LIMITS.lineCount).map(({ line, entry }, index) => {
     // A line with sets of its own inside a circuit is an inner group.
     if (line.groupRoundCount) line.groupIndex ??= builtBlocks.length + index;
-    return { rawName: '', ...keepValidFields(line, lineDraftSchema.shape, entry.tokens) };
+    return { rawName: '', ...pickValidFields(line, lineDraftSchema.shape, entry.tokens) };
   });
   const note = buildPartNote(block.notes);
   return {

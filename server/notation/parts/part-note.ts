@@ -9,16 +9,16 @@ const isInformative = (token: Token) => isMeasure(token) || isContentWord(token)
 
 /** Joins the remarks that fit in a note; adjacent clauses of one line keep their punctuation. */
 export function buildPartNote(notes: readonly Statement[]): string | undefined {
-  const passages: Token[][] = [];
+  const spans: Token[][] = [];
   for (const { tokens, kind } of notes) {
-    const previous = passages.at(-1)?.at(-1);
+    const previous = spans.at(-1)?.at(-1);
     const gap = previous?.line === tokens[0]?.line ? (tokens[0]?.start ?? 0) - (previous?.end ?? 0) : -1;
-    if (previous && gap >= 0 && gap <= ' and '.length) passages.at(-1)?.push(...tokens);
-    else passages.push([...tokens]);
+    if (previous && gap >= 0 && gap <= ' and '.length) spans.at(-1)?.push(...tokens);
+    else spans.push([...tokens]);
     consumeTokens(kind === 'note' ? tokens : tokens.filter(({ tag }) => tag === 'height'));
   }
   let note = '';
-  for (const tokens of passages.filter((passage) => passage.some(isInformative))) {
+  for (const tokens of spans.filter((span) => span.some(isInformative))) {
     const extendedNote = `${note}\n${getText(tokens)}`.trim();
     if (extendedNote.length <= WORKOUT_LIMITS.noteLength) note = extendedNote;
     else flagTokens(tokens);

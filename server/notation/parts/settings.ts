@@ -18,7 +18,7 @@ export function resolveSettings(
   lines: readonly SourcedLine[],
 ): PartSettings {
   const { repScheme, repIncrement, workSec = 0, restSec = 0 } = block.values;
-  const { settings, usedNames, isDoubtful, isRotating } = resolveTiming(
+  const { settings, usedNames, isAmbiguous, isRotating } = resolveTiming(
     block,
     format,
     lines.map(({ line }) => line),
@@ -30,11 +30,11 @@ export function resolveSettings(
   for (const { values, tokens } of block.directives) {
     const names = listValueNames(values);
     if (names.every((name) => acceptedNames.includes(name))) consumeTokens(tokens);
-    if ((isDoubtful && names.length > 0) || tokens.some(hasSeveralDurations)) flagTokens(tokens);
+    if ((isAmbiguous && names.length > 0) || tokens.some(hasSeveralDurations)) flagTokens(tokens);
     if (dividesInterval && (values.workSec ?? values.restSec)) block.notes.push({ kind: 'note', tokens });
     else if (tokens.some(isRange)) block.notes.push({ kind: 'text', tokens });
   }
-  if (isDoubtful && block.directives.length === 0) flagTokens(block.entries[0]?.tokens ?? []);
+  if (isAmbiguous && block.directives.length === 0) flagTokens(block.entries[0]?.tokens ?? []);
 
   if (settings.workSec && lines.length > 1) {
     const isEachLineTimed =

@@ -11,7 +11,7 @@ import { consumeTokens, includesTag } from '../tokenizer/token';
 type Timing = {
   settings: PartSettings;
   usedNames: (keyof DirectiveValues)[];
-  isDoubtful?: boolean;
+  isAmbiguous?: boolean;
   isRotating?: boolean;
 };
 type TimingResolver = (block: Block, lines: LineDraft[]) => Timing;
@@ -27,7 +27,7 @@ const MIN_IMPLIED_CAP_SEC = 240;
 const MIN_CIRCUIT_SEC = 480;
 
 /** Removes and returns the duration that all of `lines` share. */
-function takeSharedDuration(lines: LineDraft[]): number | undefined {
+function extractSharedDuration(lines: LineDraft[]): number | undefined {
   const durationSec = lines[0]?.durationSec;
   if (lines.some((line) => line.durationSec !== durationSec)) return undefined;
   for (const line of lines) line.durationSec = undefined;
@@ -47,7 +47,7 @@ const resolveRounds: TimingResolver = ({ values, section, entries }) => {
       'timeCapSec',
       ...(timeCapSec === totalSec ? (['totalSec'] as const) : []),
     ],
-    isDoubtful: Boolean(rounds && rounds > 1 && values.repScheme && rounds !== values.repScheme.length),
+    isAmbiguous: Boolean(rounds && rounds > 1 && values.repScheme && rounds !== values.repScheme.length),
   };
 };
 
@@ -56,7 +56,7 @@ const resolveAmrap: TimingResolver = ({ values, section }, lines) => {
   const timeCapSec =
     totalSec ??
     values.timeCapSec ??
-    (lines.length === 1 ? takeSharedDuration(lines) : undefined) ??
+    (lines.length === 1 ? extractSharedDuration(lines) : undefined) ??
     section.durationSec;
   return {
     settings: rounds ? { timeCapSec, repeatCount: rounds, repeatRestSec: restSec } : { timeCapSec, restSec },
@@ -66,7 +66,7 @@ const resolveAmrap: TimingResolver = ({ values, section }, lines) => {
       'totalSec',
       ...(timeCapSec === values.timeCapSec ? (['timeCapSec'] as const) : []),
     ],
-    isDoubtful: !timeCapSec,
+    isAmbiguous: !timeCapSec,
   };
 };
 
@@ -93,7 +93,7 @@ const resolveEmom: TimingResolver = ({ values, section, slotCount, hints, notes 
     const isRotating = isAlternating || (cycleLength > 1 && cycleLength === lines.length);
     const isConsistent =
       totalSec % workSec === 0 && (cycleLength === 1 || cycleLength === (slotCount || lines.length));
-    return { settings: { rounds, workSec }, usedNames, isRotating, isDoubtful: !isConsistent };
+    return { settings: { rounds, workSec }, usedNames, isRotating, isAmbiguous: !isConsistent };
   }
   // "EMOM x 5 rounds" over three minutes counts cycles; "EMOM x 15" counts intervals.
   const countsCycles =
@@ -106,7 +106,7 @@ const resolveEmom: TimingResolver = ({ values, section, slotCount, hints, notes 
     settings: { rounds, workSec },
     usedNames,
     isRotating: isAlternating,
-    isDoubtful: !rounds && !repScheme,
+    isAmbiguous: !rounds && !repScheme,
   };
 };
 
@@ -121,7 +121,7 @@ function resolveWorkRest(
     values.workSec ??
     defaults?.workSec ??
     roundSec ??
-    (lines.length === 1 ? takeSharedDuration(lines) : undefined);
+    (lines.length === 1 ? extractSharedDuration(lines) : undefined);
   const restSec = values.restSec ?? defaults?.restSec;
   if (!workSec)
     return {
@@ -147,7 +147,7 @@ function resolveWorkRest(
     settings: { rounds, workSec, restSec },
     usedNames: ['rounds', 'workSec', 'restSec', 'totalSec'],
     isRotating,
-    isDoubtful:
+    isAmbiguous:
       !rounds ||
       countsCircuits ||
       rounds % (writtenCount || 1) !== 0 ||

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { flagTokens, type Token } from '../tokenizer/token';
 
 /** Returns `fields` without its undefined values and those that `shape` rejects; a rejection flags `tokens`. */
-export function keepValidFields<Fields extends object>(
+export function pickValidFields<Fields extends object>(
   fields: Fields,
   shape: Record<keyof Fields, z.ZodType>,
   tokens: readonly Token[],

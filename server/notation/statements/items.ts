@@ -3,14 +3,12 @@ import { createTagTest, createWordTest, isName, isQuantity } from '../tokenizer/
 import { RECURRENCE_WORDS } from '../vocabulary/cue-words';
 import { hasQuantity, type Item } from './statement';
 
-const MAX_BRIDGE_LENGTH = 4;
+const MAX_MODIFIER_COUNT = 4;
 /** Bounds the work per item, which keeps parse time linear. */
 const MAX_ITEM_TOKEN_COUNT = 80;
 
 /** Words that can stand between a quantity and its movement, as in "10 reps de" and "20 alternating". */
-const isBridgeWord = createTagTest(
-  'link unit x alternate implement manner tempo pause bodyweight instruction',
-);
+const isModifier = createTagTest('link unit x alternate implement manner tempo pause bodyweight instruction');
 const isProseWord = createTagTest('filler increase team offTopic logistics');
 const isRecurrenceWord = createWordTest(RECURRENCE_WORDS);
 const isGenitive = createWordTest('of, de');
@@ -34,7 +32,7 @@ export function extendItem(item: Item, tokens: readonly Token[]): void {
   else item.tokens.push(...tokens);
 }
 
-/** Returns whether `token` becomes the name of `item`; `previous` is the token before it and its bridge words. */
+/** Returns whether `token` becomes the name of `item`; `previous` is the token before it and its modifiers. */
 function namesItem(token: Token, previous: Token | undefined, item: Item, isQuantityFirst: boolean): boolean {
   const { name } = item;
   // Unknown words in the middle of a sentence name no movement.
@@ -61,9 +59,9 @@ export function splitItems(tokens: readonly Token[]): Item[] {
     extendItem(item, [token]);
     if (item.tokens.at(-1) !== token) break;
     if (!isName(token) && token.tag !== 'implement') continue;
-    const minIndex = item.tokens.length - 2 - MAX_BRIDGE_LENGTH;
+    const minIndex = item.tokens.length - 2 - MAX_MODIFIER_COUNT;
     const previousIndex = item.tokens.findLastIndex(
-      (other, index) => index <= minIndex || (other !== token && !isBridgeWord(other)),
+      (other, index) => index <= minIndex || (other !== token && !isModifier(other)),
     );
     const previous = item.tokens[previousIndex];
     // "20 m de trineo" names a movement by its implement.

@@ -8,7 +8,7 @@ const SECTION_ROLES: Partial<Record<Tag, SectionRole>> = {
   cooldown: 'cooldown',
   strengthSection: 'strength',
   section: 'conditioning',
-  level: 'aside',
+  level: 'otherLevel',
 };
 /** The tags that a single letter from A to H can have. */
 const LETTER = 'link|name|every|gender';

@@ -13,7 +13,7 @@ const isItemDetail = createTagTest('gender manner pace alternate load');
 const hasMeasure = ({ tokens }: Item) => tokens.some((token) => isMeasure(token) || token.tag === 'max');
 
 /** Reads "4 sets of 6" like "4x6": the count belongs to the movement, not to a circuit. */
-function adoptSetCount(item: Item, statements: Statement[]): void {
+function attachSetCount(item: Item, statements: Statement[]): void {
   const previous = statements.at(-1);
   const count = previous?.kind === 'directive' ? previous.tokens.at(-1) : undefined;
   if (count?.tag !== 'roundCount' || !hasQuantity(item)) return;
@@ -66,7 +66,7 @@ export function linkItem(item: Item, separator: Token | undefined, state: LineSt
   if ((startsSentence && !completesGenderPair) || (!name && tokens.some(isWholePartWord))) {
     state.lastItem = undefined;
   }
-  if (!separator && (!name || isPercentBasis(name, tokens))) adoptSetCount(item, state.statements);
+  if (!separator && (!name || isPercentBasis(name, tokens))) attachSetCount(item, state.statements);
   state.statements.push(...extractDirectives(item, state));
 
   if (!name) {

@@ -21,7 +21,7 @@ function clearOpeningRemark(lines: readonly SourceLine[]): void {
 }
 
 /** Returns whether `statement` keeps its meaning inside a comment: a cap, a rest, a load, or the next format. */
-function isKeptInComment(statement: Statement, context: CommentContext): boolean {
+function isEffectiveInComment(statement: Statement, context: CommentContext): boolean {
   const { introducesLines, isRepetition, hasTimeLimitWord } = context;
   const { tokens } = statement;
   switch (statement.kind) {
@@ -30,8 +30,8 @@ function isKeptInComment(statement: Statement, context: CommentContext): boolean
       return tokens.some(isMeasure) || (introducesLines && statement.name?.movement !== undefined);
     case 'directive': {
       const { rounds, repScheme, workSec, totalSec, format } = statement.values;
-      const isStrayDuration = totalSec && !format && !hasTimeLimitWord;
-      return introducesLines || isRepetition || !(rounds ?? repScheme ?? workSec ?? isStrayDuration);
+      const isUnlabeledDuration = totalSec && !format && !hasTimeLimitWord;
+      return introducesLines || isRepetition || !(rounds ?? repScheme ?? workSec ?? isUnlabeledDuration);
     }
     case 'heading':
     case 'transition':
@@ -65,7 +65,7 @@ function demoteComment(
     hasTimeLimitWord: includesTag(tokens, 'during'),
   };
   return statements.map((statement) => {
-    if (isKeptInComment(statement, context)) return statement;
+    if (isEffectiveInComment(statement, context)) return statement;
     if (mayPrescribe(statement, seenMovements)) flagTokens(statement.tokens);
     return { kind: 'note', tokens: statement.tokens };
   });

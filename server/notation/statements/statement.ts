@@ -17,7 +17,7 @@ export type DirectiveValues = Omit<PartSettings, 'repeatCount' | 'repeatRestSec'
   intervalSec?: number;
 };
 
-export type SectionRole = 'warmup' | 'cooldown' | 'strength' | 'conditioning' | 'aside' | 'plain';
+export type SectionRole = 'warmup' | 'cooldown' | 'strength' | 'conditioning' | 'otherLevel' | 'plain';
 
 type Variant<Kind extends string, Fields = unknown> = { kind: Kind; tokens: Token[] } & Fields;
 

@@ -80,7 +80,7 @@ function findLongestTerm(
 }
 
 /** Reads a word outside the vocabulary as a misspelled keyword or as a conjugated verb. */
-function guessTerm({ tag, key }: Token, previous: Token | undefined): Term | undefined {
+function inferTerm({ tag, key }: Token, previous: Token | undefined): Term | undefined {
   if (tag !== 'word' || key.length < 4 || movementKeys.has(key)) return undefined;
   const [keyword] = suggestKeywords(key);
   if (keyword) return findWordTerm(keyword);
@@ -93,7 +93,7 @@ export function tagTerms(lexemes: readonly Token[]): Token[] {
   return lexemes.filter((token, index) => {
     if (index < nextIndex) return false;
     const { term, lastIndex } = findLongestTerm(root, lexemes, index) ?? {
-      term: guessTerm(token, lexemes[index - 1]),
+      term: inferTerm(token, lexemes[index - 1]),
       lastIndex: index,
     };
     for (const lexeme of lexemes.slice(index + 1, lastIndex + 1)) {

@@ -11,13 +11,13 @@ import {
 } from './block';
 import type { BlockList } from './block-list';
 
-type Placement = 'entry' | 'caption' | 'nextCaption' | 'footer' | 'text' | 'doubtfulText';
+type NameRole = 'entry' | 'caption' | 'nextCaption' | 'footer' | 'text' | 'ambiguousText';
 
 const MAX_NAME_WORD_COUNT = 5;
 const MAX_PUNCTUATED_NAME_WORD_COUNT = 2;
 
 /** Returns whether unknown words cannot be a movement: they read as a sentence, or follow the part's movement. */
-function isChatter(item: Item, { entries, slotCount, captions }: Block): boolean {
+function isProseName(item: Item, { entries, slotCount, captions }: Block): boolean {
   const wordCount = item.name?.key.split(' ').length ?? 0;
   const ending = item.name?.line.tokens.at(-1)?.key;
   const isLong = wordCount > (ending === '.' ? MAX_PUNCTUATED_NAME_WORD_COUNT : MAX_NAME_WORD_COUNT);
@@ -26,28 +26,28 @@ function isChatter(item: Item, { entries, slotCount, captions }: Block): boolean
   return isProse(item) || ending === '!' || ending === '?' || isLong || followsCaption;
 }
 
-function getFirstPlacement(item: Item, block: Block): Placement {
+function getFirstNameRole(item: Item, block: Block): NameRole {
   const isMovement = item.name?.movement !== undefined || item.tokens.some(isMeasure) || isFormatObject(item);
   const isUnderFormat = hasStructure(block.values) && (isMovement || !isOnPrescriptionLine(block, item));
   return block.slotCount > 0 || isUnderFormat ? 'entry' : 'caption';
 }
 
 /** Returns whether the name heads a new part, whose sets or format come next. */
-function headsNextPart(lastItem: Item, block: Block, next: Statement | undefined): boolean {
+function isNextPartCaption(lastItem: Item, block: Block, next: Statement | undefined): boolean {
   if (next?.kind === 'item') return !next.name && hasQuantity(next);
   return next?.kind === 'directive' && hasStructure(next.values) && (block.isClosed || hasOwnSets(lastItem));
 }
 
-function getPlacement(item: Item, block: Block, next: Statement | undefined): Placement {
+function getNameRole(item: Item, block: Block, next: Statement | undefined): NameRole {
   const isKnown = item.name?.movement !== undefined;
-  if (!isKnown && isChatter(item, block)) return 'text';
+  if (!isKnown && isProseName(item, block)) return 'text';
   if (hasMovement(block, item) && item.tokens.some(isMeasure)) return 'footer';
   const lastItem = findLastItem(block);
-  if (!lastItem) return getFirstPlacement(item, block);
+  if (!lastItem) return getFirstNameRole(item, block);
   if (isSlotEmpty(block)) return 'entry';
 
   const isInline = isOnPrescriptionLine(block, item);
-  if (!isInline && headsNextPart(lastItem, block, next)) return 'nextCaption';
+  if (!isInline && isNextPartCaption(lastItem, block, next)) return 'nextCaption';
   if (block.isClosed || (!isInline && isProse(item))) return 'text';
 
   const continuesNameList = !hasQuantity(lastItem) || includesTag(lastItem.tokens, 'scheme');
@@ -55,17 +55,17 @@ function getPlacement(item: Item, block: Block, next: Statement | undefined): Pl
   if (continuesNameList || block.values.repScheme || block.values.workSec) return 'entry';
   if (isKnown) return hasMovement(block, item) ? 'text' : 'entry';
   // Unknown words on a line of their own between two movements may be a third one.
-  return next?.kind === 'item' && next.name && hasQuantity(next) ? 'doubtfulText' : 'text';
+  return next?.kind === 'item' && next.name && hasQuantity(next) ? 'ambiguousText' : 'text';
 }
 
-/** Places a name without a quantity: a caption, a line under a rep scheme or a timer, or a remark. */
-export function placeName(list: BlockList, item: Item, next: Statement | undefined): void {
-  const placement = getPlacement(item, list.block, next);
-  if (placement === 'nextCaption') list.openBlock('paragraph');
-  if (placement === 'doubtfulText') flagTokens(item.tokens);
+/** Collects a name without a quantity: a caption, a line under a rep scheme or a timer, or a remark. */
+export function collectName(list: BlockList, item: Item, next: Statement | undefined): void {
+  const role = getNameRole(item, list.block, next);
+  if (role === 'nextCaption') list.openBlock('paragraph');
+  if (role === 'ambiguousText') flagTokens(item.tokens);
 
-  if (placement === 'entry') list.addEntry(item);
-  else if (placement === 'footer') list.block.footers.push(item);
-  else if (placement === 'caption' || placement === 'nextCaption') list.block.captions.push(item);
+  if (role === 'entry') list.addEntry(item);
+  else if (role === 'footer') list.block.footers.push(item);
+  else if (role === 'caption' || role === 'nextCaption') list.block.captions.push(item);
   else list.addText(item);
 }

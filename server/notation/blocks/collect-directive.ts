@@ -37,7 +37,7 @@ function prepareFilledBlock(list: BlockList, directive: Directive, endsLine: boo
 }
 
 /** Applies a directive, in a new block when it restructures. `endsLine` is true when no movement follows it. */
-export function placeDirective(list: BlockList, directive: Directive, endsLine: boolean): void {
+export function collectDirective(list: BlockList, directive: Directive, endsLine: boolean): void {
   const { entries, isClosed } = list.block;
   if (hasStructure(directive.values) || (isClosed && directive.hint)) {
     (entries.length === 0 ? prepareEmptyBlock : prepareFilledBlock)(list, directive, endsLine);

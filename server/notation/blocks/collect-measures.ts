@@ -7,7 +7,7 @@ import { findLastItem } from './block';
 import type { BlockList } from './block-list';
 
 /** Reads a distance without a movement, such as "8 x 400 m", as a run for the athlete to confirm. */
-function placeUnattachedMeasures(list: BlockList, item: Item): void {
+function collectUnattachedMeasures(list: BlockList, item: Item): void {
   const { tokens } = item;
   const distance = tokens[hasTag(tokens[0], 'sets') ? 1 : 0];
   if (distance?.tag !== 'distance') return list.addText(item);
@@ -17,8 +17,8 @@ function placeUnattachedMeasures(list: BlockList, item: Item): void {
   list.addEntry({ kind: 'item', name, tokens: [...tokens, name] });
 }
 
-/** Places measures without a movement: a load footer, or sets such as "5x3 @ 80%" for the movement beside them. */
-export function placeMeasures(list: BlockList, item: Item, next: Statement | undefined): void {
+/** Collects measures without a movement: a load footer, or sets such as "5x3 @ 80%" for the movement beside them. */
+export function collectMeasures(list: BlockList, item: Item, next: Statement | undefined): void {
   const { block } = list;
   const hasEntries = block.entries.length > 0;
   const hasMovementAbove = hasEntries ? !block.isClosed : block.captions.some(({ name }) => name?.movement);
@@ -33,6 +33,6 @@ export function placeMeasures(list: BlockList, item: Item, next: Statement | und
     const previousBlock = block.boundary === 'transition' ? list.blocks.at(-2) : undefined;
     const target = findLastItem(block) ?? (previousBlock && findLastItem(previousBlock));
     if (target && (addsSets || !hasQuantity(target))) extendItem(target, item.tokens);
-    else placeUnattachedMeasures(list, item);
+    else collectUnattachedMeasures(list, item);
   }
 }

@@ -6,8 +6,8 @@ import { consumeTokens, flagTokens, getValue, hasTag, includesTag, isMeasure } f
 import { findImplement } from '../vocabulary/implements';
 import { findLastItem, hasMovement, hasOwnSets, isOnPrescriptionLine, type Block } from './block';
 import type { BlockList } from './block-list';
-import { placeMeasures } from './place-measures';
-import { placeName } from './place-name';
+import { collectMeasures } from './collect-measures';
+import { collectName } from './collect-name';
 
 /** Returns whether the item is a heading with a time budget, such as "back squat 15 min". */
 function isTimedCaption({ tokens, name }: Item, block: Block, next: Statement | undefined): boolean {
@@ -60,15 +60,15 @@ function endsInlineRounds(item: Item, { boundary, values, directives, entries }:
   return line !== getSourceLine(item) && entries.every((entry) => getSourceLine(entry) === line);
 }
 
-export function placeItem(list: BlockList, item: Item, next: Statement | undefined): void {
+export function collectItem(list: BlockList, item: Item, next: Statement | undefined): void {
   const { block } = list;
   const { name, tokens } = item;
   if (block.entries.length + block.captions.length >= WORKOUT_LIMITS.lineCount) return flagTokens(tokens);
   const lastItem = findLastItem(block);
   const lastCaption = block.captions.at(-1);
   if (!name || ((lastItem ?? lastCaption) && isPercentBasis(name, tokens)))
-    return placeMeasures(list, item, next);
-  if (!hasQuantity(item)) return placeName(list, item, next);
+    return collectMeasures(list, item, next);
+  if (!hasQuantity(item)) return collectName(list, item, next);
 
   if (isTimedCaption(item, block, next)) {
     const durationSec = getValue(tokens.find(isMeasure));

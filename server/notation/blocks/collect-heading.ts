@@ -23,7 +23,7 @@ function mergeSections(first: Section, second: Section): Section {
   };
 }
 
-export function placeHeading(list: BlockList, { tokens, role, durationSec }: Heading): void {
+export function collectHeading(list: BlockList, { tokens, role, durationSec }: Heading): void {
   const { block } = list;
   const section = { label: getText(tokens), role, durationSec, line: tokens[0]?.line };
   consumeTokens(tokens);
@@ -34,7 +34,7 @@ export function placeHeading(list: BlockList, { tokens, role, durationSec }: Hea
 }
 
 /** A marker opens the next slot under a format. Elsewhere a letter opens a part, and a number means nothing. */
-export function placeMarker(list: BlockList, { tokens, style }: Marker, next: Statement | undefined): void {
+export function collectMarker(list: BlockList, { tokens, style }: Marker, next: Statement | undefined): void {
   const { block } = list;
   consumeTokens(tokens);
   if (style === 'minute' && block.hints.has('deathBy')) return list.addText({ tokens });
@@ -55,7 +55,7 @@ export function placeMarker(list: BlockList, { tokens, style }: Marker, next: St
     // "A1" opens a superset and "A2" continues it.
     const supersetPosition = getValue(tokens[1]);
     if (!(supersetPosition > 1))
-      placeHeading(list, { kind: 'heading', tokens: tokens.slice(0, 1), role: 'plain' });
+      collectHeading(list, { kind: 'heading', tokens: tokens.slice(0, 1), role: 'plain' });
     if (supersetPosition) list.block.hints.add('superset');
   }
 }
