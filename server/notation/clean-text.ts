@@ -38,6 +38,9 @@ const SYMBOL_GROUPS: readonly ReplacementGroup[] = [
   },
 ];
 
+/** Replaces the markup of a bold line without digits, and is removed with the other leading decoration. */
+const BOLD_PREFIX = '=|';
+
 const TEXT_GROUPS: readonly ReplacementGroup[] = [
   {
     trigger: /[^\S\n ]| {2}/,
@@ -69,27 +72,41 @@ const TEXT_GROUPS: readonly ReplacementGroup[] = [
     trigger: /[*~_`]|''/,
     replacements: [
       [/(\d)(?:\*| \* )(?=\d)/g, '$1x'],
+      [/^ ?\*{1,2}(\p{L}[^*\n\d]{1,60})\*{1,2} ?$/gmu, `${BOLD_PREFIX}$1`],
       [/\*{1,2}([^*\s](?:[^*\n]{0,200}[^*\s])?)\*{1,2}/g, '$1'],
+      [/(?<=\S)\*( [^*\n]{0,200}[^*\s])\*/g, '$1'],
+      // The reference to a footnote.
+      [/(?<=\p{L})\*(?= ?[(,@])/gu, ''],
       [/~[^~\s][^~\n]{0,80}[^~\s]~/g, ''],
       [/ ?[_`~]+ ?/g, ' '],
       [/''/g, '"'],
     ],
   },
   {
+    // A line that wraps inside parentheses, and a format in quotes.
+    trigger: /[("]/,
+    replacements: [
+      [/(\([^()\n]{1,200})\n ?(?=\p{L}{2}[^()\n]{0,200}\))/gu, '$1 '],
+      [/"(for time|por tiempo|amrap|emom)"/gi, '$1'],
+    ],
+  },
+  {
     // Line breaks that were lost in copying.
     trigger: /[a-z][A-Z]/,
     replacements: [
+      [/CrossFit/g, 'Crossfit'],
       [/([a-z]{2}s)(?=[A-Z][A-Za-z])/g, '$1 • '],
       [/([a-z]{2})(?=[A-Z][A-Za-z])/g, '$1 '],
     ],
   },
   {
     // Fractions, which would otherwise read as pairs.
-    trigger: /1[/⁄][24]|medi|half/i,
+    trigger: /[13][/⁄][24]|medi|half/i,
     replacements: [
       [/\b(\d) 1[/⁄]2(?=[ -]?(?:pood|mil|km|min|body))/gi, '$1.5'],
       [/\b(?:1[/⁄]2|medi[oa]|half(?: an?)?)(?=[ -]?(?:pood|mil|km|kil[oó]m|min|hora|hour|body))/gi, '0.5'],
       [/\b1[/⁄]4(?=[ -]?mil)/gi, '0.25'],
+      [/\b3[/⁄]4(?=[ -]?(?:mil|body))/gi, '0.75'],
       [/\b(\d{1,2}) min(?:utos?)? y medio/gi, '$1:30'],
       [/\b(?:un )?minuto y medio/gi, '1:30'],
     ],
@@ -115,8 +132,8 @@ const MAX_ELIDED_STEP_COUNT = 30;
 const LEADING_DECORATION = /^(?:[ •*>#=|-]|\+(?!\d)|\.(?!\d|\.*$))+/;
 const TRAILING_DECORATION = /(?<![ •*=|-])[ •*=|-]+$/;
 
-/** `style` is `heading` for a Markdown heading, and `footnote` after a lone asterisk. */
-export type CleanLine = { text: string; style: 'heading' | 'footnote' | 'plain' };
+/** `style` is `heading` for a Markdown heading, `bold` between asterisks, and `footnote` after a lone asterisk. */
+export type CleanLine = { text: string; style: 'heading' | 'bold' | 'footnote' | 'plain' };
 
 function applyGroup(text: string, { trigger, replacements }: ReplacementGroup): string {
   if (!trigger.test(text)) return text;
@@ -125,6 +142,7 @@ function applyGroup(text: string, { trigger, replacements }: ReplacementGroup): 
 
 function cleanLine(line: string): CleanLine {
   const text = line.replace(LEADING_DECORATION, '').replace(TRAILING_DECORATION, '');
+  if (line.startsWith(BOLD_PREFIX)) return { text, style: 'bold' };
   if (/^#+ /.test(line)) return { text, style: 'heading' };
   return { text, style: /^ ?\*+[^*]+$/.test(line) ? 'footnote' : 'plain' };
 }

@@ -40,6 +40,10 @@ test.each([
   ['deficit strict HSPU', 'strict-handstand-push-up'],
   ['DB box step ups', 'box-step-up'],
   ['easy run', 'run'],
+  ['perfect push ups', 'push-up'],
+  ['sandbag reverse lunge', 'sandbag-lunge'],
+  ['dumbbell farmers carry', 'farmers-carry'],
+  ['barbell strict press', 'strict-press'],
 ])('%s is a variant of %s', (name, expectedId) => {
   expect(matchMovement(name)).toMatchObject({ movement: { id: expectedId }, isVariant: true });
 });
@@ -49,6 +53,11 @@ test.each([
   'gorilla row',
   'kettlebell row',
   'zercher squat',
+  'kettlebell clean and jerk',
+  'dumbbell strict press',
+  'plate ground to overhead',
+  'reverse plank',
+  'prone press',
   'sandbag squat',
   'planche',
   'squad',

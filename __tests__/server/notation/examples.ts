@@ -306,4 +306,96 @@ export const EXAMPLES = {
       'forTime repScheme=21,15,9 timeCapSec=600: thruster 95/65 lb; pull-up',
     ],
   ],
+
+  levels: [
+    [
+      'Nivel 1:\nEMOM 6\n5 ring rows\nNivel 3:\nEMOM 8\n3 muscle ups\nNivel 2:\nEMOM 6\n5 pull ups\n\nWOD\nAMRAP 7\n9 burpees',
+      'emom rounds=8 workSec=60: 3 muscle-up',
+      'amrap timeCapSec=420: 9 burpee',
+    ],
+    [
+      'Gimnasia (Dips)\nEMOM 6\nNivel 1: 4 lagartijas\nNivel 2: 7 ring dips',
+      'emom rounds=6 workSec=60: 7 ring-dip',
+    ],
+    ['AMRAP 9\n6 pistols\nNivel 2:\n8 lunges\nNivel 1:\n8 air squats', 'amrap timeCapSec=540: 6 pistol'],
+    ['Rx:\nAMRAP 9\n6 pistols\n\nLevel 1:\nAMRAP 7\n8 air squats', 'amrap timeCapSec=540: 6 pistol'],
+    [
+      'EMOM 5\nConejos (principiante) - 6 ring rows\nJaguares (avanzado) - 4 muscle ups',
+      'emom rounds=5 workSec=60: 4 muscle-up',
+    ],
+  ],
+  'text that repeats or explains the prescription': [
+    ['Front squat 1x2\nWork up to a solid 2-rep front squat', 'strength rounds=1: 2 front-squat'],
+    [
+      'Hang clean + jerk 6x3\nEvery 2:00 x 6\n2 hang cleans\n1 jerk',
+      'emom rounds=6 workSec=120: 2 hang-clean; 1 jerk',
+    ],
+    ['Tabata dips\n8 sets\n20 s max dips\n10 s rest', 'tabata restSec=10 rounds=8 workSec=20: Max 20 s dip'],
+    ['3 rondas\n400 m remo\n9 dips\nNotas:\n1. Remo 1:40 o menos', 'forTime rounds=3: 400 m row; 9 dip'],
+    ['12-9-6\ndips\nburpees\nmuscular endurance\nring dip', 'forTime repScheme=12,9,6: dip; burpee'],
+    ['Row 2000 m\n\nSubmit your 2K row time.', 'forTime: 2000 m row'],
+    ['3 rounds\n9 dips\n4. March 2027, 18:05', 'forTime rounds=3: 9 dip'],
+  ],
+  'numbers that describe a line': [
+    ['3 rounds\n9 dips\nRest 2-2:30 between rounds', 'forTime restSec=120 rounds=3: 9 dip'],
+    [
+      'EMOM x 4 rounds\nMin 1: box jumps (24)\nMin 2: row\n(Score: reps. Station 2 is easy)',
+      'emom rounds=8 workSec=60: #1 box-jump; #2 row',
+    ],
+    ['EMOM 6\n2 back squats 60%\n4 seg de bajada', 'emom rounds=6 workSec=60: 2 back-squat 60%'],
+    ['9-6-3\nring rows (7 RPE)\ndips @ RPE 6-7/10', 'forTime repScheme=9,6,3: ring-row; dip'],
+    [
+      'EMOM 8\nMin 1: AMRAP HSPU to 3” riser\nMin 2: 9 dips (40 s cap)',
+      'emom rounds=8 workSec=60: #1 Max handstand-push-up; #2 9 dip',
+    ],
+    ['AMRAP 6\n8 lunges (alternate, or do\nonly 4 per leg)\n5 dips', 'amrap timeCapSec=360: 8 lunge; 5 dip'],
+    ['For time\n20 snatches* (65/40)', 'forTime: 20 snatch 65/40 kg'],
+    [
+      'AMRAP 5\n6 cleans\n6 burpees over the barbell\nBarbell: 50 kg',
+      'amrap timeCapSec=300: 6 clean 50 kg; 6 burpee-over-bar',
+    ],
+  ],
+  'work that shares a clock': [
+    [
+      'AMRAP 18\n200 m run\n3 rounds\n4 dips\n8 lunges',
+      'amrap timeCapSec=1080: 200 m run; 3x 4 dip; 3x 8 lunge',
+    ],
+    ['3 rounds\n400 m run\n12-9-6\ndips', 'forTime rounds=3: 400 m run; 12-9-6 dip'],
+    ['Snatch + overhead squat\n4x2 @ 70%', 'strength rounds=4: 2 snatch 70%; 2 overhead-squat 70%'],
+    ['Power clean + front squat\n(70%/1+3)4', 'strength rounds=4: 1 power-clean 70%; 3 front-squat 70%'],
+    [
+      'En 14 min\n800 m run\nLuego AMRAP\n4 dips\n8 lunges',
+      'amrap timeCapSec=840: buyIn 800 m run; 4 dip; 8 lunge',
+    ],
+    [
+      'Every 3:00 x 6\n1. 12 cal ski into max dips\n2. 200 m run\nrow in remaining time',
+      'emom rounds=6 workSec=180: #1 12 cal ski-erg; #1 Max dip; #2 200 m run; #2 Max row',
+    ],
+    [
+      '4 rounds, 3 min each:\n20 lunges\n*Usa el tiempo restante para un max de burpees\nRest 1 min',
+      'intervals restSec=60 rounds=4 workSec=180: 20 lunge; Max burpee',
+    ],
+    ['3 4-minute rounds of:\n400 m run\nMax dips', 'intervals rounds=3 workSec=240: 400 m run; Max dip'],
+    [
+      'Every 8:00 x 3\n1. 1000 m row\n2. 1000 m ski\n3. 800 m run',
+      'emom rounds=3 workSec=480: #1 1000 m row; #2 1000 m ski-erg; #3 800 m run',
+    ],
+    [
+      'For time\n60-40-20\ndouble unders\n6-4-2\nwall walks',
+      'forTime repScheme=60,40,20: double-under; 6-4-2 wall-walk',
+    ],
+    [
+      'For time\n2 rounds\n9 dips\nRest 2 min\n3 rounds\n7 burpees',
+      'forTime: 2x 9 dip; rest 2:00; 3x 7 burpee',
+    ],
+    ['For time\n30 dips\n8x10 m shuttle runs', 'forTime: 30 dip; 8x 10 m shuttle-run'],
+  ],
+  'headings with a time budget': [
+    ['push press 12min\nfind a heavy set of\n6 push presses', 'strength timeCapSec=720: 6 push-press'],
+    [
+      'hombros y espalda 6min\n40 s on / 20 s off x 6\nring rows',
+      'intervals restSec=20 rounds=6 workSec=40: ring-row',
+    ],
+    ['snatch prep 5min\n10 muscle snatches\n\nAMRAP 7\n5 snatches', 'amrap timeCapSec=420: 5 snatch'],
+  ],
 };

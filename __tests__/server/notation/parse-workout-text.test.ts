@@ -49,6 +49,9 @@ describe('text that no field holds', () => {
     ['10 pull ups *Con liga si hace falta', 'Con liga si hace falta'],
     ['5 deadlifts 1.5 x bodyweight', '1.5 x bodyweight'],
     ['800 m run @ Zona 2', 'Zona 2'],
+    ['12 cal row/ski', 'row/ski'],
+    ['9 dips,* RPE 6*', 'RPE 6'],
+    ['max reps in remaining time dips', 'in remaining time'],
   ])('the note of %j is %j', (line, expectedNote) => {
     const draft = parseDraft(`AMRAP 10\n${line}`);
     expect(draft.parts[0].lines[0].note).toBe(expectedNote);
@@ -61,6 +64,14 @@ describe('text that no field holds', () => {
     expect(parseDraft(text).parts[0].note).toBe(
       'Equipos de 3\nObjetivo: 6 rondas\nEnfriamiento: 3 min de bici',
     );
+  });
+
+  test.each([
+    ['Back squat 5x5\nDescansa 2 min entre intentos pesados', 'Descansa 2 min entre intentos pesados'],
+    ['Metcon (Tiempo)\n30 burpees\n30 dips', undefined],
+    ['EMOM 6\nNivel 1: 4 lagartijas\nNivel 2: 7 dips', 'Nivel 1: 4 lagartijas'],
+  ])('the part note of %j is %j', (text, expectedNote) => {
+    expect(parseDraft(text).parts[0].note).toBe(expectedNote);
   });
 
   test('a greeting is no note', () => {
@@ -94,6 +105,7 @@ describe('text that no field holds', () => {
   test.each([
     ['WOD "El Patrón"', 'El Patrón'],
     ['Metcon\nTormenta Eléctrica', 'Tormenta Eléctrica'],
+    ['Metcon\n*Hoy no hay tregua*\n“Por tiempo”', 'Hoy no hay tregua'],
     ['WOD jueves 4 de marzo', 'AMRAP: Burpee'],
     ['Buenas tardes, familia', 'AMRAP: Burpee'],
   ])('the heading %j gives the title %j', (heading, expectedTitle) => {
@@ -105,6 +117,10 @@ describe('flags', () => {
   test.each([
     ['AMRAP 8\n10 vuelos de guajolote con 10 kg\n5 dips', '10 ?vuelos de guajolote 10 kg; 5 dip'],
     ['21-15-9\nDips\nFlamingo twists', 'dip; ?Flamingo twists'],
+    ['4x12 dumbbell strict press', '12 ?dumbbell strict press'],
+    ['AMRAP 5\n8 overhead squats @Dos mancuernas de 10 kg', '8 ?overhead squats 2 × 10 kg'],
+    ['Sots press 3-3-3 reps', '?Sots press'],
+    ['For time\n2 rounds of Lupe\n9 dips\n\n1 round of Lupe is 4 pistols and 6 burpees', '?Lupe; 9 dip'],
     ['Zercher squat\n4x6 @ 60 kg', '6 ?Zercher squat 60 kg'],
     ['4 vueltas: 20 m de trineo y 5 dips', '20 m ?trineo; 5 dip'],
     ['For time\n3 rounds of Cindy\n30 snatches', '?Cindy; 30 snatch'],
@@ -126,6 +142,11 @@ describe('flags', () => {
     ['a list number that looks like a range', '1-10 burpees'],
     ['a remark that adds a movement', 'Nota: agreguen 400m run'],
     ['an open end', 'Etc.'],
+    ['a substitute after a slash', '2 rope climbs / 8 ring rows'],
+    ['a load in the position of the sets', 'Thruster 95 x 10'],
+    ['a choice', 'Elige uno:'],
+    ['the work of one partner', 'Partner 2:'],
+    ['a rest on a running clock', 'Rest until 6:00'],
   ])('%s is flagged', (_, line) => {
     expect(parseDraft(`AMRAP 10\n5 dips\n${line}\n5 lunges`).unparsedLines).toEqual([line]);
   });
@@ -139,6 +160,9 @@ describe('flags', () => {
     ['2 sets\nAMRAP 4\n5 dips\nAMRAP 4\n5 burpees', '2 sets'],
     ['3 rondas 40"/20"\nburpees\nplancha\nremo', '3 rondas 40"/20"'],
     ['AMRAP 9\n5 cleans\n5 swings\nPeso: 20 kg', 'Peso: 20 kg'],
+    ['Practice cartwheels for 10 minutes.\nDeadlift 5x3', 'Practice cartwheels for 10 minutes.'],
+    ['AMRAP 2\n5 dips\n3:00 plank', 'AMRAP 2'],
+    ['AMRAP 9\n2-4-6...\ndips\n5-10-15...\nlunges', '5-10-15...'],
     ['Rope climbs\nAMRAP 9\n5 cleans', 'Rope climbs'],
     ['Nivel 1:\nEMOM 6\n5 dips', 'Nivel 1:'],
   ])('%j flags %j', (text, expectedLine) => {

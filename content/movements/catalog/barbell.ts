@@ -5,7 +5,7 @@ export const BARBELL_CATALOG: readonly CatalogEntry[] = [
     id: 'deadlift',
     nameEs: 'Peso muerto',
     nameEn: 'Deadlift',
-    aliases: ['dl', 'deads'],
+    aliases: ['dl', 'deads', 'dead lift'],
     equipment: ['barbell'],
     patterns: ['hinge'],
   },

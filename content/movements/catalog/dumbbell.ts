@@ -125,7 +125,7 @@ export const DUMBBELL_CATALOG: readonly CatalogEntry[] = [
     id: 'overhead-carry',
     nameEs: 'Overhead carry',
     nameEn: 'Overhead carry',
-    aliases: ['overhead walk', 'waiter walk', 'waiters walk'],
+    aliases: ['overhead walk', 'waiter walk', 'waiters walk', 'waiter carry'],
     equipment: ['dumbbells'],
     patterns: ['carry', 'push'],
   },

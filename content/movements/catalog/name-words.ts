@@ -40,16 +40,23 @@ export const STYLE_WORDS = `alternating, alternate, alt, alternado, alternada, a
   regular, normal, full, sincronizado, sincronizada, synchronized, synchro, sincro, sync, controlado,
   controlada, controlled, profundo, profunda, deep, high, low, alto, continuo, continuous, steady, juntos,
   together, compartido, compartida, shared, tranqui, pausado, pausada, kip, mariposa, stationary, static,
-  estatico, estatica, standing, standard`;
+  estatico, estatica, standing, standard, left, right, izquierdo, izquierda, derecho, derecha, honest,
+  perfect, perfecto, perfecta, successful, quick, smooth, consecutive, consecutivo, consecutiva, conventional,
+  convencional, classic, clasico, clasica, traditional, tradicional, pausing`;
 
 /** Words that select a variant; a name falls back to the base movement when the catalog lacks the variant. */
 export const VARIANT_WORDS = `single, double, dual, doble, one, two, 1, arm, hand, lateral, strict,
   weighted, peso, goblet, over, target, facing, plate, disco, medicine, ball, balon, seated, banded, liga,
-  bearhug, hanging, vest, chaleco`;
+  bearhug, hanging, vest, chaleco, grip, agarre, close, narrow, wide, cerrado, abierto, neutral, neutro, supinated,
+  supino, supina, pronated, prono, prona, underhand, overhand, deadstop, halting, elevated, elevado, elevada, feet,
+  parallette, d, dball`;
+
+/** Words that select a variant of a lunge, and make any other movement a different one. */
+export const LUNGE_WORDS = 'reverse, reversa';
 
 /** Canonical words for the implement that carries the load. */
 export const IMPLEMENT_WORDS = 'dumbbell, kettlebell, barbell, barra, sandbag';
 
 /** Real words that are one edit away from a movement word, and are never read as its misspelling. */
 export const NEAR_MISS_WORDS = `planche, plant, plan, squad, clear, beach, lunes, spring, sling, presa, swim, trust,
-  bear, rock, pistola, corte, correo, cargado, cardio, cartera, robe, role, roll, lounge, snack, nada`;
+  bear, rock, pistola, corte, correo, cargado, cardio, cartera, robe, role, roll, lounge, snack, nada, headstand, prone, supine, slip`;

@@ -79,11 +79,15 @@ export function applyDirective(block: Block, directive: Directive): void {
 
 /** Returns whether `entry` is a whole prescription, such as "Back squat 5x5" or "Deadlift 3-3-3". */
 export function hasOwnSets(entry: Entry | undefined): boolean {
-  if (entry?.kind !== 'item') return false;
+  // "10 x 15 m shuttle runs" counts lengths.
+  if (entry?.kind !== 'item' || entry.name?.movement?.id === 'shuttle-run') return false;
   const { tokens, name } = entry;
   return tokens.some((token, index) => {
     if (token.tag === 'scheme')
-      return index > tokens.indexOf(name ?? token) && findImplement(name?.movement) !== undefined;
+      return (
+        index > tokens.indexOf(name ?? token) &&
+        (name?.movement ? findImplement(name.movement) : token.unit) !== undefined
+      );
     if (token.tag !== 'sets') return token.tag === 'repMax';
     return tokens.slice(index + 1, index + 3).some(isQuantity);
   });

@@ -2,9 +2,10 @@ import { WORKOUT_LIMITS } from '@/lib/workout/schema';
 
 import { getSourceLine, hasStructure, type Rest, type Statement } from '../statements/statement';
 import { flagTokens, getText, hasTag, isMeasure, type Token } from '../tokenizer/token';
+import { isStimulusWord } from '../tokenizer/token-classes';
 import { applyDirective, type Block } from './block';
 import { BlockList } from './block-list';
-import { collectDirective } from './collect-directive';
+import { attachLineScheme, collectDirective } from './collect-directive';
 import { collectHeading, collectMarker } from './collect-heading';
 import { collectItem } from './collect-item';
 import { resolveBlocks } from './resolve-blocks';
@@ -51,8 +52,22 @@ function collectNote(list: BlockList, note: Statement): void {
     (lastEntry.comments ??= []).push(note.tokens);
   } else {
     list.block.notes.push(note);
-    list.block.isClosed ||= lastEntry !== undefined && !isOnItemLine && hasTag(opener, 'remark', 'level');
+    list.block.isClosed ||=
+      lastEntry !== undefined &&
+      !isOnItemLine &&
+      (hasTag(opener, 'remark', 'level') || note.tokens.slice(0, 2).some(isStimulusWord));
   }
+}
+
+function collectTransition(list: BlockList, transition: Statement, next: Statement | undefined): void {
+  const { entries, directives, slotCount } = list.block;
+  const line = getSourceLine(transition);
+  // "Min 2: 10 cal ski into max lunges" is one slot.
+  const isOnSlotLine =
+    slotCount > 0 && getSourceLine(entries.at(-1)) === line && getSourceLine(directives[0]) !== line;
+  if (isOnSlotLine && next?.kind === 'item' && getSourceLine(next) === line) return;
+  if (entries.some(({ lineType }) => lineType !== 'buyIn')) list.openBlock('transition');
+  else if (entries.length > 0) list.setLineType(undefined, undefined);
 }
 
 /** Returns the statements that no item follows on their line, up to a transition or a heading. */
@@ -84,6 +99,7 @@ export function collectBlocks(statements: readonly Statement[]): Block[] {
       case 'marker':
         return collectMarker(list, statement, statements[index + 1]);
       case 'directive':
+        if (attachLineScheme(block, statement, statements.slice(index + 1, index + 3))) return;
         return collectDirective(list, statement, lineEndings.has(statement));
       case 'item':
         return collectItem(list, statement, statements[index + 1]);
@@ -95,9 +111,7 @@ export function collectBlocks(statements: readonly Statement[]): Block[] {
           lineEndings.has(statement) ? undefined : getSourceLine(statement),
         );
       case 'transition':
-        if (block.entries.some(({ lineType }) => lineType !== 'buyIn')) list.openBlock('transition');
-        else if (block.entries.length > 0) list.setLineType(undefined, undefined);
-        return;
+        return collectTransition(list, statement, statements[index + 1]);
       case 'blank':
         block.isClosed =
           block.entries.length > 0 || (block.captions.length > 0 && !hasStructure(block.values));

@@ -1,5 +1,12 @@
-import { getSourceLine, hasStructure, type Directive } from '../statements/statement';
-import { hasTag, isMeasure } from '../tokenizer/token';
+import {
+  getSourceLine,
+  hasQuantity,
+  hasStructure,
+  type Directive,
+  type Item,
+  type Statement,
+} from '../statements/statement';
+import { flagTokens, hasTag, isMeasure } from '../tokenizer/token';
 import { applyDirective, hasConflict, hasOwnSets, type Block } from './block';
 import type { BlockList } from './block-list';
 
@@ -34,6 +41,29 @@ function prepareFilledBlock(list: BlockList, directive: Directive, endsLine: boo
   if (!startsBlock) return;
   list.openBlock(block.isClosed ? 'paragraph' : 'none');
   list.block.entries.push(...entries.splice(startIndex));
+}
+
+const isUnmeasuredItem = (statement: Statement | undefined): statement is Item =>
+  statement?.kind === 'item' && !hasQuantity(statement);
+
+/** Gives a rep scheme to the movement below it, in a part where movements have their own; returns whether it did. */
+export function attachLineScheme(
+  { values, entries, isClosed }: Block,
+  { tokens, values: { repScheme, repIncrement } }: Directive,
+  [next, afterNext]: readonly Statement[],
+): boolean {
+  if (!repScheme || isClosed || entries.length === 0) return false;
+  const followsSchemeLines =
+    repScheme.length === values.repScheme?.length &&
+    entries.slice(1).every((entry) => hasTag(entry.tokens[0], 'scheme'));
+  const isPerRound =
+    repScheme.length === values.rounds && !(isUnmeasuredItem(afterNext) && afterNext.name?.movement);
+  if (!followsSchemeLines && !isPerRound) return false;
+  // A part has one increment for all of its lines.
+  if (repIncrement !== values.repIncrement) flagTokens(tokens);
+  if (!isUnmeasuredItem(next)) return false;
+  next.tokens.unshift(...tokens);
+  return true;
 }
 
 /** Applies a directive, in a new block when it restructures. `endsLine` is true when no movement follows it. */

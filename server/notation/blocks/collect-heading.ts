@@ -1,6 +1,6 @@
 import { hasStructure, type Heading, type Marker, type Statement } from '../statements/statement';
-import { consumeTokens, flagTokens, getText, getValue } from '../tokenizer/token';
-import { isSlotEmpty, type Block, type Section } from './block';
+import { consumeTokens, flagTokens, getText, getValue, hasTag, includesTag } from '../tokenizer/token';
+import { hasMovement, isSlotEmpty, type Block, type Section } from './block';
 import type { BlockList } from './block-list';
 
 const LABEL_SEPARATOR = ' · ';
@@ -27,10 +27,21 @@ export function collectHeading(list: BlockList, { tokens, role, durationSec }: H
   const { block } = list;
   const section = { label: getText(tokens), role, durationSec, line: tokens[0]?.line };
   consumeTokens(tokens);
-  if (hasContent(block)) return list.openBlock('heading', section);
+  // The format above the levels of a part applies to the selected one.
+  const continuesBlock = hasTag(tokens[0], 'selectedLevel') && block.entries.length === 0;
+  if (hasContent(block) && !continuesBlock) return list.openBlock('heading', section);
   block.section = block.boundary === 'heading' ? mergeSections(block.section, section) : section;
   block.boundary = 'heading';
   block.isClosed = false;
+}
+
+/** Returns whether `statement` is another set of the block's lift, as in "B. 3 reps at 80%". */
+function isSetOfLift(statement: Statement | undefined, block: Block): boolean {
+  return (
+    statement?.kind === 'item' &&
+    includesTag(statement.tokens, 'percent') &&
+    (!statement.name || hasMovement(block, statement))
+  );
 }
 
 /** A marker opens the next slot under a format. Elsewhere a letter opens a part, and a number means nothing. */
@@ -51,7 +62,7 @@ export function collectMarker(list: BlockList, { tokens, style }: Marker, next: 
     const slotNumber = getValue(tokens.find(({ tag }) => tag === 'count'));
     if (slotNumber > block.slotCount && style !== 'letter' && !block.values.intervalSec) flagTokens(tokens);
     block.isClosed = false;
-  } else if (style === 'letter') {
+  } else if (style === 'letter' && !isSetOfLift(next, block)) {
     // "A1" opens a superset and "A2" continues it.
     const supersetPosition = getValue(tokens[1]);
     if (!(supersetPosition > 1))

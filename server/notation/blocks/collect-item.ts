@@ -1,26 +1,14 @@
 import { WORKOUT_LIMITS } from '@/lib/workout/schema';
 
-import { extendItem, isPercentBasis, isProse } from '../statements/items';
+import { extendItem, followsSymbol, isPercentBasis, isProse } from '../statements/items';
 import { getSourceLine, hasQuantity, hasStructure, type Item, type Statement } from '../statements/statement';
-import { consumeTokens, flagTokens, getValue, hasTag, includesTag, isMeasure } from '../tokenizer/token';
+import { flagTokens, includesTag, isMeasure } from '../tokenizer/token';
+import { isPracticeWord } from '../tokenizer/token-classes';
 import { findImplement } from '../vocabulary/implements';
 import { findLastItem, hasMovement, hasOwnSets, isOnPrescriptionLine, type Block } from './block';
 import type { BlockList } from './block-list';
 import { collectMeasures } from './collect-measures';
 import { collectName } from './collect-name';
-
-/** Returns whether the item is a heading with a time budget, such as "back squat 15 min". */
-function isTimedCaption({ tokens, name }: Item, block: Block, next: Statement | undefined): boolean {
-  if (tokens[0] !== name || name?.movement?.category === 'cardio' || getSourceLine(next) === name?.line)
-    return false;
-  if (!tokens.slice(1).every((token) => hasTag(token, 'time', 'open', 'close'))) return false;
-  if (!block.isClosed && (block.entries.length > 0 || hasStructure(block.values))) return false;
-  return next?.kind === 'directive'
-    ? next.hint === 'sets' ||
-        next.hint === 'superset' ||
-        Boolean(next.values.format ?? next.values.repScheme ?? findImplement(name?.movement))
-    : includesTag(next?.tokens ?? [], 'find', 'sets', 'repMax');
-}
 
 /** Returns whether the item is prose about an unknown thing, or about a line that the block already has. */
 function isMention(item: Item, block: Block): boolean {
@@ -38,18 +26,24 @@ function continuesSets(item: Item, block: Block): boolean {
   return Boolean(isOnlyLift) && !hasStructure(block.values) && includesTag(item.tokens, 'percent', 'sets');
 }
 
-function isJoinedByPlus({ tokens: [first] }: Item): boolean {
-  return first?.line.text.slice(Math.max(0, first.start - 2), first.start).includes('+') ?? false;
+/** In a list with one movement per line, "3 rope climbs / 12 pull-ups" probably offers a substitute. */
+function isSlashAlternative(item: Item, { entries, slotCount }: Block): boolean {
+  if (slotCount > 0 || entries.length < 2 || !followsSymbol(item, '/')) return false;
+  const lines = entries.map(getSourceLine);
+  return (
+    lines.at(-1) === getSourceLine(item) && new Set(lines).size === lines.length && !entries[0]?.lineType
+  );
 }
 
 /** A movement with sets of its own is a part, unless it is in a superset, in a slot, or cardio in a circuit. */
 function startsNewBlock(item: Item, lastItem: Item, { hints, values, isClosed, slotCount }: Block): boolean {
   if (hints.has('superset') && !isClosed) return false;
+  if (isClosed && (slotCount > 0 || item.tokens.some(isPracticeWord))) return true;
   if (hasOwnSets(item)) {
     const fitsInCircuit = slotCount > 0 || item.name?.movement?.category === 'cardio';
     return isClosed || !hasStructure(values) || hasOwnSets(lastItem) || !fitsInCircuit;
   }
-  const extendsSet = isJoinedByPlus(item) && !includesTag(item.tokens, 'scheme');
+  const extendsSet = followsSymbol(item, '+') && !includesTag(item.tokens, 'scheme');
   return hasOwnSets(lastItem) && !hasStructure(values) && !extendsSet;
 }
 
@@ -70,13 +64,11 @@ export function collectItem(list: BlockList, item: Item, next: Statement | undef
     return collectMeasures(list, item, next);
   if (!hasQuantity(item)) return collectName(list, item, next);
 
-  if (isTimedCaption(item, block, next)) {
-    const durationSec = getValue(tokens.find(isMeasure));
-    list.openBlock('heading', { label: name.line.text, role: 'strength', durationSec });
-    list.block.captions.push({ ...item, tokens: [name] });
-    consumeTokens(tokens);
-  } else if (isMention(item, block)) {
+  if (isMention(item, block)) {
     list.addText(item);
+  } else if (lastItem && isSlashAlternative(item, block)) {
+    (lastItem.comments ??= []).push(tokens);
+    flagTokens(tokens);
   } else if (lastItem && continuesSets(item, block)) {
     extendItem(
       lastItem,
@@ -86,7 +78,7 @@ export function collectItem(list: BlockList, item: Item, next: Statement | undef
     if (lastItem && startsNewBlock(item, lastItem, block)) list.openBlock('paragraph');
     else if (endsInlineRounds(item, block)) list.openBlock('transition');
     // "Power clean + jerk 5x1"
-    else if (!lastItem && isJoinedByPlus(item) && getSourceLine(lastCaption) === name.line)
+    else if (!lastItem && followsSymbol(item, '+') && getSourceLine(lastCaption) === name.line)
       list.promoteCaptions();
     list.addEntry(item);
   }

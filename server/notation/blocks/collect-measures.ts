@@ -2,7 +2,7 @@ import { findMovement } from '@/lib/movements/catalog';
 
 import { extendItem } from '../statements/items';
 import { getSourceLine, hasQuantity, type Item, type Statement } from '../statements/statement';
-import { createToken, flagTokens, hasTag, includesTag } from '../tokenizer/token';
+import { createToken, flagTokens, hasTag, includesTag, type Token } from '../tokenizer/token';
 import { findLastItem } from './block';
 import type { BlockList } from './block-list';
 
@@ -15,6 +15,14 @@ function collectUnattachedMeasures(list: BlockList, item: Item): void {
   name.movement = findMovement('run');
   flagTokens(tokens);
   list.addEntry({ kind: 'item', name, tokens: [...tokens, name] });
+}
+
+/** Returns the name of the previous block's only lift, when the current block opens with more sets of it. */
+function findContinuedLift({ block, blocks }: BlockList): Token | undefined {
+  const [item, ...otherItems] = blocks.at(-2)?.entries.filter((entry) => entry.kind === 'item') ?? [];
+  return block.boundary === 'none' && block.hints.has('sets') && otherItems.length === 0
+    ? item?.name
+    : undefined;
 }
 
 /** Collects measures without a movement: a load footer, or sets such as "5x3 @ 80%" for the movement beside them. */
@@ -32,7 +40,10 @@ export function collectMeasures(list: BlockList, item: Item, next: Statement | u
     if (!hasEntries && (addsSets || hasMovementAbove)) list.promoteCaptions();
     const previousBlock = block.boundary === 'transition' ? list.blocks.at(-2) : undefined;
     const target = findLastItem(block) ?? (previousBlock && findLastItem(previousBlock));
+    const liftName = findContinuedLift(list);
     if (target && (addsSets || !hasQuantity(target))) extendItem(target, item.tokens);
+    else if (addsSets && liftName)
+      list.addEntry({ kind: 'item', name: liftName, tokens: [...item.tokens, liftName] });
     else collectUnattachedMeasures(list, item);
   }
 }

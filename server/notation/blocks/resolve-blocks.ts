@@ -1,11 +1,11 @@
 import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
 
 import { isProse } from '../statements/items';
-import { getSourceLine, hasStructure, type Directive } from '../statements/statement';
+import { getSourceLine, hasQuantity, hasStructure, type Directive } from '../statements/statement';
 import { flagTokens, hasTag, includesTag } from '../tokenizer/token';
 import { createWordTest } from '../tokenizer/token-classes';
 import { DISTRIBUTIVE_WORDS, REPETITION_WORDS } from '../vocabulary/cue-words';
-import { applyDirective, hasOwnSets, type Block } from './block';
+import { applyDirective, hasMovement, hasOwnSets, listValueNames, type Block } from './block';
 
 const MIN_REST_BETWEEN_TABATAS_SEC = 30;
 
@@ -39,7 +39,7 @@ function isApplicableDirective(directive: Directive, { values: { format } }: Blo
   return !mayBeTarget || Boolean(getSourceLine(directive)?.tokens.some(isRepetitionWord));
 }
 
-/** Gives the directives, footers and notes of `source`, which has no lines, to a neighbouring block. */
+/** Gives the directives, footers and notes of a block to the adjacent block `target`. */
 function mergeBlockSettings(target: Block, { boundary, directives, footers, notes }: Block): void {
   const lacksStructure = !hasStructure(target.values) && !hasOwnSets(target.entries[0]);
   const isContinuation = boundary === 'none' || (boundary === 'paragraph' && lacksStructure);
@@ -73,12 +73,47 @@ function splitTabatas(block: Block): Block[] {
     }));
 }
 
+/** Returns whether `block` is an AMRAP without a duration, which takes the time that `previousBlock` leaves. */
+function isRemainingTimeAmrap({ values, boundary, entries }: Block, previousBlock: Block): boolean {
+  const { format, totalSec, rounds, repScheme } = previousBlock.values;
+  const isUntimedAmrap =
+    values.format === 'amrap' && listValueNames(values).length === 1 && entries.length > 0;
+  const hasClock = totalSec !== undefined && !repScheme && (format ? format === 'amrap' : !rounds);
+  return isUntimedAmrap && hasClock && (boundary === 'none' || boundary === 'transition');
+}
+
+/** Returns whether `block` only names the movements that `nextBlock` prescribes, as in "Clean + jerk 8x3". */
+function isSummary(block: Block, nextBlock: Block): boolean {
+  const { format, repScheme, workSec } = block.values;
+  if (nextBlock.boundary !== 'none' || repScheme || workSec || (format && nextBlock.values.format))
+    return false;
+  return (
+    block.boundary !== 'none' &&
+    new Set(block.entries.map(getSourceLine)).size === 1 &&
+    block.entries.some((entry) => entry.kind === 'item' && !hasQuantity(entry)) &&
+    block.entries.every((entry) => entry.kind === 'item' && hasMovement(nextBlock, entry)) &&
+    nextBlock.entries.every((entry) => entry.kind === 'rest' || hasMovement(block, entry))
+  );
+}
+
 /** Returns the blocks that have lines, and each AMRAP whose lines are in the blocks below it. */
 export function resolveBlocks(blocks: readonly Block[]): Block[] {
   const resolvedBlocks: Block[] = [];
   blocks.forEach((block, index) => {
     promoteCaptions(block);
+
     const nextBlock = blocks[index + 1];
+    const previousBlock = resolvedBlocks.at(-1);
+    if (previousBlock && isRemainingTimeAmrap(block, previousBlock)) {
+      for (const entry of previousBlock.entries) entry.lineType = 'buyIn';
+      previousBlock.entries.push(...block.entries);
+      return mergeBlockSettings(previousBlock, { ...block, boundary: 'none' });
+    }
+    if (nextBlock && isSummary(block, nextBlock)) {
+      nextBlock.boundary = block.boundary;
+      nextBlock.notes.push(...block.entries.map(({ tokens }) => ({ kind: 'note' as const, tokens })));
+      return mergeBlockSettings(nextBlock, { ...block, boundary: 'none' });
+    }
     const isParent =
       block.values.format === 'amrap' && nextBlock?.boundary === 'none' && hasPrescription(nextBlock);
     if (isParent || hasPrescription(block)) {

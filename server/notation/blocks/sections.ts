@@ -1,5 +1,8 @@
 import { getSourceLine, hasStructure, type Heading, type Statement } from '../statements/statement';
 import { consumeTokens, includesTag, type SourceLine } from '../tokenizer/token';
+import { createTagTest } from '../tokenizer/token-classes';
+
+const isProseNeighbor = createTagTest('name filler find at');
 
 /** Returns the source text that `statements` span, one entry per line. */
 function listSpannedText(statements: readonly Statement[]): string[] {
@@ -21,6 +24,14 @@ function startsTraining(statement: Statement): boolean {
   return statement.kind === 'directive' && hasStructure(statement.values);
 }
 
+/** Returns whether the keyword of `heading` is in the middle of a phrase, as in "build to your workout weight". */
+function isInsideSentence({ tokens: [keyword] }: Heading): boolean {
+  if (!keyword) return false;
+  const { tokens } = keyword.line;
+  const index = tokens.indexOf(keyword);
+  return isProseNeighbor(tokens[index - 1]) && isProseNeighbor(tokens[index + 1]);
+}
+
 /** Returns the index after the warm-up, cool-down or other level whose `heading` is at `startIndex`. */
 function findSectionEnd(statements: readonly Statement[], startIndex: number, heading: Heading): number {
   let trainingIndex: number | undefined;
@@ -29,7 +40,7 @@ function findSectionEnd(statements: readonly Statement[], startIndex: number, he
   for (let index = startIndex + 1, statement; (statement = statements[index]); index++) {
     const isOnHeadingLine = getSourceLine(statement) === getSourceLine(heading);
     const isNextPart =
-      (statement.kind === 'heading' && (!isOnHeadingLine || hasContent)) ||
+      (statement.kind === 'heading' && (isOnHeadingLine ? hasContent : !isInsideSentence(statement))) ||
       (statement.kind === 'marker' && statement.style === 'letter' && hasContent);
     if (statement.kind === 'transition' && isOnHeadingLine) return index;
     if (isNextPart || (statement.kind === 'blank' && hasContent)) {
@@ -38,7 +49,7 @@ function findSectionEnd(statements: readonly Statement[], startIndex: number, he
     }
     if (
       (lastItemLine || (hasContent && statement.kind === 'item')) &&
-      heading.role !== 'otherLevel' &&
+      heading.role !== 'notes' &&
       startsTraining(statement)
     ) {
       // A section that is written on its heading's line ends with that line.
@@ -59,7 +70,7 @@ export function extractUntimedSections(statements: readonly Statement[]) {
   const training: Statement[] = [];
   const warmup: Statement[] = [];
   for (let index = 0, statement; (statement = statements[index]);) {
-    if (statement.kind !== 'heading' || !['warmup', 'cooldown', 'otherLevel'].includes(statement.role)) {
+    if (statement.kind !== 'heading' || !['warmup', 'cooldown', 'notes'].includes(statement.role)) {
       training.push(statement);
       index++;
       continue;

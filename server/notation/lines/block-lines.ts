@@ -3,7 +3,8 @@ import { isFormatObject, isProse } from '../statements/items';
 import { getSourceLine, hasQuantity, type Rest } from '../statements/statement';
 import { consumeTokens, flagTokens, includesTag } from '../tokenizer/token';
 import { buildLine } from './build-line';
-import { shareComplexLoads, type SourcedLine } from './footers';
+import { completeComplexes } from './complexes';
+import type { SourcedLine } from './footers';
 import { hasLineQuantity } from './quantities';
 
 type RestRole = 'line' | 'setting' | 'note' | 'unassigned';
@@ -120,7 +121,7 @@ export function buildBlockLines(block: Block, precedesPart: boolean): SourcedLin
   });
   flagUnusedCaptions(block, lines);
   hoistRepetition(block, lines);
-  shareComplexLoads(lines);
+  completeComplexes(lines, hasSharedQuantity || values.repScheme !== undefined);
 
   const isTimed =
     hasSharedQuantity || values.repScheme || values.format === 'emom' || block.hints.has('ownSets');

@@ -5,6 +5,7 @@ import type { LineDraft } from '@/lib/workout/schema';
 
 import type { Item } from '../statements/statement';
 import { consumeTokens, flagTokens, getText, getValue, hasTag, includesTag } from '../tokenizer/token';
+import { isQuantity, isRemainderWord } from '../tokenizer/token-classes';
 import { findImplement } from '../vocabulary/implements';
 import { buildLineNote } from './line-note';
 import { findNamedImplement } from './loads';
@@ -22,6 +23,15 @@ function resolveMovement({ name, tokens }: Item): Movement | undefined {
   const implementToken = tokens.find((token) => token.tag === 'implement');
   const match = implementToken && matchMovement(`${implementToken.key} ${name.key}`);
   if (match && !match.isVariant) return match.movement;
+  // "Strict press con 2 mancuernas" is not the barbell lift.
+  const isBarbellLift = name.movement.equipment.includes('barbell');
+  if (
+    implementToken &&
+    !match &&
+    isBarbellLift &&
+    findNamedImplement([implementToken])?.equipment !== 'barbell'
+  )
+    return undefined;
 
   const isPlainSquat = name.movement.id === 'air-squat' && !/air|libre/.test(name.key);
   if (!isPlainSquat || !includesTag(tokens, 'load', 'percent', 'repMax')) return name.movement;
@@ -46,7 +56,8 @@ export function buildLine(item: Item, hasSharedQuantity: boolean): LineDraft {
     movementId: movement?.id,
     rawName: getText(name ? [name] : []),
     implementCount: implementCount && getValue(implementCount),
-    isMaxEffort: includesTag(tokens, 'max') || undefined,
+    isMaxEffort:
+      includesTag(tokens, 'max') || (tokens.some(isRemainderWord) && !tokens.some(isQuantity)) || undefined,
     note: buildLineNote(item, roles),
     ...combineGroups(groupSets(roles, context, includesTag(tokens, 'gender'))),
   };

@@ -2,7 +2,7 @@ import { findMovement } from '@/lib/movements/catalog';
 import type { LineDraft } from '@/lib/workout/schema';
 
 import type { Block, Entry } from '../blocks/block';
-import { getSourceLine, type Item } from '../statements/statement';
+import type { Item } from '../statements/statement';
 import { consumeTokens, flagTokens, getValue, hasTag, isMeasure, type Token } from '../tokenizer/token';
 import { createWordTest } from '../tokenizer/token-classes';
 import { GENDER_INITIALS } from '../vocabulary/cue-words';
@@ -24,11 +24,11 @@ const MAX_FOOTER_LOAD_COUNT = 16;
 
 const isGenderInitial = createWordTest(GENDER_INITIALS);
 
-const hasLoad = ({ line }: SourcedLine) => Boolean(line.loadKg ?? line.loadPercent ?? line.setPrescriptions);
+export const hasLoad = ({ line }: SourcedLine) =>
+  Boolean(line.loadKg ?? line.loadPercent ?? line.setPrescriptions);
 const isOnBox = ({ line }: SourcedLine) => findMovement(line.movementId)?.equipment.includes('box');
-const isBarbellLift = (line: SourcedLine) => getImplement(line)?.equipment === 'barbell';
 
-function getImplement({ line, entry }: SourcedLine): Implement | undefined {
+export function getImplement({ line, entry }: SourcedLine): Implement | undefined {
   return findNamedImplement(entry.tokens) ?? findImplement(findMovement(line.movementId));
 }
 
@@ -111,19 +111,5 @@ export function applyFooters({ footers, notes }: Block, lines: readonly SourcedL
       notes.push({ kind: 'text', tokens: footer.tokens });
       consumeTokens(otherMeasures);
     }
-  }
-}
-
-/** Gives the load at the end of a barbell complex on one line to each of its movements. */
-export function shareComplexLoads(lines: readonly SourcedLine[]): void {
-  for (const last of lines.filter((line) => hasLoad(line) && isBarbellLift(line))) {
-    const complex = lines.filter(
-      ({ entry }) => entry.kind === 'item' && getSourceLine(entry) === getSourceLine(last.entry),
-    );
-    if (complex.pop() !== last || !complex.every((member) => isBarbellLift(member) && !hasLoad(member)))
-      continue;
-    const { loadKg, alternateLoadKg, loadUnit, loadPercent, setPrescriptions } = last.line;
-    for (const { line } of complex)
-      Object.assign(line, { loadKg, alternateLoadKg, loadUnit, loadPercent, setPrescriptions });
   }
 }

@@ -1,6 +1,6 @@
 import type { Item } from '../statements/statement';
-import { consumeTokens, getText, hasTag, type Token } from '../tokenizer/token';
-import { createTagTest, createWordTest } from '../tokenizer/token-classes';
+import { consumeTokens, getText, hasTag, includesTag, type Token } from '../tokenizer/token';
+import { createTagTest, createWordTest, isGenitive } from '../tokenizer/token-classes';
 import { RECURRENCE_WORDS } from '../vocabulary/cue-words';
 import { UNITS } from '../vocabulary/units';
 import type { Role } from './measure-roles';
@@ -12,6 +12,7 @@ const isDescription = createTagTest(
   'manner name movement alternate zone pace tempo pause bodyweight team multiple quoted',
 );
 const isSpanBoundary = createTagTest('open close at max gender');
+const isConnector = createTagTest('link during x stop');
 const isRecurrenceWord = createWordTest(RECURRENCE_WORDS);
 
 /** Returns whether a field cannot hold all that the measure says: a range, "10/10", three levels, or "3RM". */
@@ -23,7 +24,20 @@ function isPartlyStored({ tag, values, separator, unit }: Token): boolean {
 }
 
 function isNoteContent(token: Token, roles: ReadonlyMap<Token, Role>): boolean {
-  return roles.has(token) || isDescription(token) || isRecurrenceWord(token) || token.unit === UNITS.calorie;
+  return (
+    roles.has(token) ||
+    isDescription(token) ||
+    isRecurrenceWord(token) ||
+    (token.unit === UNITS.calorie && !includesTag([...roles.keys()], 'calories'))
+  );
+}
+
+/** Removes the words that connected `span` to a measure or a name that is now in a field. */
+function trimSpan(span: readonly Token[]): Token[] {
+  const startIndex = span.findIndex(
+    (token) => !isGenitive(token) && !(token.tag === 'unit' && token.unit === UNITS.rep),
+  );
+  return span.slice(startIndex, span.findLastIndex((token) => !isConnector(token)) + 1);
 }
 
 /** Returns the words, measures and comments of `item` that no field holds, as the coach wrote them. */
@@ -33,9 +47,14 @@ export function buildLineNote(
 ): string | undefined {
   const spans: Token[][] = [];
   let previous: Token | undefined;
-  for (const token of tokens) {
+  for (const [index, token] of tokens.entries()) {
     const role = roles.get(token);
-    const isInField = token === name ? !name.isVariant : role && role !== 'note' && !isPartlyStored(token);
+    // The alternative of "bike/ski" is quoted with the name.
+
+    const isInField =
+      token === name
+        ? !name.isVariant && !hasTag(tokens[index + 1], 'slash')
+        : role && role !== 'note' && !isPartlyStored(token);
     if (isInField || isSpanBoundary(token) || (!previous && hasTag(token, 'colon'))) {
       previous = undefined;
       continue;
@@ -46,7 +65,7 @@ export function buildLineNote(
     previous = token;
   }
   const noteSpans = [
-    ...spans.filter((span) => span.some((token) => isNoteContent(token, roles))),
+    ...spans.filter((span) => span.some((token) => isNoteContent(token, roles))).map(trimSpan),
     ...comments,
   ];
   if (noteSpans.length === 0) return undefined;

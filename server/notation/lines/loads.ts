@@ -8,10 +8,14 @@ import { UNITS } from '../vocabulary/units';
 
 export type LoadFields = Pick<LineDraft, 'loadKg' | 'alternateLoadKg' | 'loadUnit' | 'loadPercent'>;
 
-/** Returns the implement that one of `tokens` names. */
+const MAX_LIGHT_BARBELL_LOAD = 85;
+
+/** Returns the implement that one of `tokens` names, other than the obstacle of "burpees over the barbell". */
 export function findNamedImplement(tokens: readonly Token[]): Implement | undefined {
   const names = tokens.filter(({ tag, isVariant }) => tag === 'implement' || tag === 'name' || isVariant);
-  return IMPLEMENTS.find(({ pattern }) => names.some(({ key }) => pattern.test(key)));
+  return IMPLEMENTS.find(({ pattern }) =>
+    names.some(({ key }) => pattern.test(key) && pattern.test(key.replace(/ (?:over|sobre) .*/, ''))),
+  );
 }
 
 /** Returns the only unit in which `values` are customary for `implement`. */
@@ -21,6 +25,14 @@ export function findCustomaryUnit(
 ): LoadUnit | undefined {
   if (!implement) return undefined;
   if (!values.every(Number.isInteger)) return Math.max(...values) > 5 ? 'kg' : undefined;
+  // Light barbell pairs in pounds end in 5, like 75/55 and unlike 75/50.
+  if (
+    implement.equipment === 'barbell' &&
+    Math.max(...values) <= MAX_LIGHT_BARBELL_LOAD &&
+    values.some((value) => value % 10 === 0) &&
+    values.length === 2
+  )
+    return 'kg';
   return LOAD_UNITS.find((unit) => implement.customaryLoads[unit].includes(Math.max(...values)));
 }
 

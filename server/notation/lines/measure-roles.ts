@@ -76,7 +76,7 @@ const resolveCount: RoleResolver = (token, context) => {
   // The 2 of "(80%/3)2".
   if (previous?.tag === 'close' && previous.end === token.start) return 'sets';
   if (hasTag(next, 'load', 'percent') || hasTag(previous, 'slash')) return 'quantity';
-  if (hasQuantity && isOnBox(context) && isBoxHeight(token)) return 'note';
+  if ((hasQuantity || hasTag(previous, 'open')) && isOnBox(context) && isBoxHeight(token)) return 'note';
   const isTooHighForReps = hasSharedQuantity && token.tag === 'count' && getValue(token) > MAX_UNMARKED_REPS;
   return implement && (hasQuantity || isTooHighForReps || hasTag(previous, 'at')) ? 'load' : 'quantity';
 };

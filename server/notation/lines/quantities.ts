@@ -33,7 +33,11 @@ function getQuantityName(token: Token, movement: Movement | undefined): Quantity
 /** Reads a quantity: the higher value of a pair, with the lower one as its alternate, or the start of a range. */
 export function readQuantity(token: Token, movement: Movement | undefined): QuantityFields {
   const { values, unit, separator } = token;
-  if (token.tag === 'scheme') return { repScheme: [...values] };
+  if (token.tag === 'scheme') {
+    // "80/72/64 bike" may be the calories of three categories.
+    if (separator === '/' && !unit && isEnduranceMovement(movement)) flagTokens([token]);
+    return { repScheme: [...values] };
+  }
   const [first = NaN, second = first] = values;
   // "1-10 burpees" and "400-300-200 m" are no ranges.
   if (separator === '-' && (values.length > 2 || second > 2 * first + 1)) flagTokens([token]);

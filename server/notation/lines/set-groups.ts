@@ -1,12 +1,15 @@
 import { WORKOUT_LIMITS, type LineDraft } from '@/lib/workout/schema';
 
-import { consumeTokens, getValue, type Token } from '../tokenizer/token';
+import { consumeTokens, flagTokens, getValue, type Token } from '../tokenizer/token';
 import { combineSetLoads, pairLoads, readLoads, type LoadFields } from './loads';
 import type { ItemContext, Role } from './measure-roles';
 import { readQuantity, type QuantityFields } from './quantities';
 
 /** Sets that share a quantity, as in "3x5 @ 70%", with one load or a load per set. */
 type SetGroup = { sets?: number; quantity?: QuantityFields; load?: LoadFields[]; tokens: Token[] };
+
+/** A higher count, as in "thruster 95 x 10", is probably a load. */
+const MAX_LIFT_SET_COUNT = 30;
 
 /** Returns whether `token` is the next load of "3x5 @ 70%, 75%, 80%". */
 function extendsLoads({ sets = 0, load = [], tokens: [first] }: SetGroup, token: Token): boolean {
@@ -30,6 +33,7 @@ export function groupSets(
       groups.push(group);
     }
     group.tokens.push(token);
+    if (role === 'sets' && getValue(token) > MAX_LIFT_SET_COUNT && implement) flagTokens([token]);
     if (role === 'sets') group.sets = getValue(token);
     else if (role === 'quantity') group.quantity = readQuantity(token, movement);
     else group.load = pair ? [pair] : [...(group.load ?? []), ...loads];

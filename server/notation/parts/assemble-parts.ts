@@ -4,6 +4,7 @@ import type { Block } from '../blocks/block';
 import { buildBlockLines } from '../lines/block-lines';
 import { applyFooters, type SourcedLine } from '../lines/footers';
 import { findNamedImplement } from '../lines/loads';
+import { hasLineQuantity } from '../lines/quantities';
 import { flagTokens } from '../tokenizer/token';
 import { buildPart, isRepeated, type BuiltBlock } from './build-part';
 import { inferFormat } from './infer-format';
@@ -13,8 +14,11 @@ type BlockGroup = { primary: BuiltBlock; members: BuiltBlock[] };
 
 /** A footer after "then", or one that names its implement, also covers the section's earlier blocks. */
 function hasSectionFooter({ boundary, values, footers }: Block): boolean {
-  if (boundary === 'transition') return !values.format;
-  return boundary === 'none' && footers.some(({ tokens }) => findNamedImplement(tokens));
+  if (boundary === 'transition' && !values.format) return true;
+  return (
+    (boundary === 'none' || boundary === 'transition') &&
+    footers.some(({ tokens }) => findNamedImplement(tokens))
+  );
 }
 
 function buildBlocks(blocks: readonly Block[]): BuiltBlock[] {
@@ -45,8 +49,13 @@ function continuesPart(primary: BuiltBlock, previous: BuiltBlock, next: BuiltBlo
   if (previous.lines.length === 0 || hasOnlyLineType(previous, 'buyIn') || hasOnlyLineType(next, 'cashOut'))
     return true;
   if (!isRoundsFormat(next)) return false;
-  if (primary.format === 'amrap')
-    return primary.lines.length === 0 && !values.format && boundary !== 'paragraph';
+  if (primary.format === 'amrap') {
+    // One line with a fixed quantity makes no circuit, so rounds directly below it are inside the AMRAP.
+    const [first, second] = primary.lines.map(({ line }) => line);
+    const isIncomplete =
+      !first || (!second && boundary === 'none' && hasLineQuantity(first) && !first.isMaxEffort);
+    return isIncomplete && !values.format && boundary !== 'paragraph';
+  }
   if (!isRoundsFormat(primary) || (values.timeCapSec && previous.block.values.timeCapSec)) return false;
   if (values.format)
     return boundary !== 'paragraph' && !primary.block.values.format && !isRepeated(previous.block);

@@ -39,6 +39,14 @@ function nestLines({ block, lines }: BuiltBlock, groupIndex: number): SourcedLin
   }));
 }
 
+/** Returns the rest between an inner block and the next one, as a line. */
+function listTrailingRest({ block: { entries, values } }: BuiltBlock): SourcedLine[] {
+  const entry = entries.at(-1);
+  if (entry?.kind !== 'rest' || entry.scope || !entry.durationSec || entry.durationSec === values.restSec)
+    return [];
+  return [{ entry, line: { rawName: '', lineType: 'rest', durationSec: entry.durationSec } }];
+}
+
 /** Joins blocks that run on one clock. Plain lines around a single repeated block are its buy-in and cash-out. */
 function joinBlocks(builtBlocks: readonly BuiltBlock[], primary: BuiltBlock): BuiltBlock {
   const block = createBlock(primary.block.section, primary.block.boundary);
@@ -57,7 +65,8 @@ function joinBlocks(builtBlocks: readonly BuiltBlock[], primary: BuiltBlock): Bu
     block.entries.push(...built.block.entries);
     block.notes.push(...built.block.notes);
     block.slotCount += built.block.slotCount;
-    if (isInner) return nestLines(built, index);
+    if (isInner)
+      return [...nestLines(built, index), ...(index < builtBlocks.length - 1 ? listTrailingRest(built) : [])];
     if (index === mainIndex)
       Object.assign(block.values, {
         rounds: built.block.values.rounds,

@@ -1,6 +1,7 @@
 import type { PartDraft } from '@/lib/workout/schema';
 
 import type { Block } from '../blocks/block';
+import { findNamedImplement } from '../lines/loads';
 import { hasLineQuantity } from '../lines/quantities';
 import { isProse } from '../statements/items';
 import { includesTag, type SourceLine } from '../tokenizer/token';
@@ -29,8 +30,12 @@ export function isPlausibleWorkout(
   if (lines.length === 0 || (isOffTopic && (isAllFlagged || knownLines.length === 0))) return false;
 
   if (knownLines.length === 0) {
-    const isCircuit = lines.length > 1 && lines.every((line) => line.reps);
-    const hasTrainingUnit = lines.some((line) => line.loadKg ?? line.loadPercent ?? line.distanceM);
+    const isCircuit = lines.filter((line) => line.reps).length > 1 && lines.every(hasLineQuantity);
+    const hasTrainingUnit =
+      lines.some((line) => line.loadKg ?? line.loadPercent ?? line.distanceM) ||
+      items.some(
+        ({ tokens }) => findNamedImplement(tokens) ?? tokens.some(({ unit }) => unit?.dimension === 'reps'),
+      );
     return parts.some(hasTiming) ? hasFormat || hasTrainingUnit || isCircuit : hasFormat && isCircuit;
   }
   const measuredCount = knownLines.filter(hasLineQuantity).length;

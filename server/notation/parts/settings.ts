@@ -2,6 +2,8 @@ import type { PartSettings, WorkoutFormat } from '@/lib/workout/schema';
 
 import { listValueNames, type Block } from '../blocks/block';
 import type { SourcedLine } from '../lines/footers';
+import { followsSymbol } from '../statements/items';
+import { getSourceLine } from '../statements/statement';
 import { consumeTokens, flagTokens, getValue, type Token } from '../tokenizer/token';
 import { resolveTiming } from './timing';
 
@@ -10,6 +12,18 @@ const isRange = ({ separator, tag }: Token) => separator === '-' && tag !== 'sch
 /** "AMRAP 6-4-2 min" is several parts. */
 const hasSeveralDurations = (token: Token) =>
   token.tag === 'time' && (token.values.length > 2 || getValue(token, 1) < getValue(token));
+
+/** Gives each line its own interval, except that a complex in brackets ("[1 clean + 1 jerk]") shares one. */
+function assignRotation(lines: readonly SourcedLine[]): void {
+  const startsInterval = ({ entry }: SourcedLine) =>
+    !followsSymbol(entry, '+') || !/\[[^[\]]*\+/.test(getSourceLine(entry)?.text ?? '');
+  if (!lines.slice(1).some(startsInterval)) return;
+  let intervalIndex = 0;
+  lines.forEach((sourcedLine, index) => {
+    if (index > 0 && startsInterval(sourcedLine)) intervalIndex++;
+    sourcedLine.line.intervalIndex = intervalIndex;
+  });
+}
 
 /** Returns the settings that the block's values mean in `format`, and assigns each line its interval. */
 export function resolveSettings(
@@ -40,8 +54,8 @@ export function resolveSettings(
     const isEachLineTimed =
       format !== 'emom' && lines.every(({ line }) => line.durationSec === settings.workSec);
     const isOnePerInterval = isRotating && (block.slotCount === 0 || isEachLineTimed);
-    for (const [index, { line, entry }] of lines.entries())
-      line.intervalIndex = isOnePerInterval ? index : entry.slotIndex;
+    if (isOnePerInterval) assignRotation(lines);
+    else for (const { line, entry } of lines) line.intervalIndex = entry.slotIndex;
   }
   return { repScheme, repIncrement, ...settings };
 }

@@ -5,7 +5,7 @@ import type { LineDraft, PartSettings, WorkoutFormat } from '@/lib/workout/schem
 import type { Block } from '../blocks/block';
 import { hasLineQuantity } from '../lines/quantities';
 import type { DirectiveValues } from '../statements/statement';
-import { consumeTokens, includesTag } from '../tokenizer/token';
+import { consumeTokens, hasTag, includesTag } from '../tokenizer/token';
 
 /** `usedNames` lists the written values that `settings` accounts for. */
 type Timing = {
@@ -18,7 +18,10 @@ type TimingResolver = (block: Block, lines: LineDraft[]) => Timing;
 
 /** A Tabata with fewer rounds probably counts whole Tabatas. */
 const MIN_TABATA_ROUNDS = 5;
+const MIN_AMRAP_SEC = 20;
 const EMOM_INTERVAL_SEC = 60;
+/** A count that would make an EMOM longer than this counts its intervals rather than its cycles. */
+const MAX_CYCLES_SEC = 3600;
 /** Lines that together take longer than this cannot share a minute, and so alternate. */
 const MAX_MINUTE_WORKLOAD_SEC = 80;
 /** A shorter duration beside a For Time is a pace or a target rather than its cap. */
@@ -34,9 +37,11 @@ function extractSharedDuration(lines: LineDraft[]): number | undefined {
   return durationSec;
 }
 
-const resolveRounds: TimingResolver = ({ values, section, entries }) => {
+const resolveRounds: TimingResolver = ({ values, section, entries, notes }) => {
   const { rounds, restSec, totalSec = 0 } = values;
-  const isMaxLift = entries.some(({ tokens }) => includesTag(tokens, 'repMax', 'find'));
+  const isMaxLift =
+    entries.some(({ tokens }) => includesTag(tokens, 'repMax', 'find')) ||
+    notes.some(({ tokens }) => hasTag(tokens[0], 'find'));
   const impliedCapSec = totalSec >= MIN_IMPLIED_CAP_SEC ? totalSec : undefined;
   const timeCapSec = values.timeCapSec ?? impliedCapSec ?? (isMaxLift ? section.durationSec : undefined);
   return {
@@ -51,8 +56,10 @@ const resolveRounds: TimingResolver = ({ values, section, entries }) => {
   };
 };
 
-const resolveAmrap: TimingResolver = ({ values, section }, lines) => {
+const resolveAmrap: TimingResolver = ({ values, section, slotCount }, lines) => {
   const { rounds, restSec, totalSec } = values;
+  // Numbered lines may rotate from one repetition of the AMRAP to the next.
+  const mayRotate = rounds !== undefined && slotCount > 1;
   const timeCapSec =
     totalSec ??
     values.timeCapSec ??
@@ -66,11 +73,15 @@ const resolveAmrap: TimingResolver = ({ values, section }, lines) => {
       'totalSec',
       ...(timeCapSec === values.timeCapSec ? (['timeCapSec'] as const) : []),
     ],
-    isAmbiguous: !timeCapSec,
+    isAmbiguous:
+      !timeCapSec ||
+      mayRotate ||
+      timeCapSec < MIN_AMRAP_SEC ||
+      lines.some(({ durationSec = 0 }) => durationSec > timeCapSec),
   };
 };
 
-const resolveEmom: TimingResolver = ({ values, section, slotCount, hints, notes }, lines) => {
+const resolveEmom: TimingResolver = ({ values, section, boundary, slotCount, hints, notes }, lines) => {
   const { intervalSec, rounds: cycleCount, repScheme, timeCapSec } = values;
   const workSec = intervalSec ?? EMOM_INTERVAL_SEC;
   const usedNames: Timing['usedNames'] = ['intervalSec', 'rounds', 'totalSec'];
@@ -86,7 +97,8 @@ const resolveEmom: TimingResolver = ({ values, section, slotCount, hints, notes 
     0,
   );
   const isAlternating = hints.has('alternate') || (!intervalSec && workloadSec > MAX_MINUTE_WORKLOAD_SEC);
-  const totalSec = values.totalSec ?? (cycleCount ? undefined : section.durationSec);
+  const totalSec =
+    values.totalSec ?? (cycleCount || boundary !== 'heading' ? undefined : section.durationSec);
   if (totalSec) {
     const rounds = Math.floor(totalSec / workSec);
     const cycleLength = rounds / (cycleCount ?? rounds);
@@ -99,6 +111,7 @@ const resolveEmom: TimingResolver = ({ values, section, slotCount, hints, notes 
   const countsCycles =
     cycleCount &&
     slotCount > 1 &&
+    cycleCount * slotCount * workSec <= (section.durationSec ?? MAX_CYCLES_SEC) &&
     lines.some((line) => line.movementId !== lines[0]?.movementId) &&
     (!intervalSec || cycleCount % slotCount !== 0 || cycleCount === slotCount);
   const rounds = countsCycles ? cycleCount * slotCount : cycleCount;

@@ -9,6 +9,8 @@ import type { Statement } from './statement';
 /** The tokens between two separators that no rule matched. */
 type Clause = { kind: 'clause'; tokens: Token[]; separator: Token | undefined };
 
+const MAX_SLOT_TOKEN_COUNT = 16;
+
 const isIntroduction = createTagTest('filler instruction link open calendar weekday');
 const isRemarkOpener = createTagTest('remark level condition or boilerplate');
 
@@ -21,6 +23,16 @@ function isRatioSlash(tokens: readonly Token[], index: number): boolean {
   return previous.tag === 'percent'
     ? hasTag(next, 'count', 'sum')
     : previous.tag === 'time' && hasTag(next, 'distance', 'unit');
+}
+
+/** Inside a minute of an EMOM, "AMRAP pull-ups" means max reps, and a cap limits only that minute. */
+function retagSlotKeywords(tokens: readonly Token[]): void {
+  for (const [index, token] of tokens.entries()) {
+    if (hasTag(token, 'then', 'forTime', 'section')) return;
+    if (token.tag === 'cap') token.tag = 'manner';
+    if (token.tag === 'amrap' && isName(tokens[index + (hasTag(tokens[index + 1], 'link') ? 2 : 1)]))
+      token.tag = 'max';
+  }
 }
 
 /** Reads a line from left to right. Each `read` method returns the index after the tokens that it took. */
@@ -45,7 +57,10 @@ class ClauseScanner {
     const match = findRules(tokens, index).find(({ rule }) => this.isAtPosition(rule, index));
     if (!match) return undefined;
     this.endClause();
-    this.results.push(match.rule.build(match.tokens, match.tokens.filter(isMeasure)));
+    const statement = match.rule.build(match.tokens, match.tokens.filter(isMeasure));
+    this.results.push(statement);
+    if (statement.kind === 'marker' && statement.style === 'minute')
+      retagSlotKeywords(tokens.slice(index, index + MAX_SLOT_TOKEN_COUNT));
     const isTransition = hasTag(tokens[index], 'then');
     if (isTransition || isTimerKeyword(tokens[index])) this.hasMeasure = this.hasName = false;
     if (isTransition) this.positions.beforeMovement = this.positions.beforeName = true;

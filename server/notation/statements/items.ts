@@ -1,5 +1,5 @@
-import { flagTokens, hasTag, isMeasure, type Token } from '../tokenizer/token';
-import { createTagTest, createWordTest, isName, isQuantity } from '../tokenizer/token-classes';
+import { flagTokens, getText, hasTag, isMeasure, type Token } from '../tokenizer/token';
+import { createTagTest, createWordTest, isGenitive, isName, isQuantity } from '../tokenizer/token-classes';
 import { RECURRENCE_WORDS } from '../vocabulary/cue-words';
 import { hasQuantity, type Item } from './statement';
 
@@ -11,11 +11,13 @@ const MAX_ITEM_TOKEN_COUNT = 80;
 const isModifier = createTagTest('link unit x alternate implement manner tempo pause bodyweight instruction');
 const isProseWord = createTagTest('filler increase team offTopic logistics');
 const isRecurrenceWord = createWordTest(RECURRENCE_WORDS);
-const isGenitive = createWordTest('of, de');
 
 /** Returns whether `name` is the lift that a percentage refers to, as in "80% de tu clean". */
 export function isPercentBasis(name: Token, tokens: readonly Token[]): boolean {
   const nameIndex = tokens.lastIndexOf(name);
+  // In "80% of 1RM clean", the percent token holds the link word.
+  const previous = tokens.slice(Math.max(0, nameIndex - 1), nameIndex);
+  if (hasTag(previous[0], 'percent')) return /rm$/i.test(getText(previous)) && !tokens.some(isQuantity);
   const linkIndex = hasTag(tokens[nameIndex - 1], 'filler') ? nameIndex - 2 : nameIndex - 1;
   return linkIndex > 0 && hasTag(tokens[linkIndex], 'link') && hasTag(tokens[linkIndex - 1], 'percent');
 }
@@ -25,6 +27,10 @@ export const isProse = ({ tokens }: Item) => tokens.some(isProseWord);
 
 /** Returns whether the item is what a format is "of", as in "3 rounds of Cindy". */
 export const isFormatObject = ({ tokens }: Item) => tokens.length === 2 && isGenitive(tokens[0]);
+
+export function followsSymbol({ tokens: [first] }: Pick<Item, 'tokens'>, symbol: '+' | '/'): boolean {
+  return first?.line.text.slice(Math.max(0, first.start - 2), first.start).includes(symbol) ?? false;
+}
 
 /** Adds `tokens` to `item`, or flags them when the item is full. */
 export function extendItem(item: Item, tokens: readonly Token[]): void {
@@ -40,8 +46,9 @@ function namesItem(token: Token, previous: Token | undefined, item: Item, isQuan
     return (
       !previous ||
       token.tag === 'movement' ||
-      hasTag(previous, 'sets', 'pair', 'max') ||
-      (isMeasure(previous) && hasQuantity(item))
+      hasTag(previous, 'sets', 'pair', 'timePair', 'max') ||
+      (isMeasure(previous) && hasQuantity(item)) ||
+      (previous.tag === 'load' && previous.start === 0)
     );
   if (!token.movement) return false;
   if (!name.movement) return name.tag === 'implement' || !isQuantityFirst;

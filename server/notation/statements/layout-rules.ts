@@ -8,10 +8,11 @@ const SECTION_ROLES: Partial<Record<Tag, SectionRole>> = {
   cooldown: 'cooldown',
   strengthSection: 'strength',
   section: 'conditioning',
-  level: 'otherLevel',
+  level: 'notes',
+  remark: 'notes',
 };
 /** The tags that a single letter from A to H can have. */
-const LETTER = 'link|name|every|gender';
+const LETTER = 'link|name|manner|every|gender';
 
 const isLetter = (token: Token | undefined) => /^[a-h]$/.test(token?.key ?? '');
 const isMinuteWord = (token: Token) => token.unit === UNITS.minute || token.unit === UNITS.m;
@@ -57,6 +58,13 @@ export const LAYOUT_RULES: readonly Rule[] = [
     build: buildHeading,
   },
   { pattern: 'level colon? =end', position: 'lineStart', build: buildHeading },
+  {
+    pattern: 'remark colon? =end',
+    position: 'lineStart',
+    isMatch: ([word]) => /^not[ae]s$/.test(word?.key ?? ''),
+    build: buildHeading,
+  },
+  { pattern: 'selectedLevel', build: buildHeading },
   { pattern: 'part count !movement', build: buildHeading },
   { pattern: `part ${LETTER}`, isMatch: ([, label]) => isLetter(label), build: buildHeading },
   { pattern: 'ordinal part', build: buildHeading },
@@ -102,6 +110,12 @@ export const LAYOUT_RULES: readonly Rule[] = [
       tokens,
       lineType: hasTag(tokens[0], 'buyIn') ? 'buyIn' : 'cashOut',
     }),
+  },
+  // "Sets 1-2: RPE 6"
+  {
+    pattern: 'unit count colon manner =end',
+    position: 'lineStart',
+    build: (tokens) => ({ kind: 'note', tokens }),
   },
   { pattern: 'then', build: (tokens) => ({ kind: 'transition', tokens }) },
 ];

@@ -45,7 +45,12 @@ function continuesItem(lastItem: Item, separator: Token, item: Item): boolean {
   if (separator.tag === 'colon')
     return !item.name?.movement && hasTag(lastItem.tokens.at(-1), 'gender', 'rx');
   const isBareAlternative = separator.tag === 'slash' && !hasMeasure(item);
-  return isBareAlternative && includesTag(lastItem.tokens, 'calories', 'count', 'distance', 'max');
+  const isTimedCardio =
+    lastItem.name?.movement?.category === 'cardio' && includesTag(lastItem.tokens, 'time');
+  return (
+    isBareAlternative &&
+    (isTimedCardio || includesTag(lastItem.tokens, 'calories', 'count', 'distance', 'max', 'unit'))
+  );
 }
 
 /** Adds a clause without a movement to the line's last one, as in "10 thrusters, 95 lb", or else on its own. */
@@ -54,7 +59,7 @@ function linkUnnamedItem(item: Item, { lastItem, statements }: LineState): void 
   const isText = !hasMeasure(item) || (includesTag(tokens, 'name') && !includesTag(tokens, 'percent'));
   if (lastItem && (!isText || tokens.some(isItemDetail))) extendItem(lastItem, tokens);
   else if (!isText) pushItem(item, statements);
-  else if (tokens.length > 0) statements.push({ kind: 'text', tokens });
+  else if (tokens.some(({ tag }) => tag !== 'ellipsis')) statements.push({ kind: 'text', tokens });
 }
 
 /** Adds `item`, whose clause follows `separator`, to the statements of its line. */

@@ -1,8 +1,10 @@
 import { flagTokens, getValue, hasTag, includesTag, type SourceLine, type Token } from '../tokenizer/token';
-import { createTagTest } from '../tokenizer/token-classes';
+import { createTagTest, createWordTest, isStimulusWord } from '../tokenizer/token-classes';
+import { DEFINITION_WORDS } from '../vocabulary/cue-words';
 import { splitClauses } from './clauses';
 import { splitItems } from './items';
 import { linkItem, type LineState } from './link-items';
+import { isMaxInRemainingTime } from './sentences';
 import type { Statement } from './statement';
 
 const MIN_SCORE_SEC = 120;
@@ -10,6 +12,10 @@ const FOOTNOTE_OPENING_LENGTH = 4;
 
 const isScoreContext = createTagTest('name unit calendar rx level colon dash comma slash open close');
 const isProseOpener = createTagTest('name filler link then manner tempo pause remark condition');
+const isStimulusContext = createTagTest(
+  'filler name manner and comma slash open close during weekday identifier',
+);
+const isDefinitionWord = createWordTest(DEFINITION_WORDS);
 const isPrescriptionCue = createTagTest('amrap emom tabata roundCount load pair during section');
 
 /** A line such as "16:42", "5 + 27" or "Ana 7+12 Rx" is a score; a round time such as "12:00" needs a name. */
@@ -29,9 +35,25 @@ function isScoreLine(tokens: readonly Token[]): boolean {
 function isRemarkFootnote({ style, tokens }: SourceLine): boolean {
   if (style !== 'footnote' || tokens.length < FOOTNOTE_OPENING_LENGTH || !isProseOpener(tokens[0]))
     return false;
-  if (hasTag(tokens.at(-1), 'colon') || includesTag(tokens, 'sets')) return false;
+  if (hasTag(tokens.at(-1), 'colon') || includesTag(tokens, 'sets') || isMaxInRemainingTime(tokens))
+    return false;
   return !tokens.slice(0, FOOTNOTE_OPENING_LENGTH).some(isPrescriptionCue);
 }
+
+/** "1 round of Cindy is 5 pull-ups, ..." */
+function isDefinition([count, link, name, verb]: readonly Token[]): boolean {
+  return (
+    hasTag(count, 'roundCount') &&
+    getValue(count) === 1 &&
+    hasTag(link, 'link') &&
+    hasTag(name, 'name', 'quoted') &&
+    isDefinitionWord(verb)
+  );
+}
+
+/** "Aerobic power & muscular endurance" */
+const isStimulusLine = (tokens: readonly Token[]) =>
+  tokens.every(isStimulusContext) && tokens.some(isStimulusWord);
 
 function isLogistics(tokens: readonly Token[]): boolean {
   return includesTag(tokens, 'logistics') && !includesTag(tokens, 'sets', 'distance', 'load');
@@ -40,9 +62,14 @@ function isLogistics(tokens: readonly Token[]): boolean {
 export function parseLine(line: SourceLine): Statement[] {
   const { tokens, style } = line;
   if (tokens.length === 0) return [{ kind: 'blank', tokens }];
-  if (isScoreLine(tokens) || isRemarkFootnote(line)) return [{ kind: 'note', tokens }];
-  // The text leaves the rest of a ladder to the reader.
-  if (hasTag(tokens[0], 'etcetera', 'ellipsis')) flagTokens(tokens);
+  if (isScoreLine(tokens) || isRemarkFootnote(line) || isDefinition(tokens) || isStimulusLine(tokens))
+    return [{ kind: 'note', tokens }];
+  // A draft cannot express the unwritten end of a ladder, a choice between parts, or simultaneous work.
+  if (
+    hasTag(tokens[0], 'etcetera', 'ellipsis', 'choice', 'partnerLabel') ||
+    tokens.every(({ tag }) => tag === 'or')
+  )
+    flagTokens(tokens);
 
   const state: LineState = { statements: [], lastItem: undefined, hasTimer: false };
   if (style === 'heading') state.statements.push({ kind: 'heading', tokens: [], role: 'plain' });

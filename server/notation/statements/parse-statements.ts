@@ -3,12 +3,17 @@ import type { Movement } from '@/lib/movements/types';
 import { flagTokens, hasTag, includesTag, isMeasure, type SourceLine, type Token } from '../tokenizer/token';
 import { createWordTest, isQuantity } from '../tokenizer/token-classes';
 import { REPETITION_WORDS } from '../vocabulary/cue-words';
+import { parseTimedHeading, tagBoldTitles } from './heading-lines';
+import { selectLevels } from './levels';
 import { parseLine } from './parse-line';
 import { isDigitMeasure, isPrescription, isSentence } from './sentences';
-import { getSourceLine, hasQuantity, type Statement } from './statement';
+import { hasQuantity, type Statement } from './statement';
 
 /** `introducesLines` is true when lines of a board follow the comment. */
 type CommentContext = { introducesLines: boolean; isRepetition: boolean; hasTimeLimitWord: boolean };
+
+/** The movements and numbers that the lines of a section have prescribed so far. */
+type SectionContent = { movements: Set<Movement>; values: Set<number> };
 
 const isRepetitionWord = createWordTest(REPETITION_WORDS);
 
@@ -54,11 +59,13 @@ function mayPrescribe(statement: Statement, seenMovements: ReadonlySet<Movement>
 
 /** Turns a coach's comment into notes, so that "Los 10 cleans van seguidos" adds no line. */
 function demoteComment(
+  line: SourceLine,
   statements: readonly Statement[],
   nextLine: readonly Statement[],
-  seenMovements: ReadonlySet<Movement>,
+  section: SectionContent,
 ): Statement[] {
-  const tokens = getSourceLine(statements.at(-1))?.tokens ?? [];
+  const { tokens } = line;
+  const mayAddWork = !isRestatement(line, section);
   const context = {
     introducesLines: nextLine.some(({ kind }) => kind === 'item' || kind === 'directive'),
     isRepetition: tokens.some(isRepetitionWord),
@@ -66,7 +73,7 @@ function demoteComment(
   };
   return statements.map((statement) => {
     if (isEffectiveInComment(statement, context)) return statement;
-    if (mayPrescribe(statement, seenMovements)) flagTokens(statement.tokens);
+    if (mayAddWork && mayPrescribe(statement, section.movements)) flagTokens(statement.tokens);
     return { kind: 'note', tokens: statement.tokens };
   });
 }
@@ -94,22 +101,64 @@ function isComment(
   );
 }
 
+/** Returns whether a line such as "Build to a heavy 3-rep squat" only repeats numbers of the lines above it. */
+function isRestatement({ tokens }: SourceLine, { movements, values }: SectionContent): boolean {
+  return (
+    tokens.some(isMeasure) &&
+    !includesTag(tokens, 'then', 'increase', 'forTime') &&
+    tokens.every(
+      (token) =>
+        (!token.movement || movements.has(token.movement)) &&
+        token.values.every((value) => values.has(value)),
+    )
+  );
+}
+
+/** Parses each line without regard to the movements above it. */
+function parseLines(sourceLines: readonly SourceLine[]): Statement[][] {
+  tagBoldTitles(sourceLines);
+  const otherLevelLines = selectLevels(sourceLines);
+  clearOpeningRemark(sourceLines);
+  const lines = sourceLines.map((line): Statement[] =>
+    otherLevelLines.has(line) ? [{ kind: 'note', tokens: line.tokens, isOtherLevel: true }] : parseLine(line),
+  );
+  return sourceLines.map((line, index) => {
+    const startsParagraph = (lines[index - 1] ?? []).every(
+      ({ kind }) => kind === 'blank' || kind === 'heading' || kind === 'note',
+    );
+    return (startsParagraph && parseTimedHeading(line, lines[index + 1]?.[0])) || (lines[index] ?? []);
+  });
+}
+
 /** Parses each line, and tells the coach's comments from the prescription by the movements above them. */
 export function parseStatements(sourceLines: readonly SourceLine[]): Statement[] {
-  clearOpeningRemark(sourceLines);
-  const lines = sourceLines.map(parseLine);
-  const seenMovements = new Set<Movement>();
-  return lines.flatMap((statements, index) => {
+  const lines = parseLines(sourceLines);
+  const section: SectionContent = { movements: new Set(), values: new Set() };
+  return lines.flatMap((statements, index): Statement[] => {
+    const [first] = statements;
+    const line = sourceLines[index];
+    if (!line || (first?.kind === 'note' && first.isOtherLevel)) return statements;
+    if (hasTag(line.tokens[0], 'find') && isRestatement(line, section))
+      return [{ kind: 'note', tokens: line.tokens }];
+
     const movements = statements
       .map((statement) => (statement.kind === 'item' ? statement.name?.movement : undefined))
       .filter((movement) => movement !== undefined);
-    if (isComment(statements, movements, seenMovements)) {
-      const nextLine = lines.slice(index + 1, index + 3).find(([first]) => first?.kind !== 'blank');
-      return demoteComment(statements, nextLine ?? [], seenMovements);
+    const isHeadingLine = first?.kind === 'heading' && first.tokens.length === line.tokens.length;
+    if (!isHeadingLine && isComment(statements, movements, section.movements)) {
+      const nextLine = lines.slice(index + 1, index + 3).find(([next]) => next?.kind !== 'blank');
+      return demoteComment(line, statements, nextLine ?? [], section);
     }
-    if (statements[0]?.kind === 'heading') seenMovements.clear();
-    for (const movement of movements) seenMovements.add(movement);
-    for (const { kind, tokens } of statements) if (kind === 'note') checkRemark(tokens, seenMovements);
+    if (first?.kind === 'heading') {
+      section.movements.clear();
+      section.values.clear();
+    }
+    for (const movement of movements) section.movements.add(movement);
+    for (const { kind, tokens } of statements) {
+      if (kind === 'note') checkRemark(tokens, section.movements);
+      if (kind !== 'item' && kind !== 'directive') continue;
+      for (const { values } of tokens) for (const value of values) section.values.add(value);
+    }
     return statements;
   });
 }

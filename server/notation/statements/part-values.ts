@@ -1,5 +1,5 @@
 import { getValue, hasTag, includesTag, isMeasure, type Tag, type Token } from '../tokenizer/token';
-import { isQuantity } from '../tokenizer/token-classes';
+import { isPracticeWord, isQuantity } from '../tokenizer/token-classes';
 import type { Directive, DirectiveValues, Item } from './statement';
 
 /** `lastItem` is the line's previous movement; `hasTimer` is true after an AMRAP or EMOM keyword on the line. */
@@ -45,6 +45,7 @@ function isTotalDuration(
 ): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (hasTag(previous, 'sets') || hasTag(next, 'slash')) return false;
+  if (!name && includesTag(tokens, 'name') && tokens.some(isPracticeWord)) return false;
   const otherQuantity = tokens.find((other) => other !== token && other.tag !== 'max' && isQuantity(other));
   // "for 12 min", "en 12 min"
   if (hasTag(previous, 'during', 'x')) {

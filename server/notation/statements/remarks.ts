@@ -18,6 +18,7 @@ function endsRemark(opener: Token | undefined, tokens: readonly Token[], index: 
   const token = tokens[index];
   if (hasTag(opener, 'open')) return false;
   if (hasTag(token, 'cap', 'rx')) return isSeparator(tokens[index - 1]) && precedesMeasure(tokens, index);
+  if (hasTag(token, 'time') && hasTag(tokens[index + 1], 'cap')) return isSeparator(tokens[index - 1]);
   if (hasTag(opener, 'or') && hasTag(token, 'comma', 'and', 'slash', 'then'))
     return precedesMeasure(tokens, index);
   return hasTag(token, 'stop') || (!hasTag(opener, 'remark', 'level') && startsWorkout(tokens, index));
@@ -26,7 +27,9 @@ function endsRemark(opener: Token | undefined, tokens: readonly Token[], index: 
 /** Returns the index after the remark that starts at `startIndex`: the end of its sentence or parenthesis. */
 export function findRemarkEnd(tokens: readonly Token[], startIndex: number): number {
   let depth = 0;
+  const isInParentheses = hasTag(tokens[startIndex - 1], 'open');
   for (let index = startIndex + 1; index < tokens.length; index++) {
+    if (isInParentheses && hasTag(tokens[index], 'stop')) continue;
     depth += Number(hasTag(tokens[index], 'open')) - Number(hasTag(tokens[index], 'close'));
     if (depth < 0 || (depth === 0 && endsRemark(tokens[startIndex], tokens, index))) return index;
   }

@@ -111,6 +111,7 @@ const REST_PATTERNS = [
 
 /** The first rule that matches at a token applies. */
 export const DIRECTIVE_RULES: readonly Rule[] = [
+  createRule('amrap time work =slash|comma', getWork),
   ...createTimedFormatRules('amrap'),
   ...createTimedFormatRules('emom'),
   createRule('every time count !movement|name|link|alternate', ([interval, total]) => ({
@@ -142,7 +143,18 @@ export const DIRECTIVE_RULES: readonly Rule[] = [
   createRule('max time =end|stop|close|comma', getTimeCap, { position: 'clauseStart' }),
   createRule('time max =end|stop|close|comma', getTimeCap, { position: 'clauseStart' }),
 
-  createRule('work colon? time', getWork),
+  createRule('work colon? time', getWork, {
+    isMatch: ([word]) => word?.key !== 'on' || !/clock/i.test(word.line.text),
+  }),
+  // "4 rounds, 3 min each" and "4 3-minute rounds".
+  createRule('time every =comma|colon', getWork, { position: 'beforeName' }),
+  createRule(
+    'count time unit',
+    ([count, work]) => ({ rounds: getValue(count), workSec: readSeconds(work) }),
+    {
+      isMatch: (tokens) => tokens.at(-1)?.unit?.dimension === 'roundCount',
+    },
+  ),
   createRule('time manner slash|comma|x|and|during? time manner', getSplitWorkRest, {
     isMatch: (tokens) => isRecoveryWord(tokens.at(-1)),
   }),
@@ -153,6 +165,9 @@ export const DIRECTIVE_RULES: readonly Rule[] = [
       getValue(work) >= 20 && getValue(work) >= getValue(rest) && fillsCycle(getValue(work), getValue(rest)),
   }),
   createRule('time|count link? work', getWork),
+  { pattern: 'restUntil link? unit? time|count name?', build: (tokens) => ({ kind: 'text', tokens }) },
+  // "30 s on / 30 s of x 8"
+  { pattern: 'time link =x|times', build: buildRest },
   ...REST_PATTERNS.map((pattern) => ({ pattern, build: buildRest })),
   { pattern: `time manner? ${BETWEEN}`, position: 'clauseStart', build: buildRest },
   { pattern: 'rest unit? =end|stop|comma|slash|close', position: 'clauseStart', build: buildRest },

@@ -1,10 +1,14 @@
 import { hasTag, includesTag, isMeasure, type Token } from '../tokenizer/token';
-import { createTagTest } from '../tokenizer/token-classes';
+import { createTagTest, isRemainderWord } from '../tokenizer/token-classes';
+
 import { getSourceLine, hasStructure, type Statement } from './statement';
 
 const MIN_SENTENCE_WORD_COUNT = 4;
 
 const isWord = createTagTest('name movement filler link manner pace');
+
+export const isMaxInRemainingTime = (tokens: readonly Token[]) =>
+  includesTag(tokens, 'max') && tokens.some(isRemainderWord);
 
 /** Number words also serve as articles and in advice ("en dos series"), so they are weaker evidence than digits. */
 export const isDigitMeasure = (token: Token | undefined) =>
@@ -42,7 +46,11 @@ export function isPrescription(statements: readonly Statement[]): boolean {
   return statements.some((statement, index) => {
     switch (statement.kind) {
       case 'item':
-        return statement.name?.movement && includesTag(statement.tokens, 'sets', 'repMax', 'scheme');
+        return (
+          statement.name?.movement &&
+          (includesTag(statement.tokens, 'sets', 'repMax', 'scheme') ||
+            isMaxInRemainingTime(statement.tokens))
+        );
       case 'directive':
         return statement.values.format ? items.length > 0 : hasMeasuredItem && hasStructure(statement.values);
       case 'heading':

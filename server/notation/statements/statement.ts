@@ -1,7 +1,7 @@
 import type { PartSettings } from '@/lib/workout/schema';
 
 import { hasTag, type Token } from '../tokenizer/token';
-import { isQuantity } from '../tokenizer/token-classes';
+import { isQuantity, isRemainderWord } from '../tokenizer/token-classes';
 
 /** Ordered by precedence, for a heading that names two of them. */
 export const TIMER_FORMATS = ['emom', 'tabata', 'amrap', 'forTime'] as const;
@@ -17,7 +17,7 @@ export type DirectiveValues = Omit<PartSettings, 'repeatCount' | 'repeatRestSec'
   intervalSec?: number;
 };
 
-export type SectionRole = 'warmup' | 'cooldown' | 'strength' | 'conditioning' | 'otherLevel' | 'plain';
+export type SectionRole = 'warmup' | 'cooldown' | 'strength' | 'conditioning' | 'notes' | 'plain';
 
 type Variant<Kind extends string, Fields = unknown> = { kind: Kind; tokens: Token[] } & Fields;
 
@@ -39,7 +39,7 @@ export type Statement =
   | Variant<'lineType', { lineType: 'buyIn' | 'cashOut' }>
   | Variant<'transition'>
   /** A recognized remark, whose numbers are no prescription. */
-  | Variant<'note'>
+  | Variant<'note', { isOtherLevel?: boolean }>
   /** Anything else; a number in it flags its line. */
   | Variant<'text'>
   | Variant<'blank'>;
@@ -48,7 +48,9 @@ export type Statement =
 export function hasQuantity({ tokens, name }: Item): boolean {
   return tokens.some(
     (token) =>
-      isQuantity(token) || (hasTag(token, 'pair', 'timePair', 'sets') && token.start < (name?.start ?? 0)),
+      isQuantity(token) ||
+      (isRemainderWord(token) && name?.movement !== undefined) ||
+      (hasTag(token, 'pair', 'timePair', 'sets') && token.start < (name?.start ?? 0)),
   );
 }
 

@@ -1,5 +1,5 @@
 import { UNITS, type Unit } from '../vocabulary/units';
-import { hasTag, type Tag, type Token } from './token';
+import { getText, hasTag, type Tag, type Token } from './token';
 
 /** One number with its unit; `nextIndex` is the index of the token after it. */
 type Amount = { value: number; unit: Unit | undefined; nextIndex: number };
@@ -151,10 +151,14 @@ export function tagMeasures(tokens: readonly Token[]): Token[] {
     const amounts = readSeries(tokens, index, first);
     const last = amounts.at(-1) ?? first;
     // The period of "75-lb. snatch" ends an abbreviation, not a sentence.
-    const hasPeriod = last.unit && !followsName && tokens[last.nextIndex]?.key === '.';
+    const isHyphenated = hasTag(tokens[last.nextIndex - 2], 'dash');
+    const hasPeriod = last.unit && (!followsName || isHyphenated) && tokens[last.nextIndex]?.key === '.';
     nextIndex = last.nextIndex + (hasPeriod ? 1 : 0);
     token.end = tokens[nextIndex - 1]?.end ?? token.end;
     token.values = amounts.map(({ value }) => value);
+    // The range "1-1:30" starts at one minute.
+    if (amounts.length === 2 && !first.unit && /^\d\D+\d:/.test(getText([token])))
+      token.values = [first.value * 60, last.value];
     token.unit = last.unit;
     token.separator = amounts.length > 1 ? tokens[first.nextIndex]?.key.replace(/\w+/, '-') : undefined;
     token.tag = getMeasureTag(token);

@@ -27,7 +27,8 @@ function classifyName(name: string): NameClass {
     isQualifier ? pattern.test(name) : pattern.exec(name)?.[0] === name,
   );
   if (isImplement) return { tag: 'implement' };
-  return { tag: isQualifier ? 'manner' : 'name' };
+  // The "box" of `box jumps, 24" box` describes a movement.
+  return { tag: isQualifier || name === 'box' || name === 'rope' ? 'manner' : 'name' };
 }
 
 /** Merges each run of words into one `movement`, `implement`, `manner` or `name` token. */

@@ -1,5 +1,7 @@
 import { splitList } from '@/lib/text/split-list';
 
+import { PRACTICE_WORDS, REMAINDER_WORDS } from '../vocabulary/cue-words';
+import { STIMULUS_WORDS } from '../vocabulary/prose-words';
 import type { Tag, Token } from './token';
 
 /** Resolves to `List` when each of its space-separated words is a tag, and to `never` otherwise. */
@@ -24,3 +26,8 @@ export const isQuantity = createTagTest('count reps repMax scheme sum times calo
 export const isName = createTagTest('movement name');
 export const isSeparator = createTagTest('comma colon dash slash stop and');
 export const isTimerKeyword = createTagTest('amrap emom tabata deathBy');
+export const isStimulusWord = createWordTest(STIMULUS_WORDS);
+
+export const isGenitive = createWordTest('of, de');
+export const isPracticeWord = createWordTest(PRACTICE_WORDS);
+export const isRemainderWord = createWordTest(REMAINDER_WORDS);

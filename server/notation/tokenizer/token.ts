@@ -9,7 +9,17 @@ type MeasureTag = Dimension | 'count' | 'pair' | 'timePair' | 'scheme' | 'sum' |
 /** `name` is a run of words that spells no known movement. */
 type NameTag = 'movement' | 'name' | 'implement' | 'quoted';
 
-export type Tag = KeywordTag | MeasureTag | NameTag | 'number' | 'numberWord' | 'clock' | 'unit' | 'ellipsis';
+export type Tag =
+  | KeywordTag
+  | MeasureTag
+  | NameTag
+  | 'number'
+  | 'numberWord'
+  | 'clock'
+  | 'unit'
+  | 'ellipsis'
+  | 'selectedLevel'
+  | 'partnerLabel';
 
 /** `isFlagged` sends the line to `unparsedLines`. */
 export type SourceLine = CleanLine & { tokens: Token[]; isFlagged: boolean };

@@ -25,3 +25,16 @@ export const GENDER_INITIALS = 'm, w';
 
 /** The second of two durations is a rest when one of these describes it. */
 export const RECOVERY_WORDS = 'easy, slow, light, suave, lento, ligero, tranqui';
+
+/** A line with one of these takes the time that the lines above it leave. */
+export const REMAINDER_WORDS = 'remaining, restante';
+
+/** One of these after "1 round of" and a name starts the definition of that name. */
+export const DEFINITION_WORDS = 'is, es, son, =';
+
+/** A few seconds before one of these are the tempo of a lift. */
+export const LIFT_PHASE_WORDS =
+  'descent, negative, lowering, eccentric, down, bajada, bajando, negativa, excentrica';
+
+/** A duration beside one of these is the time for a drill, which is outside the part above or below it. */
+export const PRACTICE_WORDS = 'practice, practica';

@@ -16,7 +16,8 @@ export const KEYWORDS = {
     acumula, acumulen, acumular`,
   /** Phrases that belong to a movement name although they hold a keyword, a number or a period. */
   word: `touch and go, touch & go, touch n go, 1 arm, 1-arm, one arm, one-arm, two hand, two-hand, scap.,
-    med., steps up, good morning, to target, al target, to a target, the seven, one legged`,
+    med., steps up, good morning, to target, al target, to a target, the seven, one legged, touch-and-go, get up, z press,
+    z-press, v-up, feet elevated, feet assisted, foot assisted, pies elevados`,
 
   forTime: `for time, por tiempo, x tiempo, a tiempo de, contra reloj, contrarreloj, contra el reloj, afap,
     fortime, as fast as possible, as fast as you can, as quickly as possible, lo mas rapido posible,
@@ -35,7 +36,8 @@ export const KEYWORDS = {
   deathBy: 'death by, muerte por',
   intervals: 'interval, intervalo, each for time, repeats, hiit',
   hyrox: 'hyrox',
-  quality: 'for quality, por calidad, de calidad, not for time, sin tiempo, for load, for weight, por peso',
+  quality:
+    'for quality, por calidad, de calidad, not for time, sin tiempo, for load, for weight, por peso, for max load, for max weight',
   superset: 'superset, super set, superserie, super serie, biserie, triserie',
   alternate: `alternating, alternate, alt, alt., alternando, alternado, alternada, alterna, alternan, alternen,
     rotando, rotan, rotate, rotating, switching`,
@@ -45,9 +47,11 @@ export const KEYWORDS = {
   cap: `cap, time cap, timecap, tc, t.c, t.c., t/c, cap time, capped at, time limit, limite, tiempo limite,
     tope, limite de tiempo, tiempo maximo, tiempo max, tiempo tope, cut off, cutoff, hard stop, hard cap,
     corte`,
-  work: 'on, work, trabajo, trabajando, trabajan, trabaja, trabajas, actividad',
+  work: 'on, work, trabajo, trabajando, trabajan, trabaja, trabajas, actividad, activo',
   rest: `rest, resting, off, recovery, recover, break, descanso, descansa, descansan, descansen, descansar,
     descansando, descansamos, desc, desc., recuperacion, recupera, active rest, descanso activo`,
+  /** A rest that ends at a time on the running clock. */
+  restUntil: 'rest until, rest till, descansa hasta, descanso hasta',
   between: `between, b/t, btw, btwn, b/w, in between, entre, ${RECURRENCE_WORDS}`,
   during: 'in, for, within, during, por, durante, dentro de, tienen, tienes, you have, on a',
   then: `then, into, followed by, after that, finish with, luego, despues, seguido de, al final,
@@ -63,6 +67,7 @@ export const KEYWORDS = {
   increase:
     'add, adding, increase by, increasing by, suma, suman, sumen, sumando, aumenta, aumentan, aumentando, agrega, agregando, subiendo',
   etcetera: 'etc, and so on, asi sucesivamente, y asi',
+  choice: 'choose one, pick one, elige uno, elige una opcion, elijan uno, escoge uno, escojan uno',
   multiple: 'singles, doubles, triples',
 
   warmup: `warm up, warm-up, warmup, wu, calentamiento, calentar, calentamos, entrada en calor, mobility,
@@ -72,9 +77,9 @@ export const KEYWORDS = {
     stretching`,
   strengthSection: `strength, fuerza, weightlifting, lifting, haltero, halterofilia, levantamiento, oly,
     accessory, accessories, accesorio, skill, tecnica, technique, fortalecimiento, technique work,
-    skill work, accessory work, strength work, trabajo de fuerza`,
+    skill work, accessory work, strength work, trabajo de fuerza, core, midline`,
   section: `wod, metcon, workout, conditioning, acondicionamiento, finisher, remate, gymnastics, gimnasia,
-    gimnastico, core, midline, custom metcon`,
+    gimnastico, custom metcon`,
   part: 'part, parte, bloque, block',
   odd: 'odd, impar, impares, non, nones',
   even: 'even, par, pares',
@@ -96,7 +101,7 @@ export const KEYWORDS = {
     estimulo, should, aim, deberia, deberian, menos de, in under, al menos, at least, minimo,
     tiempo estimado, tiempo objetivo, marcas de, metes, metros total, optional, opcional, ayer, yesterday, *`,
   level: `scaled, scale, scaling, sc, escalado, escalada, escala, intermedio, intermediate, inter,
-    principiante, beginner, novato, basico, masters, rx+, elite, level, nivel, l1, l2, l3, n1, n2, n3, int,
+    principiante, beginner, novato, novice, basico, masters, rx+, elite, level, nivel, l1, l2, l3, n1, n2, n3, int,
     beg, princ, adaptado, foundations`,
   /** Starts an alternative, which ends at the next line of the list. */
   or: 'or, o',
@@ -104,7 +109,8 @@ export const KEYWORDS = {
   condition: `if, si, quien, los que, el que, debe, deben, intenten, intenta, traten, trata de, try to, sub,
     progresion, progression, instead, en vez de, en lugar de, sustituye, substitute`,
   /** Starts a sentence that says nothing about the training. */
-  boilerplate: 'post, nos vemos, see you, los espero, los esperamos, forwarded, reenviado',
+  boilerplate:
+    'post, submit, log your, anota tu, anoten, registra tu, registren, nos vemos, see you, los espero, los esperamos, forwarded, reenviado',
   /** Makes the numbers of its clause logistics rather than prescription. */
   logistics: `late, early, tarde, temprano, antes, retraso, tolerancia, cupo, lugares, spots, behind,
     clase de, sesion de, duracion de la clase`,
@@ -119,7 +125,7 @@ export const KEYWORDS = {
   weekday: WEEKDAY_WORDS,
   month: MONTH_WORDS,
   /** Precedes a number that identifies a day, a class or a workout. */
-  identifier: `week, semana, day, dia, open, sesion, session, a las, de las, desde las, hasta las,
+  identifier: `week, semana, day, dia, open, event, sesion, session, a las, de las, desde las, hasta las,
     compare to`,
   comma: '•',
   colon: ':, =',

@@ -41,15 +41,19 @@ export const UNITS = {
   percent: { dimension: 'percent', spellings: '%, percent, por ciento, porciento' },
   rep: {
     dimension: 'reps',
-    spellings: 'rep, repe, repetition, repeticion, repeticiones, steps, pasos, ascents',
+    spellings: 'rep, repe, repetition, repeticion, repeticiones, steps, pasos, ascent',
   },
   repMax: { dimension: 'repMax', spellings: 'rm, rep max, rep-max, repeticion maxima' },
   round: {
     dimension: 'roundCount',
     spellings: 'round, rd, rnd, r, ronda, vuelta, veces, times, ciclo, cycle',
   },
-  set: { dimension: 'roundCount', spellings: 'set, serie, superset, super set, superserie, working set' },
-  interval: { dimension: 'roundCount', spellings: 'interval, intervalo' },
+  set: {
+    dimension: 'roundCount',
+    spellings:
+      'set, serie, superset, super set, superserie, working set, drop set, top set, back-off set, back off set',
+  },
+  interval: { dimension: 'roundCount', spellings: 'interval, intervalo, efforts' },
   timeOfDay: { dimension: 'calendar', spellings: 'am, pm, a.m, p.m, hrs' },
   ordinal: { dimension: 'ordinal', spellings: 'st, nd, th, er, ero, do, ro, to, o' },
 } satisfies Record<string, Unit>;
