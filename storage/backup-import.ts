@@ -7,6 +7,7 @@ import { pendingResultDefinition } from './definitions/pending-result';
 import { resultDefinition } from './definitions/result';
 import { workoutDefinition } from './definitions/workout';
 import { decodeEnvelope, type RecordDefinition } from './record-format';
+import { removeLoggedPendingResults } from './result-repository';
 
 export type ImportReport = {
   /** The number of records written, by definition name. */
@@ -82,18 +83,7 @@ async function writeSection(
   return (await document.load()) === previousData ? 0 : 1;
 }
 
-async function removeLoggedPendingResults(database: Database) {
-  const results = await database.getCollection(resultDefinition).loadAll();
-  const collection = database.getCollection(pendingResultDefinition);
-  for (const id of (await collection.loadAll()).keys()) if (results.has(id)) await collection.remove(id);
-}
-
-/**
- * Validates the whole file, then adds the records that the device lacks. Throws `BackupError` before the first
- * write. Every write is idempotent, so an interrupted import can be repeated.
- */
-export async function importBackup(database: Database, text: string): Promise<ImportReport> {
-  const backup = decodeBackup(text);
+async function writeBackup(database: Database, backup: DecodedBackup): Promise<ImportReport> {
   await reconcileBackup(database, backup);
   const report: ImportReport = { addedCounts: {}, existingCount: backup.recordCount, blockedCount: 0 };
   for (const section of BACKUP_SECTIONS) {
@@ -108,4 +98,12 @@ export async function importBackup(database: Database, text: string): Promise<Im
   }
   await removeLoggedPendingResults(database);
   return report;
+}
+
+/**
+ * Validates the whole file, then adds the records that the device lacks. Rejects with `BackupError` before the
+ * first write. Every write is idempotent, so an interrupted import can be repeated.
+ */
+export function importBackup(database: Database, text: string): Promise<ImportReport> {
+  return database.enqueueBulkTask(() => writeBackup(database, decodeBackup(text)));
 }

@@ -33,12 +33,15 @@ export type Collection<Data> = {
   save(id: string, data: Data): Promise<void>;
   /** Atomic read-modify-write. Returning `undefined` removes the record; returning `current` writes nothing. */
   update(id: string, getNext: (current: Data | undefined) => Data | undefined): Promise<void>;
+  /** Leaves an unreadable record untouched, without an error. */
   remove(id: string): Promise<void>;
   /**
    * Writes, in batches, the `records` whose id has no stored record, and returns their count. After a failure,
    * the same call writes the remainder.
    */
   insertMissing(records: ReadonlyMap<string, Data>): Promise<number>;
+  /** Marks as absent, in `store` only, every record whose key is not in `storedKeys`. */
+  pruneStore(storedKeys: ReadonlySet<string>): void;
 };
 
 export function isRecordLoaded(state: CollectionState<unknown>, id: string): boolean {
@@ -131,9 +134,9 @@ export function createCollection<Data>(
     enqueueTask(async () => {
       await readRecords([id]);
       const state = store.getState();
-      if (state.unreadableIds.has(id)) throw new UnreadableRecordError(prefix + id);
       const next = getNext(state.records.get(id));
       if (next === state.records.get(id)) return;
+      if (state.unreadableIds.has(id)) throw new UnreadableRecordError(prefix + id);
       const records = new Map(state.records);
       if (next === undefined) {
         await storage.multiRemove([prefix + id]);
@@ -158,6 +161,17 @@ export function createCollection<Data>(
         insertedCount += await insertBatch(entries);
       });
       return insertedCount;
+    },
+    pruneStore(storedKeys) {
+      const isStored = ([id]: [string, unknown]) => storedKeys.has(prefix + id);
+      store.setState(({ records, unreadableIds, absentIds }) => {
+        const removedEntries = [...records, ...unreadableIds].filter((entry) => !isStored(entry));
+        return {
+          records: new Map([...records].filter(isStored)),
+          unreadableIds: new Map([...unreadableIds].filter(isStored)),
+          absentIds: new Set([...absentIds, ...removedEntries.map(([id]) => id)]),
+        };
+      });
     },
     async load(id) {
       await enqueueTask(() => readRecords([id]));

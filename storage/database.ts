@@ -12,8 +12,8 @@ export type Database = ReturnType<typeof createDatabase>;
 
 export function createDatabase(storage: KeyValueStorage) {
   const enqueueTask = createTaskQueue();
-  const collections = new Map<string, unknown>();
-  const resetCallbacks: (() => void)[] = [];
+  const enqueueBulkTask = createTaskQueue();
+  const collections = new Map<string, Pick<Collection<unknown>, 'pruneStore'>>();
   /** The reason for each storage key that could not be decoded since launch. */
   const unreadableKeyStore = createStore<Record<string, UnreadableReason>>(() => ({}));
 
@@ -23,15 +23,27 @@ export function createDatabase(storage: KeyValueStorage) {
         unreadableKeyStore.setState({ [key]: reason }),
       );
       collections.set(definition.name, collection);
-      resetCallbacks.push(() =>
-        collection.store.setState(({ records, unreadableIds, absentIds }) => ({
-          records: new Map(),
-          unreadableIds: new Map(),
-          absentIds: new Set([...absentIds, ...records.keys(), ...unreadableIds.keys()]),
-        })),
-      );
     }
     return collections.get(definition.name) as Collection<Data>;
+  }
+
+  async function removeAllRecords() {
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    // The profile goes last: after an interruption the user still reaches Settings and can repeat this.
+    const isProfileKey = (key: string) => key.startsWith(`${KEY_PREFIX}${profileDefinition.name}:`);
+    for (const batch of [keys.filter((key) => !isProfileKey(key)), keys.filter(isProfileKey)]) {
+      if (batch.length > 0) await storage.multiRemove(batch);
+    }
+  }
+
+  /** Lists the keys again, because a failed `multiRemove` may have removed some of them. */
+  async function pruneStores() {
+    const storedKeys = new Set(await storage.getAllKeys());
+    for (const collection of collections.values()) collection.pruneStore(storedKeys);
+    unreadableKeyStore.setState(
+      (reasons) => Object.fromEntries(Object.entries(reasons).filter(([key]) => storedKeys.has(key))),
+      true,
+    );
   }
 
   return {
@@ -39,17 +51,9 @@ export function createDatabase(storage: KeyValueStorage) {
     getCollection,
     getDocument: <Data>(definition: RecordDefinition<Data>): Document<Data> =>
       createDocument(getCollection(definition)),
+    /** Runs a long sequence of writes that must not interleave with `clear`. */
+    enqueueBulkTask,
     /** Removes every record, including unreadable ones, and empties every store. */
-    clear: () =>
-      enqueueTask(async () => {
-        const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-        // The profile goes last: after an interruption the user still reaches Settings and can repeat this.
-        const isProfileKey = (key: string) => key.startsWith(`${KEY_PREFIX}${profileDefinition.name}:`);
-        for (const batch of [keys.filter((key) => !isProfileKey(key)), keys.filter(isProfileKey)]) {
-          if (batch.length > 0) await storage.multiRemove(batch);
-        }
-        resetCallbacks.forEach((reset) => reset());
-        unreadableKeyStore.setState({}, true);
-      }),
+    clear: () => enqueueBulkTask(() => enqueueTask(() => removeAllRecords().finally(pruneStores))),
   };
 }

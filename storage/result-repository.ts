@@ -3,7 +3,9 @@ import type { Result } from '@/lib/results/schema';
 import type { Database } from './database';
 import { pendingResultDefinition } from './definitions/pending-result';
 import { resultDefinition } from './definitions/result';
+import { sessionDefinition } from './definitions/session';
 import { workoutDefinition } from './definitions/workout';
+import { leaveFinishedPart } from './session-writes';
 
 /** Writes `result` before removing its pending record, so that an interrupted save can be repeated. */
 export async function saveResult(database: Database, result: Result): Promise<void> {
@@ -11,8 +13,18 @@ export async function saveResult(database: Database, result: Result): Promise<vo
   await database.getCollection(pendingResultDefinition).remove(result.id);
 }
 
+/** Removes the pending records that have a result, which an interrupted save or an import leaves. */
+export async function removeLoggedPendingResults(database: Database): Promise<void> {
+  const pendingResults = database.getCollection(pendingResultDefinition);
+  for (const id of (await pendingResults.loadAll()).keys())
+    if (await database.getCollection(resultDefinition).load(id)) await pendingResults.remove(id);
+}
+
 /** Removes a result. A free timer's workout has no movements to train again, so it is removed too. */
 export async function deleteResult(database: Database, id: string): Promise<void> {
+  // A session that is still at this part would otherwise record it as a pending result again.
+  const session = await database.getDocument(sessionDefinition).load();
+  if (session?.resultIds[session.partIndex] === id) await leaveFinishedPart(database);
   const results = database.getCollection(resultDefinition);
   const workouts = database.getCollection(workoutDefinition);
   const result = await results.load(id);
