@@ -10,19 +10,25 @@ const DEFAULT_INTERVAL_SEC = 60;
 /** Returns the lines of each alternating interval. A work line without `intervalIndex` is in every work slot. */
 function listSlots({ format, lines }: PartDraft): LineDraft[][] {
   if (!lines.some(isWorkLine)) return [[]];
-  const indexes = [...new Set(lines.flatMap((line) => line.intervalIndex ?? []))];
+  const indexes = [...new Set(lines.flatMap((line) => line.intervalIndex ?? []))].sort(
+    (first, second) => first - second,
+  );
   if (format === 'tabata' && indexes.length === 0) return lines.filter(isWorkLine).map((line) => [line]);
 
   const unassignedLines = lines.filter((line) => line.intervalIndex === undefined);
   const sharedLines = unassignedLines.filter(isWorkLine);
   const slots = indexes
-    .sort((first, second) => first - second)
     .map((index) => lines.filter((line) => line.intervalIndex === index))
     .map((slot) => (slot.some(isWorkLine) ? [...sharedLines, ...slot] : slot));
   const restSlots = unassignedLines
     .filter((line) => format === 'emom' && !isWorkLine(line))
     .map((line) => [line]);
-  return [...(slots.length > 0 ? slots : [sharedLines]), ...restSlots];
+  // When only rests have a slot, the movements take the first free one.
+  if (!slots.flat().some(isWorkLine)) {
+    const freeIndex = indexes.findIndex((intervalIndex, index) => intervalIndex !== index);
+    slots.splice(freeIndex < 0 ? slots.length : freeIndex, 0, sharedLines);
+  }
+  return [...slots, ...restSlots];
 }
 
 function getIntervalPlan(part: PartDraft) {

@@ -141,6 +141,13 @@ describe('fixed intervals', () => {
     },
   );
 
+  test.each([
+    [0, ['rest (60)', 'a (60)', 'rest (60)']],
+    [1, ['a (60)', 'rest (60)', 'a (60)']],
+  ])('the movements take the other interval when only a rest has slot %d', (intervalIndex, expected) => {
+    expect(describeSegments('emom', {}, [buildLine('a'), buildRest({ intervalIndex })], 3)).toEqual(expected);
+  });
+
   test('a death by is open-ended and adds reps or calories', () => {
     expect(describeSegments('emom', { repIncrement: 1 }, [buildLine('a')], 300).at(-1)).toBe('300 a (60)');
     expect(describeSegments('emom', { repIncrement: 2 }, [buildLine('row', { calories: 6 })], 2)).toEqual([
