@@ -78,8 +78,9 @@ export async function undoFinish(database: Database, session: Session): Promise<
 export async function saveFreeTimer(database: Database, session: Session): Promise<void> {
   const pendingResult = derivePendingResult(session);
   if (!pendingResult) return;
-  await database.getCollection(workoutDefinition).save(session.workout.id, session.workout);
+  // The result goes first: without it, History would list an empty workout.
   await database.getCollection(resultDefinition).save(pendingResult.id, createFreeResult(pendingResult));
+  await database.getCollection(workoutDefinition).save(session.workout.id, session.workout);
   await discardSession(database, session);
 }
 
