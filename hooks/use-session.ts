@@ -15,7 +15,7 @@ import {
 
 import { useServices } from './use-services';
 import { useDocument } from './use-storage';
-import { useStorageWrite } from './use-storage-write';
+import { useStorageWrite, useWriteErrorHandler } from './use-storage-write';
 
 /** Returns the current step of the session in progress. */
 export function useSessionStep() {
@@ -24,13 +24,15 @@ export function useSessionStep() {
   return { step, isLoaded };
 }
 
-/** Each action resolves to true when it is stored, and shows a toast when it fails. */
+/** Each action shows a toast when it fails. */
 export function useSessionActions(session: Session) {
   const { database } = useServices();
   const { runWrite } = useStorageWrite();
+  const handleWriteError = useWriteErrorHandler();
   return {
+    // `runWrite` would drop a tap made during a slow write; `appendEvent` discards double taps by their timestamps.
     sendEvent: (type: TimerEventType, values?: SetValues) =>
-      runWrite(() => appendSessionEvents(database, session, [{ ...values, type, atMs: Date.now() }])),
+      appendSessionEvents(database, session, [{ ...values, type, atMs: Date.now() }]).catch(handleWriteError),
     leaveStep: () => runWrite(() => leaveSessionStep(database, session)),
     startNextPart: () => runWrite(() => leaveSessionStep(database, session, Date.now())),
     undoFinish: () => runWrite(() => undoFinish(database, session)),

@@ -108,6 +108,16 @@ test('+1 round gives one haptic', async () => {
   expect(impactAsync).toHaveBeenCalledTimes(1);
 });
 
+test('a tap made while the previous one is being written is stored too', async () => {
+  await renderRunningSession(<CurrentStep />);
+  await act(async () => {
+    fireEvent.press(screen.getByText('+1 ronda'));
+    fireEvent.press(screen.getByText('Pausar'));
+  });
+  expect(screen.getByText('1 ronda hecha')).toBeTruthy();
+  expect(screen.getByText('Reanudar')).toBeTruthy();
+});
+
 test('with JS timers suspended, background ticks play the cues and store the pending result', async () => {
   const { entries, cueAudio, stopTicks } = await renderRunningSession();
   const runBackgroundTick = cueAudio.startBackgroundTicks.mock.calls[0][1];

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DoubleTapGuard } from '@/components/session/double-tap-guard';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
@@ -75,6 +77,7 @@ export function UnparsedLinesNotice({
   onEdit,
 }: EditProps & { workout: Workout }) {
   const { t } = useTranslation('review');
+  const [initialCount] = useState(unparsedLines.length);
   if (unparsedLines.length === 0) return null;
   const part = getMainPart(parts);
   const hiddenCount = unparsedLines.length - VISIBLE_LINE_COUNT;
@@ -88,6 +91,8 @@ export function UnparsedLinesNotice({
           {t('unparsed.hidden', { hiddenCount })}
         </Text>
       )}
+      {/* The next line moves to where the resolved one was. */}
+      {unparsedLines.length !== initialCount && <DoubleTapGuard key={unparsedLines.length} />}
     </Notice>
   );
 }

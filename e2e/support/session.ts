@@ -17,7 +17,7 @@ export async function pauseClock(page, time = '2027-01-05T18:00:00-06:00') {
 /** Taps a button. Each session step ignores taps when it appears, so a paused clock first runs for half a second. */
 export async function tapButton(page, name) {
   await getButton(page, name).waitFor();
-  if (pagesWithPausedClock.has(page) && (await page.getByTestId('double-tap-guard').isVisible()))
+  if (pagesWithPausedClock.has(page) && (await page.getByTestId('double-tap-guard').last().isVisible()))
     await page.clock.runFor(TAP_GUARD_MS);
   await getButton(page, name).click();
 }

@@ -45,12 +45,16 @@ export function hasUndoableEvent(events: readonly TimerEvent[]): boolean {
   return applyUndoEvents(events).some(isUndoableEvent);
 }
 
-/** `resume` and the advance events share one button, so the two taps of a pair can differ in type. */
+/** True when the primary button that sent `previousEvent` can change to one that sends `event`. */
+function sharesButton(previousEvent: TimerEvent, event: TimerEvent): boolean {
+  if (event.type === 'resume') return previousEvent.type === 'pause';
+  if (event.type === 'pause') return ['resume', 'skipLeadIn', 'skip'].includes(previousEvent.type);
+  return isAdvanceEvent(event) && (isAdvanceEvent(previousEvent) || previousEvent.type === 'resume');
+}
+
 export function isDoubleTap(previousEvent: TimerEvent | undefined, event: TimerEvent): boolean {
   if (!previousEvent || Math.abs(event.atMs - previousEvent.atMs) >= DOUBLE_TAP_WINDOW_MS) return false;
-  const sharesButton =
-    isAdvanceEvent(event) && (isAdvanceEvent(previousEvent) || previousEvent.type === 'resume');
-  return sharesButton || previousEvent.type === event.type;
+  return previousEvent.type === event.type || sharesButton(previousEvent, event);
 }
 
 /** Returns the events that keep a running timer's position when the system clock was set backwards. */

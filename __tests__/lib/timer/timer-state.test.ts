@@ -65,6 +65,10 @@ test('skipping the lead-in cannot be undone', () => {
 test.each([
   ['completeRound', 'completeRound', 300, true],
   ['completeSet', 'skip', 300, true],
+  ['pause', 'resume', 300, true],
+  ['resume', 'pause', 300, true],
+  ['skipLeadIn', 'pause', 300, true],
+  ['completeRound', 'pause', 300, false],
   ['completeRound', 'completeRound', 700, false],
   ['completeRound', 'undo', 300, false],
 ])('%s then %s after %d ms: double tap is %s', (firstType, type, atMs, expected) => {
