@@ -10,9 +10,13 @@ const RX_LOAD_TOLERANCE_KG = 0.5;
 /** Bounds the splits or sets that the form offers. */
 const MAX_WORK_LINE_COUNT = 64;
 
-/** Returns false when the athlete's load for any line is below its lighter Rx load. */
+/** Returns false when the athlete's load for any line or set is below its lighter Rx load. */
 export function hasRxLoads(part: PartDraft, profile: ProfileValues): boolean {
-  return part.lines.every((line) => {
+  const lines = part.lines.flatMap((line) => [
+    line,
+    ...(line.setPrescriptions ?? []).map(({ loadKg }) => ({ loadKg, scaledLoadKg: line.scaledLoadKg })),
+  ]);
+  return lines.every((line) => {
     const rxLoadKg = getRxLoads(line, profile.loadCategory).at(-1) ?? 0;
     return getScaledLoads(line, part, profile).every((loadKg) => loadKg >= rxLoadKg - RX_LOAD_TOLERANCE_KG);
   });

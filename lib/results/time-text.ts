@@ -1,17 +1,22 @@
 import { formatDuration } from '@/lib/units/duration';
 
 /**
- * Parses a typed time to seconds, or returns NaN. Accepts `8:30`, `1:15:30`, `8.30`, `8,30`, `8'30"`, the bare
- * digits of a number pad (`830`, `11530`), and one or two digits as whole minutes.
+ * Parses a typed time to seconds, or returns NaN. Accepts `8:30`, `1:15:30`, `8.30`, `8,30`, `8 30`, `8'30"`,
+ * `100'`, `45"`, the bare digits of a number pad (`830`, `11530`), and one or two digits as whole minutes.
  */
 export function parseTimeText(text: string): number {
-  const compactText = text.replace(/\s|['’′"”″]+\s*$/g, '').replace(/[.,'’′]/g, ':');
-  if (/^\d{1,2}$/.test(compactText)) return Number(compactText) * 60;
+  const plainText = text
+    .trim()
+    .replace(/[’′]/g, "'")
+    .replace(/[”″]|''/g, '"');
+  if (/^\d+\s*"$/.test(plainText)) return parseInt(plainText, 10);
+  if (/^(\d{1,2}|\d+\s*')$/.test(plainText)) return parseInt(plainText, 10) * 60;
+  const compactText = plainText.replace(/\s*['"]$/, '').replace(/\s*[:.,'\s]\s*/g, ':');
   const match =
     /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/.exec(compactText) ??
     /^(\d{1,2})([0-5]\d)([0-5]\d)?$/.exec(compactText);
   // A mix of separators, as in the stopwatch reading `8:30.45`, is not hours, minutes and seconds.
-  if (!match || new Set(text.match(/[:.,]/g)).size > 1) return NaN;
+  if (!match || (/[:']/.test(plainText) && /[.,]/.test(plainText))) return NaN;
   return match
     .slice(1)
     .filter(Boolean)

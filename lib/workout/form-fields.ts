@@ -21,6 +21,8 @@ export function createTextFieldSchema(maxLength: number) {
 /** Minutes and seconds are separate inputs, so that a number pad can enter both. */
 export const durationFieldSchema = z
   .object({ minutes: z.string().trim(), seconds: z.string().trim() })
+  // `1.30` could mean 1:30 or 1.3 minutes.
+  .refine(({ minutes }) => !/[.,:]\d\d/.test(minutes), 'review:errors.minutesFraction')
   .transform(({ minutes, seconds }) =>
     minutes || seconds
       ? Math.round(parseDecimal(minutes || '0') * 60 + parseDecimal(seconds || '0'))

@@ -150,6 +150,7 @@ export const review: typeof source = {
     count: 'Enter a whole number from 1 to {{max}}.',
     length: 'Use {{max}} characters or fewer.',
     duration: 'Enter numbers only, up to {{max}} minutes.',
+    minutesFraction: 'Enter minutes and seconds in their own fields.',
     repScheme: 'Enter the reps separated by dashes, such as 21-15-9.',
     load: 'Enter a number above 0, up to {{max}} {{unit}}.',
     movement: 'Enter a name or pick a movement.',

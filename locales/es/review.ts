@@ -149,6 +149,7 @@ export const review = {
     count: 'Escribe un entero de 1 a {{max}}.',
     length: 'Usa {{max}} caracteres o menos.',
     duration: 'Escribe solo números, hasta {{max}} minutos.',
+    minutesFraction: 'Escribe los minutos y los segundos por separado.',
     repScheme: 'Escribe las reps separadas por guiones, como 21-15-9.',
     load: 'Escribe un número mayor que 0, hasta {{max}} {{unit}}.',
     movement: 'Escribe un nombre o elige un movimiento.',

@@ -39,6 +39,10 @@ describe('typed times', () => {
     ),
     ['8', 480],
     ['045', 45],
+    ['45"', 45],
+    ['90”', 90],
+    ["100'", 6000],
+    ['8 30', 510],
     ['11530', 4530],
     ['75:30', 4530],
     ['105:30', 6330],
@@ -47,13 +51,24 @@ describe('typed times', () => {
     expect(normalizeTimeText(text)).toBe(formatDuration(expected));
   });
 
-  test.each(['', '8:75', '875', '8.5', '-8:30', 'abc', '1:75:00', '8:30.45', '1234567'])(
-    '%j is refused and left as typed',
-    (text) => {
-      expect(parseTimeText(text)).toBeNaN();
-      expect(normalizeTimeText(text)).toBe(text);
-    },
-  );
+  test.each([
+    '',
+    '8:75',
+    '875',
+    '8.5',
+    '-8:30',
+    'abc',
+    '1:75:00',
+    '8:30.45',
+    '1234567',
+    '12 5',
+    '8 5',
+    `8'30"45`,
+    "8'30.45",
+  ])('%j is refused and left as typed', (text) => {
+    expect(parseTimeText(text)).toBeNaN();
+    expect(normalizeTimeText(text)).toBe(text);
+  });
 
   test('every formatted time parses back, with or without its colons', () => {
     fc.assert(
@@ -187,6 +202,7 @@ describe('the default result', () => {
     [true, 'advanced', buildPart()],
     [true, 'beginner', buildPart({ isLoadFixed: true })],
     [true, 'beginner', AMRAP_PART],
+    [false, 'beginner', buildPart({ lines: [buildLine('clean', { setPrescriptions: [{ loadKg: 60 }] })] })],
     [true, 'beginner', buildPart({ lines: [buildLine('thruster', { loadKg: 43, scaledLoadKg: 43 })] })],
     [
       true,

@@ -59,6 +59,7 @@ test.each([
   [{ durationSec: { minutes: '', seconds: '90' } }, { durationSec: 90 }],
   [{ durationSec: { minutes: '1,5', seconds: '' } }, { durationSec: 90 }],
   [{ durationSec: { minutes: '0', seconds: '00' } }, {}],
+  ...['1,000', '1.000', ' 1 000 '].map((distanceM) => [{ distanceM }, { distanceM: 1000 }]),
   [
     { movementId: '', rawName: ' Zorbax ' },
     { movementId: undefined, rawName: 'Zorbax' },
@@ -73,6 +74,8 @@ test.each([
   [{ ownLoad: '1323' }, 'ownLoad', 'load'],
   [{ sets: [{ load: '601', loadPercent: '' }] }, 'sets.0.load', 'load'],
   [{ repScheme: '21-x' }, 'repScheme', 'repScheme'],
+  [{ distanceM: '1,00' }, 'distanceM', 'count'],
+  [{ durationSec: { minutes: '1.30', seconds: '' } }, 'durationSec', 'minutesFraction'],
   [{ durationSec: { minutes: 'x', seconds: '' } }, 'durationSec', 'duration'],
   [{ durationSec: { minutes: '360', seconds: '1' } }, 'durationSec', 'duration'],
   [{ movementId: '', rawName: ' ' }, 'rawName', 'movement'],
