@@ -6,6 +6,7 @@ import { createId } from '@/services/create-id';
 import { workoutDefinition } from '@/storage/definitions/workout';
 import { startSessionIfIdle } from '@/storage/session-writes';
 
+import { useLanguage } from './use-language';
 import { useProfile } from './use-profile';
 import { useServices } from './use-services';
 
@@ -16,9 +17,13 @@ import { useServices } from './use-services';
 export function useStartSession(): (workout: Workout) => Promise<void> {
   const { database } = useServices();
   const { profile } = useProfile();
+  const language = useLanguage();
   return async (workout) => {
     await database.getCollection(workoutDefinition).save(workout.id, workout);
-    const hasStarted = await startSessionIfIdle(database, createSession(workout, profile, createId));
+    const hasStarted = await startSessionIfIdle(
+      database,
+      createSession(workout, { ...profile, language }, createId),
+    );
     router.replace(hasStarted ? '/session' : { pathname: '/session', params: { nextWorkoutId: workout.id } });
   };
 }

@@ -1,18 +1,19 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { ClockText } from '@/components/timer/clock-text';
+import { FittedClock } from '@/components/timer/clock-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ChipGroup } from '@/components/ui/chip';
 import { requestConfirmation } from '@/components/ui/confirmation-dialog';
+import { MeasuredArea } from '@/components/ui/measured-area';
 import { ListRow, RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
 import { useDocument } from '@/hooks/use-storage';
@@ -35,13 +36,11 @@ import { freeTimerSettingsDefinition } from '@/storage/definitions/free-timer-se
 import { sessionDefinition } from '@/storage/definitions/session';
 import { startSessionIfIdle } from '@/storage/session-writes';
 
-/** The font size of the duration, as a fraction of the column width. */
-const PREVIEW_FONT_RATIO = 0.2;
+const MIN_CLOCK_HEIGHT = 64;
 
 export function FreeTimerScreen() {
   const { t } = useTranslation('session');
   const language = useLanguage();
-  const { width } = useWindowDimensions();
   const { database, cueAudio } = useServices();
   const { runWrite } = useStorageWrite();
   const { document, value: storedSettings, isLoaded } = useDocument(freeTimerSettingsDefinition);
@@ -97,9 +96,15 @@ export function FreeTimerScreen() {
         onChange={setFormat}
       />
       <Card style={styles.preview}>
-        <ClockText fontSize={Math.min(width, sizes.columnWidth) * PREVIEW_FONT_RATIO}>
-          {formatDuration(getFreeTimerDurationSec(format, settings))}
-        </ClockText>
+        <MeasuredArea style={styles.clockArea}>
+          {({ width, height }) => (
+            <FittedClock
+              text={formatDuration(getFreeTimerDurationSec(format, settings)).padStart('00:00'.length, '0')}
+              width={width}
+              height={height}
+            />
+          )}
+        </MeasuredArea>
         <Text color="inverse" align="center">
           {t(`free.descriptions.${format}`)}
         </Text>
@@ -134,10 +139,6 @@ export function FreeTimerScreen() {
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    alignItems: 'center',
-    gap: spacing.xxs,
-    paddingTop: spacing.xs,
-    backgroundColor: colors.phaseReady,
-  },
+  preview: { flexGrow: 1, borderColor: colors.phaseReady, backgroundColor: colors.phaseReady },
+  clockArea: { minHeight: MIN_CLOCK_HEIGHT },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyMessage } from '@/components/ui/empty-message';
 import { Screen } from '@/components/ui/screen';
+import { useLanguage } from '@/hooks/use-language';
 import { useProfile } from '@/hooks/use-profile';
 import { useSessionActions } from '@/hooks/use-session';
 import { useRecord } from '@/hooks/use-storage';
@@ -20,10 +21,11 @@ export function SessionConflict({ session, nextWorkoutId }: { session: Session; 
   const { t } = useTranslation('session');
   const { record: nextWorkout } = useRecord(workoutDefinition, nextWorkoutId);
   const { profile } = useProfile();
+  const language = useLanguage();
   const { replaceSession } = useSessionActions(session);
 
   async function startWorkout(workout: Workout) {
-    if (await replaceSession(createSession(workout, profile, createId))) showStoredSession();
+    if (await replaceSession(createSession(workout, { ...profile, language }, createId))) showStoredSession();
   }
 
   return (

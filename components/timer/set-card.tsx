@@ -1,165 +1,123 @@
-import { useContext, useEffect, useRef } from 'react';
-import { useController, useFormState, type Control } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MovementThumbnail } from '@/components/drawings/movement-thumbnail';
-import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
-import { Input, type InputProps } from '@/components/ui/input';
 import { Column, Row } from '@/components/ui/layout';
+import { MeasuredArea } from '@/components/ui/measured-area';
 import { RevealViewContext } from '@/components/ui/screen-scroll-view';
 import { Text } from '@/components/ui/text';
-import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useStableCallback } from '@/hooks/use-stable-callback';
 import { getMaxLoad } from '@/lib/results/loads';
-import { getSetFormInput, type StrengthSet } from '@/lib/timer/strength-sets';
-import type { SetValues } from '@/lib/timer/types';
-import type { LoadUnit } from '@/lib/units/load';
+import type { StrengthSet } from '@/lib/timer/strength-sets';
 
-type SetForm = {
-  control: Control<ReturnType<typeof getSetFormInput>, unknown, SetValues>;
-  unit: LoadUnit;
-  onCompleteSet: () => void;
+import { ActiveSetRow, InactiveSetRow, SetColumnLabels, type SetForm } from './set-rows';
+
+const THUMBNAIL_SIZE = 32;
+/** A row of this scale fits the largest text of its inputs. */
+const MAX_ROW_SCALE = 1.4;
+
+type SetListProps = SetForm & { sets: StrengthSet[]; rowHeight: number; maxHeight: number };
+
+/** Shows the whole rows that fit in `maxHeight`, with the active set in the middle. */
+function SetList({ sets, rowHeight, maxHeight, ...form }: SetListProps) {
+  const scrollRef = useRef<ScrollView>(null);
+  const rowCount = Math.min(sets.length, Math.max(1, Math.floor(maxHeight / rowHeight)));
+  const activeIndex = sets.findIndex(({ status }) => status === 'active');
+  const firstIndex = Math.max(0, Math.min(sets.length - rowCount, activeIndex - Math.floor(rowCount / 2)));
+  const scrollToActiveSet = useStableCallback(() =>
+    scrollRef.current?.scrollTo({ y: firstIndex * rowHeight, animated: false }),
+  );
+  useEffect(scrollToActiveSet, [scrollToActiveSet, firstIndex, activeIndex]);
+  return (
+    <View style={styles.list}>
+      <ScrollView
+        ref={scrollRef}
+        nestedScrollEnabled
+        tabIndex={0}
+        snapToInterval={rowHeight}
+        keyboardShouldPersistTaps="handled"
+        onLayout={scrollToActiveSet}
+        style={{ height: rowCount * rowHeight }}
+      >
+        {/* The screen's scroll view cannot locate an input in this nested one. */}
+        <RevealViewContext value={undefined}>
+          {sets.map((set) => (
+            <View key={set.index} style={{ height: rowHeight }}>
+              {set.status === 'active' ? (
+                <ActiveSetRow set={set} {...form} />
+              ) : (
+                <InactiveSetRow set={set} unit={form.unit} />
+              )}
+            </View>
+          ))}
+        </RevealViewContext>
+      </ScrollView>
+    </View>
+  );
+}
+
+type Props = SetForm & {
+  name: string;
+  /** The movement that follows this one. */
+  nextName?: string;
+  sets: StrengthSet[];
 };
 
-function SetNumber({ set: { number, line } }: { set: StrengthSet }) {
-  return (
-    <View style={styles.narrowColumn}>
-      <Text variant="label">{number}</Text>
-      {line?.loadPercent ? <Text variant="tag" color="accent">{`${line.loadPercent}%`}</Text> : null}
-    </View>
-  );
-}
-
-function SetInput({
-  control,
-  name,
-  ...props
-}: Pick<SetForm, 'control'> & InputProps & { name: 'load' | 'reps' }) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <Input
-      selectTextOnFocus
-      value={field.value}
-      onChangeText={field.onChange}
-      isInvalid={fieldState.invalid}
-      style={styles.input}
-      {...props}
-    />
-  );
-}
-
-function ActiveSetRow({ set, control, unit, onCompleteSet }: SetForm & { set: StrengthSet }) {
+/** The sets of one movement, which scroll below its name. The active set is editable. */
+export function SetCard({ name, nextName, sets, ...form }: Props) {
   const { t } = useTranslation('session');
-  const { errors } = useFormState({ control });
+  const { errors } = useFormState({ control: form.control });
   const errorKey = (errors.load ?? errors.reps)?.message;
-  const rowRef = useRef<View>(null);
-  const revealView = useContext(RevealViewContext);
-  useEffect(() => {
-    if (rowRef.current && (set.index > 0 || errorKey)) revealView?.(rowRef.current);
-  }, [revealView, set.index, errorKey]);
-  return (
-    <View ref={rowRef} collapsable={false} testID="set-row">
-      <Row>
-        <SetNumber set={set} />
-        <SetInput control={control} name="load" label={t('sets.load', { unit })} inputMode="decimal" />
-        <SetInput control={control} name="reps" label={t('sets.reps')} inputMode="numeric" />
-        <IconButton
-          icon="radio-button-unchecked"
-          iconSize={32}
-          color="accent"
-          label={t('sets.complete', { number: set.number })}
-          onPress={onCompleteSet}
-        />
-      </Row>
-      {errorKey ? (
-        <Text role="alert" variant="footnote" color="dangerOnTint">
-          {t(errorKey, { max: getMaxLoad(unit), unit, defaultValue: errorKey })}
-        </Text>
-      ) : null}
-    </View>
-  );
-}
-
-function InactiveSetRow({ set, unit }: { set: StrengthSet; unit: LoadUnit }) {
-  const { t } = useTranslation('session');
-  const { load, reps } = getSetFormInput(set, unit);
-  const isCompleted = set.status === 'completed';
-  return (
-    <Row testID="set-row">
-      <SetNumber set={set} />
-      {[load, reps].map((value, index) => (
-        <Text key={index} variant="label" color="secondary" align="center" style={styles.cell}>
-          {value || '–'}
-        </Text>
-      ))}
-      <View
-        accessible
-        role="img"
-        aria-label={t(isCompleted ? 'sets.completed' : 'sets.upcoming')}
-        style={styles.narrowColumn}
-      >
-        <Icon
-          name={isCompleted ? 'check-circle' : 'radio-button-unchecked'}
-          size={32}
-          color={isCompleted ? 'accent' : 'inputBorder'}
-        />
-      </View>
-    </Row>
-  );
-}
-
-/** The sets of one movement. The active set is editable. */
-export function SetCard({ name, sets, ...form }: SetForm & { name: string; sets: StrengthSet[] }) {
-  const { t } = useTranslation('session');
+  const { fontScale } = useWindowDimensions();
+  const rowHeight = Math.round(sizes.button * Math.min(Math.max(1, fontScale), MAX_ROW_SCALE));
+  const { unit } = form;
   const line = sets[0]?.line;
+  const details = [line?.note, nextName && `${t('lines.next')}: ${nextName}`].filter(Boolean).join(' · ');
   return (
-    <Card>
-      {line && (
-        <Row gap="md">
-          <MovementThumbnail movementId={line.movementId} size={sizes.touchTarget} />
-          <Column isFlexible gap="xxs">
-            <Text variant="header">{name}</Text>
-            {line.note ? <Text variant="footnote">{line.note}</Text> : null}
-          </Column>
-        </Row>
-      )}
-      <Row style={styles.columnLabels}>
-        {[t('status.set'), t('sets.load', { unit: form.unit }), t('sets.reps')].map((label, index) => (
-          <Text
-            key={label}
-            variant="tag"
-            color="muted"
-            align="center"
-            style={index === 0 ? styles.narrowColumn : styles.wideColumn}
-          >
-            {label}
+    <View testID="set-card" style={styles.card}>
+      <Column gap="xs" style={styles.header}>
+        {line && (
+          <Row>
+            <MovementThumbnail movementId={line.movementId} size={THUMBNAIL_SIZE} />
+            <Column isFlexible gap="xxs">
+              <Text variant="header" numberOfLines={2}>
+                {name}
+              </Text>
+              {details ? <Text variant="footnote">{details}</Text> : null}
+            </Column>
+          </Row>
+        )}
+        {errorKey ? (
+          <Text role="alert" variant="footnote" color="dangerOnTint">
+            {t(errorKey, { max: getMaxLoad(unit), unit, defaultValue: errorKey })}
           </Text>
-        ))}
-      </Row>
-      {sets.map((set) =>
-        set.status === 'active' ? (
-          <ActiveSetRow key={set.index} set={set} {...form} />
-        ) : (
-          <InactiveSetRow key={set.index} set={set} unit={form.unit} />
-        ),
-      )}
-    </Card>
+        ) : null}
+        <SetColumnLabels unit={unit} />
+      </Column>
+      <MeasuredArea style={{ minHeight: rowHeight + spacing.xs }}>
+        {({ height }) => <SetList {...form} {...{ sets, rowHeight }} maxHeight={height - spacing.xs} />}
+      </MeasuredArea>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  columnLabels: { paddingRight: sizes.touchTarget + spacing.sm },
-  narrowColumn: { minWidth: sizes.touchTarget, alignItems: 'center' },
-  wideColumn: { flex: 1 },
-  cell: { flex: 1, paddingVertical: spacing.xs, borderRadius: radii.control, backgroundColor: colors.inset },
-  // iOS draws the text of a single-line input below its centre when it has a line height.
-  input: {
-    ...typography.figure,
-    lineHeight: undefined,
-    flex: 1,
-    paddingHorizontal: spacing.xs,
-    textAlign: 'center',
+  card: { flexGrow: 1, width: '100%', maxWidth: sizes.columnWidth, alignSelf: 'center' },
+  header: {
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  list: {
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+    backgroundColor: colors.card,
   },
 });

@@ -38,19 +38,22 @@ export function StrengthTimer(props: TimerProps & { onClose: () => void }) {
   });
   const getSetName = ({ line }: StrengthSet) =>
     line ? formatLine({ ...line, reps: undefined }, language) : '';
+  const shownSet = activeSet ?? sets.at(state.segment.section === 'buyIn' ? 0 : -1);
+  const name = shownSet && getSetName(shownSet);
+  const nextSet = sets.find((set) => set.status === 'upcoming' && getSetName(set) !== name);
 
   return (
     <TimerLayout {...props} hasLines={state.segment.section !== undefined} onCompleteSet={completeSet}>
-      {[...new Set(sets.map(getSetName))].map((name) => (
+      {name !== undefined && (
         <SetCard
-          key={name}
           name={name}
+          nextName={nextSet && getSetName(nextSet)}
           sets={sets.filter((set) => getSetName(set) === name)}
           control={control}
           unit={profile.loadUnit}
           onCompleteSet={completeSet}
         />
-      ))}
+      )}
     </TimerLayout>
   );
 }

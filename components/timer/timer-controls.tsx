@@ -27,9 +27,11 @@ export function TimerControls({ step, state, isSingleRow, onCompleteSet }: Props
     onPress: () => sendEvent(type),
   });
 
-  /** Returns undefined for a work segment that ends on the clock. */
+  /** Returns undefined for a segment that ends on the clock. */
   function getAdvanceControl(): TimerButtonProps | undefined {
     if (phase === 'ready') return createControl('play-arrow', t('skipLeadIn'), 'skipLeadIn');
+    // The rests of these formats belong to a fixed schedule, so Pause stays the main control throughout.
+    if (phase === 'rest' && (format === 'emom' || format === 'tabata')) return undefined;
     if (phase === 'rest') return createControl('skip-next', t('skipRest'), 'skip');
     if (!completionEvent) return undefined;
     if (completionEvent === 'completeSet' && onCompleteSet)

@@ -11,6 +11,8 @@ import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { Text } from '@/components/ui/text';
 import { colors, spacing } from '@/constants/theme';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
+import { useLanguage } from '@/hooks/use-language';
+import { getShortTitle } from '@/lib/results/part-title';
 
 import { SoundButton } from './sound-button';
 import { TimerIconButton } from './timer-button';
@@ -31,6 +33,12 @@ const SUMMARY_FONT_RATIO = 0.064;
 const LINE_FONT_RATIOS = { width: 0.095, height: 0.047 };
 /** Above this aspect ratio the clock leaves no room for a list. */
 const COMPACT_ASPECT_RATIO = 1.5;
+/** From this height, a compact window has room for the sets and the Close button. */
+const LARGE_WINDOW_HEIGHT = 600;
+/** Above this ratio of height to width, a single movement has room for a large drawing. */
+const TALL_ASPECT_RATIO = 2;
+/** The fraction of the height beyond a square that is left above the clock of a part without movements. */
+const BARE_CLOCK_OFFSET_RATIO = 0.22;
 
 type Props = TimerProps & {
   onClose: () => void;
@@ -46,10 +54,14 @@ export function TimerLayout({ onClose, onCompleteSet, hasLines = true, children,
   const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isFocused = useIsFocused();
+  const language = useLanguage();
   const isLandscape = width > height;
   const isCompact = width > height * COMPACT_ASPECT_RATIO;
   const shortSide = Math.min(width, height);
   const backgroundColor = state.status === 'running' ? PHASE_COLORS[state.segment.phase] : colors.phasePaused;
+  const isPhoneLandscape = isCompact && height < LARGE_WINDOW_HEIGHT;
+  const compactRingSize = shortSide * COMPACT_RING_RATIO;
+  const paddingTop = step.part.lines.length > 0 ? 0 : (height - shortSide) * BARE_CLOCK_OFFSET_RATIO;
   const clock = (
     <TimerClock {...timerProps} width={width * CLOCK_WIDTH_RATIOS[isLandscape ? 'landscape' : 'portrait']} />
   );
@@ -58,7 +70,7 @@ export function TimerLayout({ onClose, onCompleteSet, hasLines = true, children,
     <SafeAreaView testID="timer-screen" style={[styles.flexible, { backgroundColor }]}>
       {isFocused && <StatusBar style="light" hidden={isCompact} />}
       <KeyboardAvoider style={styles.flexible}>
-        <View style={styles.header}>
+        <View style={[styles.header, isCompact && { minHeight: compactRingSize + spacing.lg }]}>
           <TimerIconButton
             icon="expand-more"
             label={t('controls.minimize')}
@@ -66,7 +78,7 @@ export function TimerLayout({ onClose, onCompleteSet, hasLines = true, children,
           />
           {isCompact ? (
             <>
-              <TimerStatus {...timerProps} isCompact ringSize={shortSide * COMPACT_RING_RATIO} />
+              <TimerStatus {...timerProps} isCompact ringSize={compactRingSize} />
               <TimerLineSummary {...timerProps} fontSize={shortSide * SUMMARY_FONT_RATIO} />
             </>
           ) : (
@@ -77,30 +89,33 @@ export function TimerLayout({ onClose, onCompleteSet, hasLines = true, children,
               numberOfLines={2}
               style={styles.flexible}
             >
-              {step.isWarmup ? t('warmup.title') : step.title}
+              {step.isWarmup ? t('warmup.title') : getShortTitle(step.title, step.part, language)}
             </Text>
           )}
           <SoundButton />
-          {!isCompact && <TimerIconButton icon="close" label={t('common:close')} onPress={onClose} />}
+          {!isPhoneLandscape && <TimerIconButton icon="close" label={t('common:close')} onPress={onClose} />}
         </View>
-        {isCompact ? (
+        {isPhoneLandscape || (isCompact && hasLines) ? (
           <View style={styles.centered}>{clock}</View>
         ) : (
           <>
             {!isKeyboardVisible && (
-              <Column gap="md" style={styles.readout}>
-                <View style={styles.status}>
-                  <TimerStatus {...timerProps} ringSize={shortSide * RING_RATIO} />
-                </View>
+              <Column gap="md" style={[styles.readout, { paddingTop }]}>
+                {!isCompact && (
+                  <View style={styles.status}>
+                    <TimerStatus {...timerProps} ringSize={shortSide * RING_RATIO} />
+                  </View>
+                )}
                 {clock}
               </Column>
             )}
             <ScreenScrollView>
-              <Column gap="md">
+              <Column gap="md" style={styles.content}>
                 {hasLines && (
                   <TimerLines
                     {...timerProps}
                     fontSize={Math.min(width * LINE_FONT_RATIOS.width, height * LINE_FONT_RATIOS.height)}
+                    isTall={height > width * TALL_ASPECT_RATIO}
                   />
                 )}
                 {children}
@@ -120,5 +135,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   centered: { flex: 1, justifyContent: 'center' },
   readout: { paddingBottom: spacing.sm },
+  // The controls have their own top padding.
+  content: { flexGrow: 1, marginBottom: -spacing.lg },
   status: { paddingHorizontal: spacing.lg },
 });

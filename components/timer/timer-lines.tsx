@@ -1,21 +1,19 @@
-import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MovementAnimation } from '@/components/drawings/movement-animation';
-import { MovementThumbnail } from '@/components/drawings/movement-thumbnail';
 import { Column, Row } from '@/components/ui/layout';
+import { MeasuredArea } from '@/components/ui/measured-area';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
 import { useProfile } from '@/hooks/use-profile';
 import { findMovement } from '@/lib/movements/catalog';
 import { formatAthleteLoad, formatGroupedLine, getVisibleLines } from '@/lib/timer/visible-lines';
-import { formatLineName } from '@/lib/workout/format-line';
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 
 import { ClockText } from './clock-text';
+import { LineDrawing } from './line-drawing';
 import type { TimerProps } from './timer-props';
 
 /** Sizes relative to the font size of a line in progress. */
@@ -29,31 +27,15 @@ const ANIMATION_SCALE = 4.2;
 const MAX_FULL_SIZE_LINE_COUNT = 4;
 const MAX_TWO_ROW_SUMMARY_LENGTH = 60;
 
-type LineProps = { line: LineDraft; part: PartDraft; fontSize: number; drawing?: 'thumbnail' | 'animation' };
+type LineProps = { line: LineDraft; part: PartDraft; fontSize: number; drawing: ReactNode };
 
 function TimerLine({ line, part, fontSize, drawing }: LineProps) {
-  const { t } = useTranslation('session');
   const language = useLanguage();
   const load = formatAthleteLoad(line, part, useProfile().profile);
-  const id = findMovement(line.movementId)?.id;
   const { note } = line;
   return (
     <Row gap="md">
-      {drawing && id ? (
-        <Touchable
-          aria-label={t('lines.showMovement', { name: formatLineName(line, language) })}
-          onPress={() => router.navigate({ pathname: '/movement/[id]', params: { id } })}
-        >
-          {drawing === 'animation' ? (
-            <MovementAnimation movementId={id} size={Math.round(fontSize * ANIMATION_SCALE)} />
-          ) : (
-            <MovementThumbnail
-              movementId={id}
-              size={Math.max(sizes.touchTarget, Math.round(fontSize * THUMBNAIL_SCALE))}
-            />
-          )}
-        </Touchable>
-      ) : null}
+      {drawing}
       <View style={styles.flexible}>
         <View style={styles.prescription}>
           <ClockText fontSize={fontSize} numberOfLines={3} style={styles.name}>
@@ -71,32 +53,58 @@ function TimerLine({ line, part, fontSize, drawing }: LineProps) {
   );
 }
 
+type LinesProps = TimerProps & {
+  fontSize: number;
+  /** True when a single movement has room for its drawing above its name. */
+  isTall: boolean;
+};
+
 /** The movements in progress and the next ones, with this round's reps and the athlete's own load. */
-export function TimerLines({ step, state, fontSize }: TimerProps & { fontSize: number }) {
+export function TimerLines({ step, state, fontSize, isTall }: LinesProps) {
   const { t } = useTranslation('session');
   const { currentLines, nextLines } = getVisibleLines(step.timeline, state);
-  const drawing = step.isWarmup ? 'animation' : 'thumbnail';
+  const [firstLine, ...otherLines] = currentLines.length > 0 ? currentLines : nextLines;
+  const hasLargeDrawing =
+    isTall && firstLine && otherLines.length === 0 && findMovement(firstLine.movementId) !== undefined;
 
   function renderLines(lines: readonly LineDraft[], isMain: boolean) {
     const isFullSize = isMain && lines.length <= MAX_FULL_SIZE_LINE_COUNT;
     const scale = !isFullSize
       ? NEXT_LINE_SCALE
-      : lines.length === 1 && !step.isWarmup
+      : lines.length === 1 && (hasLargeDrawing || !step.isWarmup)
         ? SINGLE_LINE_SCALE
         : 1;
+    const drawingScale = step.isWarmup ? ANIMATION_SCALE : THUMBNAIL_SCALE;
+    const drawingSize = Math.max(sizes.touchTarget, Math.round(fontSize * scale * drawingScale));
     return lines.map((line, index) => (
       <TimerLine
         key={index}
         line={line}
         part={step.part}
         fontSize={fontSize * scale}
-        drawing={isFullSize ? drawing : undefined}
+        drawing={
+          isFullSize &&
+          !hasLargeDrawing && <LineDrawing line={line} size={drawingSize} isAnimated={step.isWarmup} />
+        }
       />
     ));
   }
 
   return (
     <>
+      {hasLargeDrawing && (
+        <MeasuredArea style={styles.drawingArea}>
+          {({ width, height }) => (
+            <Row>
+              <LineDrawing
+                line={firstLine}
+                size={Math.floor(Math.min(width, height))}
+                isAnimated={step.isWarmup}
+              />
+            </Row>
+          )}
+        </MeasuredArea>
+      )}
       {currentLines.length > 0 && (
         <Column testID="current-lines" gap="xs">
           {renderLines(currentLines, true)}
@@ -146,6 +154,7 @@ export function TimerLineSummary({ step, state, fontSize }: TimerProps & { fontS
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
+  drawingArea: { minHeight: 96, maxHeight: 320 },
   prescription: {
     flexDirection: 'row',
     flexWrap: 'wrap',

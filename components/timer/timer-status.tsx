@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { useLanguage } from '@/hooks/use-language';
 import { countBlockRounds } from '@/lib/timer/result-values';
 import { listUpcomingWork } from '@/lib/timer/upcoming-segments';
-import { formatLineName } from '@/lib/workout/format-line';
 
 import { ClockText } from './clock-text';
 import { RoundRing, TotalTime } from './timer-clock';
@@ -18,7 +16,6 @@ const MAX_COUNTED_SEGMENTS = 200;
 function useRoundCounter({ step, state }: TimerProps): { count?: number; label?: string } {
   const { t } = useTranslation('session', { keyPrefix: 'status' });
   const { format, lines } = step.part;
-  const language = useLanguage();
   // Between sets, the athlete loads the bar for the next one.
   const isBetweenSets = format === 'strength' && state.segment.phase === 'rest';
   const segment = (isBetweenSets && listUpcomingWork(step.timeline, state, 1)[0]) || state.segment;
@@ -40,13 +37,8 @@ function useRoundCounter({ step, state }: TimerProps): { count?: number; label?:
     const total = remainingCount < MAX_COUNTED_SEGMENTS ? number + remainingCount : Infinity;
     return total > 1 ? describeOrdinal(t('segment'), number, total) : {};
   }
-  if (format !== 'strength')
-    return describeOrdinal(t(format === 'free' ? 'lap' : 'round'), round.number, round.count);
-  const { count, label } = describeOrdinal(t('set'), round.number, round.count);
-  return {
-    count,
-    label: [label, ...segment.lines.map((line) => formatLineName(line, language))].join(' · '),
-  };
+  const unitKey = format === 'strength' ? 'set' : format === 'free' ? 'lap' : 'round';
+  return describeOrdinal(t(unitKey), round.number, round.count);
 }
 
 /** The ring, the phase as a word, and the position in the workout. */

@@ -16,6 +16,8 @@ export const sessionSchema = z
     workout: workoutSchema,
     warmupDrills: z.array(warmupDrillSchema),
     loadCategory: profileSchema.shape.loadCategory,
+    /** The interface language at the start, in which the parts derive their titles. */
+    language: profileSchema.shape.language,
     /** A free timer has no warm-up and no Result entry, and its workout is stored only when it is saved. */
     isFreeTimer: z.boolean(),
     /** The id of each part's pending result and result, which makes writing them idempotent. */

@@ -27,6 +27,7 @@ export function createSession(workout: Workout, profile: ProfileValues, createId
     workout,
     warmupDrills: buildWarmup(workout, profile),
     loadCategory: profile.loadCategory,
+    language: profile.language,
     isFreeTimer: false,
     resultIds: workout.parts.map(() => createId()),
     partIndex: WARMUP_PART_INDEX,
@@ -48,7 +49,7 @@ export function getSessionStep(session: Session): SessionStep {
     session,
     isWarmup,
     part,
-    title: isWarmup ? workout.title : getPartTitle(workout, part),
+    title: isWarmup ? workout.title : getPartTitle(workout, part, session.language),
     timeline: buildTimeline(part, session.loadCategory),
     events: session.events.filter((event) => event.partIndex === partIndex),
   };
