@@ -41,6 +41,8 @@ export default function TabsLayout() {
               name={name}
               options={{
                 title: t(labelKey),
+                // The Home tab always opens on Home, where the running session and the pending results are.
+                popToTopOnBlur: name === '(home)',
                 tabBarAccessibilityLabel: t(labelKey),
                 tabBarIcon: ({ focused }) => (
                   <Icon name={icon} size={26} color={focused ? 'accent' : 'muted'} />

@@ -26,15 +26,19 @@ export function EntryCard({ entry, index, dateLabel }: Props) {
   const display = useScoreDisplay();
   const isResult = entry.type === 'result';
   const part = isResult ? entry.result.partSnapshot : getMainPart(entry.workout.parts);
+  const title = isResult ? entry.result.workoutTitle : entry.workout.title;
+  const description = [dateLabel, describePart(part, title, display.language)].filter(Boolean).join(' · ');
   return (
     <Card testID="history-entry" onPress={() => openEntry(entry)}>
       <View>
         <Text variant="cardTitle" numberOfLines={2}>
-          {isResult ? entry.result.workoutTitle : entry.workout.title}
+          {title}
         </Text>
-        <Text variant="footnote" color="secondary" numberOfLines={2}>
-          {[dateLabel, describePart(part, display.language)].filter(Boolean).join(' · ')}
-        </Text>
+        {description ? (
+          <Text variant="footnote" color="secondary" numberOfLines={2}>
+            {description}
+          </Text>
+        ) : null}
       </View>
       {isResult ? (
         <Row isWrapping>

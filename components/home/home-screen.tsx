@@ -1,7 +1,5 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 
 import { RecentWorkoutsSection } from '@/components/history/recent-workouts-section';
 import { DailyWorkoutSection } from '@/components/library/daily-workout-section';
@@ -10,15 +8,14 @@ import { UnsavedWorkoutsNotice } from '@/components/review/unsaved-workouts-noti
 import { SessionNotices } from '@/components/session/session-notices';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
+import { useNoticeScroll } from '@/hooks/use-notice-scroll';
 
 import { UnreadableRecordsNotice } from './unreadable-records-notice';
 import { WorkoutActions } from './workout-actions';
 
 export function HomeScreen() {
   const { t } = useTranslation(['home', 'common']);
-  const scrollRef = useRef<ScrollView>(null);
-  // Notices appear at the top while another screen is open, so Home returns there when it regains focus.
-  useFocusEffect(useCallback(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), []));
+  const scrollRef = useNoticeScroll();
   return (
     <Screen
       scrollRef={scrollRef}

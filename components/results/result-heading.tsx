@@ -5,15 +5,17 @@ import { describePart } from '@/lib/results/format-score';
 import type { Result } from '@/lib/results/schema';
 
 export function ResultHeading({ result, align }: { result: Result; align?: 'center' }) {
-  const language = useLanguage();
+  const description = describePart(result.partSnapshot, result.workoutTitle, useLanguage());
   return (
     <Column gap="xs">
       <Text variant="header" align={align}>
         {result.workoutTitle}
       </Text>
-      <Text variant="footnote" color="secondary" align={align}>
-        {describePart(result.partSnapshot, language)}
-      </Text>
+      {description ? (
+        <Text variant="footnote" color="secondary" align={align}>
+          {description}
+        </Text>
+      ) : null}
     </Column>
   );
 }

@@ -26,19 +26,19 @@ export function SetFields({ control, unit, limits }: Props) {
             isFlexible
             selectTextOnFocus
             control={control}
-            name={`sets.${index}.reps`}
-            inputMode="numeric"
-            label={t('sets.reps', { number: index + 1 })}
-            errorValues={{ max: limits.reps }}
+            name={`sets.${index}.load`}
+            inputMode="decimal"
+            label={t('sets.load', { number: index + 1, unit })}
+            errorValues={{ max: limits.load, unit }}
           />
           <TextField
             isFlexible
             selectTextOnFocus
             control={control}
-            name={`sets.${index}.load`}
-            inputMode="decimal"
-            label={t('sets.load', { number: index + 1, unit })}
-            errorValues={{ max: limits.load, unit }}
+            name={`sets.${index}.reps`}
+            inputMode="numeric"
+            label={t('sets.reps', { number: index + 1 })}
+            errorValues={{ max: limits.reps }}
           />
           <IconButton
             icon="close"

@@ -6,12 +6,12 @@ import { Row } from '@/components/ui/layout';
 import { PartCard } from '@/components/workout/part-card';
 import { useLanguage } from '@/hooks/use-language';
 import { getMovementName } from '@/lib/movements/catalog';
-import { searchMovements } from '@/lib/movements/search';
+import { suggestMovement } from '@/lib/movements/suggest-movement';
 import { editLines, editParts, moveItem, type DraftEdit, type MoveOffset } from '@/lib/workout/edit-draft';
 import { canAddLine, moveLine } from '@/lib/workout/edit-lines';
 import { formatLineName, isUnknownMovement } from '@/lib/workout/format-line';
 import { formatPartName } from '@/lib/workout/format-part';
-import type { WorkoutPart } from '@/lib/workout/schema';
+import type { LineDraft, WorkoutPart } from '@/lib/workout/schema';
 
 import { openEditor } from './editor-navigation';
 
@@ -40,16 +40,10 @@ function MoveButtons({ name, index, count, onMove }: MoveButtonsProps) {
   );
 }
 
-function MovementSuggestion({
-  rawName,
-  onAccept,
-}: {
-  rawName: string;
-  onAccept: (movementId: string) => void;
-}) {
+function MovementSuggestion({ line, onAccept }: { line: LineDraft; onAccept: (movementId: string) => void }) {
   const { t } = useTranslation('review');
   const language = useLanguage();
-  const [movement] = searchMovements(rawName);
+  const movement = suggestMovement(line);
   if (!movement) return null;
   return (
     <Button
@@ -106,7 +100,7 @@ export function EditablePart({ part, partCount, isReordering, onEdit }: Props) {
       renderLineFooter={(line, lineIndex) =>
         isUnknownMovement(line) && (
           <MovementSuggestion
-            rawName={line.rawName}
+            line={line}
             onAccept={(movementId) =>
               onEdit(editLines(partIndex, (lines) => lines.with(lineIndex, { ...line, movementId })))
             }

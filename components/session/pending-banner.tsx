@@ -43,11 +43,14 @@ export function PendingBanner({
       <Row gap="md">
         <Icon name="edit-note" size={28} color="accent" />
         <Column isFlexible gap="xxs">
-          <Text variant="cardTitle" numberOfLines={2}>
-            {t('pending.title', { title: workoutTitle })}
-          </Text>
-          <Text variant="footnote" color="secondary" numberOfLines={1}>
-            {`${formatDate(finishedAt, 'weekday', language)} · ${partName}`}
+          <Row isWrapping style={styles.heading}>
+            <Text variant="cardTitle">{t('pending.title')}</Text>
+            <Text variant="caption" color="secondary">
+              {formatDate(finishedAt, 'short', language)}
+            </Text>
+          </Row>
+          <Text variant="footnote" color="secondary" numberOfLines={2}>
+            {workoutTitle.includes(partName) ? workoutTitle : `${workoutTitle} · ${partName}`}
           </Text>
         </Column>
       </Row>
@@ -64,5 +67,6 @@ export function PendingBanner({
 }
 
 const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between' },
   banner: { borderColor: colors.accentTintBorder, backgroundColor: colors.accentTint },
 });

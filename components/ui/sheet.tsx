@@ -30,8 +30,13 @@ export function Sheet({ title, onClose, children }: Props) {
   if (!useIsFocused()) return null;
   return (
     <QueuedModal label={title} onClose={onClose}>
-      <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <GestureHandlerRootView style={styles.container}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
         <View style={styles.column}>
           <BottomSheet
             enablePanDownToClose
@@ -63,7 +68,8 @@ export function Sheet({ title, onClose, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  container: { flex: 1 },
+  backdrop: { backgroundColor: colors.backdrop },
   column: {
     flex: 1,
     width: '100%',

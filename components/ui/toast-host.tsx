@@ -2,19 +2,23 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import { sizes, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 
-import { Notice } from './notice';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
 
 function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   if (!isVisible || !text1) return null;
+  const isError = type === 'error';
   return (
-    <View aria-live="polite" style={styles.toast}>
-      {type === 'error' ? (
-        <Notice tone="danger" message={text1} />
-      ) : (
-        <Notice tone="accent" icon="check-circle" message={text1} />
-      )}
+    <View aria-live="polite" style={styles.container}>
+      <Row style={[styles.toast, isError && styles.errorToast]}>
+        <Icon name={isError ? 'error' : 'check-circle'} size={20} color="inverse" />
+        <Text role={isError ? 'alert' : undefined} variant="chip" color="inverse" style={styles.message}>
+          {text1}
+        </Text>
+      </Row>
     </View>
   );
 }
@@ -27,5 +31,8 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '100%', maxWidth: sizes.columnWidth, paddingHorizontal: spacing.lg },
+  container: { width: '100%', maxWidth: sizes.columnWidth, paddingHorizontal: spacing.lg },
+  toast: { padding: spacing.md, borderRadius: radii.card, backgroundColor: colors.title },
+  errorToast: { backgroundColor: colors.dangerOnTint },
+  message: { flex: 1 },
 });

@@ -24,10 +24,11 @@ import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 
 import { EditTarget } from './edit-target';
 
-function LineThumbnail({ line, name }: { line: LineDraft; name: string }) {
+function LineThumbnail({ line, name, isFlagged }: { line: LineDraft; name: string; isFlagged: boolean }) {
   const { t } = useTranslation('review');
   const { movementId: id } = line;
   const isUnknown = isUnknownMovement(line);
+  if (isUnknown && !isFlagged) return <MovementThumbnail movementId={undefined} />;
   if (isUnknown || id === undefined) {
     return (
       <View style={styles.iconFrame}>
@@ -57,19 +58,20 @@ type Props = {
 export function LineRow({ line, part, profile, onPress, actions, footer }: Props) {
   const { t } = useTranslation('review');
   const language = useLanguage();
-  const isUnknown = isUnknownMovement(line);
+  // A read-only line cannot be corrected, so it is not flagged.
+  const isFlagged = isUnknownMovement(line) && Boolean(onPress ?? actions);
   const quantity = formatLineQuantity(line, language);
   const rxLoad = formatRxLoad(line);
   const scaledLoad = formatScaledLoad(line, part, profile);
   const convertedLoad = scaledLoad ? '' : formatConvertedLoad(line, profile);
   return (
-    <View testID="workout-line" style={[styles.container, isUnknown && styles.flagged]}>
+    <View testID="workout-line" style={[styles.container, isFlagged && styles.flagged]}>
       <Row gap="md">
-        <LineThumbnail line={line} name={formatLineName(line, language)} />
+        <LineThumbnail line={line} name={formatLineName(line, language)} isFlagged={isFlagged} />
         <EditTarget onPress={onPress}>
-          <Text variant="label" color={isUnknown ? 'amber' : 'title'}>
+          <Text variant="label" color={isFlagged ? 'amber' : 'title'}>
             {quantity ? (
-              <Text variant="cardTitle" color={isUnknown ? 'amber' : 'accent'}>{`${quantity} `}</Text>
+              <Text variant="cardTitle" color={isFlagged ? 'amber' : 'accent'}>{`${quantity} `}</Text>
             ) : null}
             {formatBoardName(line, language, part.settings.repScheme)}
           </Text>
@@ -90,7 +92,7 @@ export function LineRow({ line, part, profile, onPress, actions, footer }: Props
               {line.note}
             </Text>
           ) : null}
-          {isUnknown && (
+          {isFlagged && (
             <Text variant="caption" color="amber">
               {t('line.unknown')}
             </Text>

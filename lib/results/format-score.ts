@@ -66,14 +66,17 @@ export function formatSet({ reps, loadKg }: { reps?: number; loadKg?: number }, 
     .join(' · ');
 }
 
-/** Formats the label, format and settings of a part, such as `Metcon · AMRAP · 12:00`. */
-export function describePart(part: PartDraft, language: Language): string {
-  const terms = new Set([
-    part.label,
-    getFormatName(part.format, language),
-    formatPartSettings(part, language),
-  ]);
-  return [...terms].filter(Boolean).join(' · ');
+/**
+ * Formats the label, format and settings of a part, such as `Metcon · AMRAP · 12:00`, for display below `title`.
+ * A format that `title` or the label already names is omitted.
+ */
+export function describePart(part: PartDraft, title: string, language: Language): string {
+  const formatName = getFormatName(part.format, language);
+  const label = part.label === formatName ? '' : part.label;
+  const isFormatNamed = `${title} ${label}`.toLowerCase().includes(formatName.toLowerCase());
+  return [label, !isFormatNamed && formatName, formatPartSettings(part, language)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function formatSigned(difference: number, formatMagnitude: (magnitude: number) => string): string {

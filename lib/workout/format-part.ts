@@ -58,6 +58,7 @@ export function formatPartName({ order, label, format }: WorkoutPart, language: 
 export function formatPartSettings(
   { format, settings }: Pick<PartDraft, 'format' | 'settings'>,
   language: Language,
+  { hasTotalDuration = true } = {},
 ): string {
   const terms = TERMS[language];
   const defaults = format === 'tabata' ? TABATA_DEFAULTS : undefined;
@@ -74,9 +75,10 @@ export function formatPartSettings(
   const roundTerm = format === 'strength' ? terms.set : terms.round;
   const roundsText = rounds !== repScheme?.length && `${rounds} ${roundTerm}${rounds === 1 ? '' : 's'}`;
   return [
-    format === 'amrap' && timeCapSec && formatDuration(timeCapSec),
+    hasTotalDuration && format === 'amrap' && timeCapSec && formatDuration(timeCapSec),
     // The `rounds` of an EMOM are intervals, not passes through its lines, so its total duration is shown.
-    rounds && (format === 'emom' && workSec ? formatDuration(rounds * workSec) : roundsText),
+    rounds &&
+      (format === 'emom' && workSec ? hasTotalDuration && formatDuration(rounds * workSec) : roundsText),
     repScheme?.join('-'),
     repIncrement && `+${repIncrement} ${terms.perRound}`,
     workSec && `${format === 'emom' ? terms.every : terms.work} ${formatDuration(workSec)}`,

@@ -5,6 +5,7 @@ export const billing: typeof source = {
   headline: 'Unlimited readings',
   description:
     'Scan every board, paste every message from your coach and build as many sessions as you like.',
+  readingsLeft_zero: '0 free readings left',
   readingsLeft_one: '{{count}} free reading left',
   readingsLeft_other: '{{count}} free readings left',
   plans: 'Subscription plans',

@@ -10,7 +10,7 @@ export const history: typeof source = {
   empty: {
     list: {
       title: 'Your results will appear here.',
-      message: 'Train a workout and log how it went.',
+      message: 'Finish a workout and log how it went.',
     },
     calendar: {
       title: 'No results on these dates',

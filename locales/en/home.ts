@@ -21,7 +21,7 @@ export const home: typeof source = {
       description: 'Stopwatch, AMRAP, EMOM and more',
     },
     manual: {
-      title: 'Enter by hand',
+      title: 'Enter manually',
       description: 'Free and offline',
     },
     library: {

@@ -63,7 +63,7 @@ export const reading: typeof source = {
       },
       denied: {
         title: 'Camera access is off',
-        message: 'Allow the camera in Settings to take a photo of the board.',
+        message: 'Allow the camera in the Settings app to take a photo of the board.',
         action: 'Open Settings',
       },
       unavailable: {

@@ -10,7 +10,7 @@ export const session: typeof source = {
   part: {
     title: 'Workout',
     ordinal: 'Part {{number}} of {{total}}',
-    hint: 'Set up your gear and keep the phone in sight.',
+    hint: 'Set up your equipment and keep the phone in sight.',
     start: 'Start timer',
     skip: 'Skip part',
   },
@@ -97,20 +97,20 @@ export const session: typeof source = {
     },
   },
   pending: {
-    title: 'How did {{title}} go?',
+    title: 'How did it go?',
     log: 'Log result',
-    dismiss: 'Dismiss',
+    dismiss: 'Discard',
     showMore_one: 'Show {{count}} more pending result',
     showMore_other: 'Show {{count}} more pending results',
     confirmation: {
-      title: 'Dismiss this result?',
+      title: 'Discard this result?',
       message: 'What the timer measured is deleted, and we won’t remind you again.',
-      confirmLabel: 'Dismiss result',
+      confirmLabel: 'Discard result',
     },
   },
   reminder: {
     title: 'How did it go?',
-    body: 'Log your result for {{title}}.',
+    body: 'Log your result for “{{title}}”.',
     channel: 'Result reminders',
   },
   free: {

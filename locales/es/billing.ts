@@ -1,7 +1,8 @@
 export const billing = {
   title: 'Pizarrón Pro',
-  headline: 'Lecturas sin límite',
+  headline: 'Lecturas ilimitadas',
   description: 'Escanea cada pizarrón, pega cada mensaje de tu coach y arma todas las sesiones que quieras.',
+  readingsLeft_zero: 'Ya usaste tus lecturas gratis',
   readingsLeft_one: 'Te queda {{count}} lectura gratis',
   readingsLeft_other: 'Te quedan {{count}} lecturas gratis',
   plans: 'Planes de suscripción',
@@ -21,7 +22,7 @@ export const billing = {
   startTrial: 'Empezar prueba gratis',
   subscribe: 'Suscribirme',
   alwaysFree: {
-    title: 'Gratis siempre',
+    title: 'Siempre gratis',
     description:
       'Los timers, el WOD del día, escribir a mano, los enlaces compartidos, tu historial, los movimientos, los planes y las comidas funcionan sin suscripción.',
   },

@@ -1,5 +1,5 @@
 export const history = {
-  filter: 'Filtrar por nombre',
+  filter: 'Filtrar por título',
   view: { label: 'Vista', list: 'Todo', calendar: 'Calendario', saved: 'Por hacer' },
   today: 'Hoy',
   yesterday: 'Ayer',
@@ -8,7 +8,7 @@ export const history = {
   empty: {
     list: {
       title: 'Tus resultados aparecerán aquí.',
-      message: 'Entrena un WOD y anota cómo te fue.',
+      message: 'Termina un entrenamiento y anota cómo te fue.',
     },
     calendar: {
       title: 'Sin resultados en estas fechas',
@@ -20,7 +20,7 @@ export const history = {
     },
     filtered: {
       title: 'Ningún entrenamiento coincide',
-      message: 'Revisa el nombre o prueba con menos letras.',
+      message: 'Revisa el título o prueba con menos letras.',
     },
   },
   calendar: {

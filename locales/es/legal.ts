@@ -25,7 +25,7 @@ export const legal = {
       },
       control: {
         heading: 'Tú decides',
-        body: 'En Ajustes puedes exportar tus datos o borrarlos todos. La cámara solo se usa al escanear, y las notificaciones solo si las activas.',
+        body: 'En Ajustes puedes exportar tus datos o eliminarlos todos. La cámara solo se usa al escanear, y las notificaciones solo si las activas.',
       },
     },
   },

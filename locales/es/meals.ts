@@ -10,7 +10,7 @@ export const meals = {
   kcal: '{{kcal}} kcal',
   grams: '{{grams}} g',
   nutrients: '{{kcal}} kcal · {{proteinG}} g de proteína',
-  states: { raw: 'en crudo', cooked: 'en cocido', dry: 'en seco', drained: 'drenado', peeled: 'sin cáscara' },
+  states: { raw: 'en crudo', cooked: 'ya cocido', dry: 'en seco', drained: 'drenado', peeled: 'sin cáscara' },
   next: 'Sigue',
   summary: {
     title: 'Comidas de hoy',

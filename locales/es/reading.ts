@@ -1,7 +1,7 @@
 export const reading = {
   offline: 'Sin conexión. Necesitas internet para leer o armar un entrenamiento; todo lo demás funciona.',
   progress: 'Puede tardar hasta {{seconds}} segundos.',
-  editManually: 'Editar a mano',
+  editManually: 'Escribir a mano',
   namedProvider: 'la IA de {{name}}',
   unnamedProvider: 'su proveedor de IA',
   quota: {
@@ -52,7 +52,7 @@ export const reading = {
     gallery: 'Elegir de la galería',
     torchOn: 'Encender la luz',
     torchOff: 'Apagar la luz',
-    pasteInstead: 'Mejor pegar texto',
+    pasteInstead: 'Mejor pega el texto',
     camera: {
       undetermined: {
         title: 'Usa la cámara para leer el pizarrón',
@@ -61,8 +61,8 @@ export const reading = {
       },
       denied: {
         title: 'No tenemos acceso a la cámara',
-        message: 'Permite la cámara en Ajustes para tomarle foto al pizarrón.',
-        action: 'Abrir Ajustes',
+        message: 'Permite la cámara en los ajustes de tu teléfono para tomarle foto al pizarrón.',
+        action: 'Abrir ajustes del teléfono',
       },
       unavailable: {
         title: 'No pudimos abrir la cámara',

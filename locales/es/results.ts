@@ -4,7 +4,7 @@ export const results = {
   save: 'Guardar resultado',
   updated: 'Resultado actualizado',
   previousBest: 'Tu mejor marca {{rxStatus}}: {{score}}\n{{date}}',
-  rxStatus: { rx: 'en Rx', scaled: 'en escalado' },
+  rxStatus: { rx: 'en Rx', scaled: 'escalada' },
   pr: 'PR',
   rx: 'Rx',
   scaled: 'Escalado',

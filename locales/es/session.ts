@@ -9,8 +9,8 @@ export const session = {
     title: 'Entrenamiento',
     ordinal: 'Parte {{number}} de {{total}}',
     hint: 'Prepara tu equipo y deja el teléfono a la vista.',
-    start: 'Iniciar timer',
-    skip: 'Omitir parte',
+    start: 'Empezar',
+    skip: 'Saltar parte',
   },
   phase: {
     ready: 'Prepárate',
@@ -52,24 +52,24 @@ export const session = {
   },
   lines: {
     next: 'Sigue',
-    showMovement: 'Ver cómo se hace: {{name}}',
+    showMovement: 'Cómo se hace: {{name}}',
   },
   splits: {
     comparison: 'Contra tu mejor marca: {{difference}}',
   },
   sets: {
-    load: 'Peso ({{unit}})',
+    load: 'Carga ({{unit}})',
     reps: 'Reps',
     complete: 'Marcar serie {{number}}',
     completed: 'Hecha',
     upcoming: 'Pendiente',
-    loadError: 'Escribe un peso de 0 a {{max}} {{unit}}.',
+    loadError: 'Escribe una carga de 0 a {{max}} {{unit}}.',
     repsError: 'Escribe las reps como un entero de 0 a 10,000.',
   },
   sound: {
     title: 'Sonido',
     voice: 'Avisos de voz',
-    voiceDescription: 'En español. Sin voz, solo pitidos.',
+    voiceDescription: 'Si los apagas, solo oyes pitidos.',
     volume: 'Volumen',
     mute: 'Silenciar',
   },
@@ -86,7 +86,7 @@ export const session = {
     replace: 'Descartarla y empezar',
   },
   resume: {
-    open: 'Continuar entrenamiento',
+    open: 'Continuar sesión',
     status: {
       idle: 'Por empezar',
       running: 'En curso · {{time}}',
@@ -95,7 +95,7 @@ export const session = {
     },
   },
   pending: {
-    title: '¿Cómo te fue en {{title}}?',
+    title: '¿Cómo te fue?',
     log: 'Anotar resultado',
     dismiss: 'Descartar',
     showMore_one: 'Ver {{count}} resultado pendiente más',
@@ -108,15 +108,15 @@ export const session = {
   },
   reminder: {
     title: '¿Cómo te fue?',
-    body: 'Anota tu resultado de {{title}}.',
+    body: 'Anota tu resultado de «{{title}}».',
     channel: 'Recordatorios de resultados',
   },
   free: {
     title: 'Timer libre',
     format: 'Tipo de timer',
     stopwatch: 'Cronómetro',
-    start: 'Iniciar',
-    none: 'No',
+    start: 'Empezar',
+    none: 'Sin cap',
     workoutTitle: 'Entrenamiento libre',
     formatTitle: 'Timer libre: {{format}}',
     saveTitle: '¿Guardar lo que entrenaste?',
@@ -131,9 +131,9 @@ export const session = {
       rest: 'Descanso',
     },
     descriptions: {
-      free: 'Cuenta hacia arriba y marca vueltas. A partir de un minuto puedes guardar lo que entrenaste.',
+      free: 'Toma el tiempo y marca vueltas. A partir de un minuto puedes guardarlo.',
       amrap: 'Cuenta regresiva. Toca +1 al cerrar cada ronda.',
-      forTime: 'Cuenta hacia arriba hasta que termines o llegues al cap.',
+      forTime: 'El reloj corre hasta que termines o llegues al cap.',
       emom: 'Una ronda nueva al inicio de cada intervalo.',
       tabata: 'Esfuerzos cortos al máximo con descansos breves.',
       intervals: 'Trabajo y descanso a tu medida.',

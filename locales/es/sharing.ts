@@ -1,8 +1,8 @@
 export const sharing = {
   share: 'Compartir',
-  title: 'WOD compartido',
+  title: 'Entrenamiento compartido',
   linkIntroduction: 'Ábrelo en Pizarrón:',
-  copied: 'Copiamos el WOD y su enlace. Pégalo en tu chat.',
+  copied: 'Copiamos el entrenamiento con su enlace. Pégalo en tu chat.',
   copiedWithoutLink: 'Es muy largo para un enlace, así que lo copiamos como texto.',
   sharedWithoutLink: 'Es muy largo para un enlace, así que se comparte como texto.',
   failed: 'No se pudo compartir ni copiar. Inténtalo de nuevo.',

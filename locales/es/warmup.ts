@@ -10,6 +10,6 @@ export const warmup = {
   reps_other: '{{count}} reps',
   easyPace: 'A ritmo suave',
   emptyBar: 'barra sola',
-  lightLoad: 'peso ligero',
+  lightLoad: 'carga ligera',
   percentOfMax: '{{percent}}% de tu 1RM',
 };

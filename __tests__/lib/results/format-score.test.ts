@@ -41,5 +41,6 @@ test('an AMRAP change is counted in reps when the size of a round is known', () 
 test('sets convert to the unit, and a part description does not repeat its format', () => {
   expect(formatSet({ reps: 5, loadKg: 100 }, 'lb')).toBe('5 reps · 220 lb');
   expect(formatSet({ reps: 0 }, 'kg')).toBe('0 reps');
-  expect(describePart({ ...AMRAP_PART, label: 'AMRAP' }, 'es')).toBe('AMRAP · 12:00');
+  expect(describePart({ ...AMRAP_PART, label: 'AMRAP' }, 'Cindy', 'es')).toBe('AMRAP · 12:00');
+  expect(describePart({ ...AMRAP_PART, label: 'Metcon' }, 'AMRAP: Burpee', 'es')).toBe('Metcon · 12:00');
 });
