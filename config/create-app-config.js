@@ -27,6 +27,27 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
 ];
 
+/** Keyed by PostScript name, which is the only name under which iOS registers one embedded weight. */
+const TEXT_FONTS = {
+  'Inter-Regular': { weight: 400, file: 'inter/400Regular/Inter_400Regular.ttf' },
+  'Inter-SemiBold': { weight: 600, file: 'inter/600SemiBold/Inter_600SemiBold.ttf' },
+  'Inter-Bold': { weight: 700, file: 'inter/700Bold/Inter_700Bold.ttf' },
+  'BarlowCondensed-Bold': { weight: 700, file: 'barlow-condensed/700Bold/BarlowCondensed_700Bold.ttf' },
+};
+
+function createFontPluginOptions() {
+  const getFontPath = (file) => require.resolve(`@expo-google-fonts/${file}`);
+  return {
+    ios: { fonts: Object.values(TEXT_FONTS).map(({ file }) => getFontPath(file)) },
+    android: {
+      fonts: Object.entries(TEXT_FONTS).map(([fontFamily, { weight, file }]) => ({
+        fontFamily,
+        fontDefinitions: [{ path: getFontPath(file), weight }],
+      })),
+    },
+  };
+}
+
 function createShareIntentFilter(host) {
   return {
     action: 'VIEW',
@@ -85,6 +106,7 @@ function createAppConfig(repositoryPath) {
         'expo-splash-screen',
         { image: getImagePath('splash-icon'), imageWidth: 140, backgroundColor: BACKGROUND_COLOR },
       ],
+      ['expo-font', createFontPluginOptions()],
       ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
       ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
       [

@@ -84,10 +84,10 @@ export const sizes = {
 } as const;
 
 export const fontFamilies = {
-  regular: 'Inter_400Regular',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-  clock: 'BarlowCondensed_700Bold',
+  regular: 'Inter-Regular',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+  clock: 'BarlowCondensed-Bold',
 } as const;
 
 const createTextStyle = (

@@ -1,13 +1,10 @@
-import { BarlowCondensed_700Bold } from '@expo-google-fonts/barlow-condensed/700Bold';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 
+import { TEXT_FONT_SOURCES } from '@/constants/text-font-sources';
 import { selectLanguage } from '@/lib/text/language';
 import { i18n } from '@/locales/i18n';
 
@@ -15,13 +12,7 @@ import { useEntitlement } from './use-entitlement';
 import { useProfile } from './use-profile';
 import { useSettings } from './use-settings';
 
-const FONT_SOURCES = {
-  Inter_400Regular,
-  Inter_600SemiBold,
-  Inter_700Bold,
-  BarlowCondensed_700Bold,
-  ...MaterialIcons.font,
-};
+const FONT_SOURCES = { ...TEXT_FONT_SOURCES, ...MaterialIcons.font };
 
 /** Loads the fonts and the documents that every screen reads, and applies the language. Returns true when done. */
 export function useAppStartup(): boolean {

@@ -1,4 +1,8 @@
 import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+import { createAppConfig } from '@/config/create-app-config';
+import { fontFamilies } from '@/constants/theme';
 
 const RELEASE_SETTINGS = {
   EXPO_PUBLIC_API_URL: 'https://api.example.com',
@@ -48,4 +52,14 @@ test('a release requires the share origin, and a development build does not', ()
     stderr: expect.stringContaining('EXPO_PUBLIC_SHARE_ORIGIN'),
   });
   expect(introspectConfig({ ...settings, APP_VARIANT: 'development' }).status).toBe(0);
+});
+
+test('both platforms embed each text font under the name that the theme uses', () => {
+  const [, { ios, android }] = createAppConfig('.').plugins.find(([name]) => name === 'expo-font');
+  expect(android.fonts.map(({ fontFamily }) => fontFamily)).toEqual(Object.values(fontFamilies));
+  for (const [index, fontFamily] of Object.values(fontFamilies).entries()) {
+    // iOS reads the PostScript name from the font's name table, which is UTF-16BE.
+    const postScriptName = Buffer.from(fontFamily, 'utf16le').swap16();
+    expect(readFileSync(ios.fonts[index]).includes(postScriptName)).toBe(true);
+  }
 });
