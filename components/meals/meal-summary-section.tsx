@@ -5,10 +5,16 @@ import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
+import { useHasPainted } from '@/hooks/use-has-painted';
 import { useMealPlan } from '@/hooks/use-meal-plan';
 import { formatTimeOfDay } from '@/lib/meals/schedule';
 
+/** Mounts its content after the first frame, so that Home does not wait for the meal plan. */
 export function MealSummarySection() {
+  return useHasPainted() ? <MealSummary /> : null;
+}
+
+function MealSummary() {
   const { t } = useTranslation('meals');
   const day = useMealPlan();
   if (!day) return null;
