@@ -69,8 +69,10 @@ export function findMatchingResults(results: Iterable<Result>, workoutTitle: str
   if (!hasMovements(part)) return [];
   const titleKey = getTitleKey(workoutTitle, part);
   const signature = getPartSignature(part);
+  const hasSameTitle = (result: Result) =>
+    result.workoutTitle === workoutTitle || getResultTitleKey(result) === titleKey;
   return [...results].filter(
-    (result) => getResultTitleKey(result) === titleKey && getPartSignature(result.partSnapshot) === signature,
+    (result) => getPartSignature(result.partSnapshot) === signature && hasSameTitle(result),
   );
 }
 
