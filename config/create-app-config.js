@@ -35,8 +35,8 @@ const TEXT_FONTS = {
   'BarlowCondensed-Bold': { weight: 700, file: 'barlow-condensed/700Bold/BarlowCondensed_700Bold.ttf' },
 };
 
-function createFontPluginOptions() {
-  const getFontPath = (file) => require.resolve(`@expo-google-fonts/${file}`);
+function createFontPluginOptions(repositoryPath) {
+  const getFontPath = (file) => `${repositoryPath}/node_modules/@expo-google-fonts/${file}`;
   return {
     ios: { fonts: Object.values(TEXT_FONTS).map(({ file }) => getFontPath(file)) },
     android: {
@@ -97,7 +97,7 @@ function createAppConfig(repositoryPath) {
       intentFilters: shareHost && [createShareIntentFilter(shareHost)],
     },
     // The CLI resolves the favicon against the working directory, not the project root.
-    web: { output: 'single', lang: 'es', favicon: require.resolve('../assets/images/favicon.png') },
+    web: { output: 'single', lang: 'es', favicon: './assets/images/favicon.png' },
     plugins: [
       // Mods run in reverse order, so the first plugin sees the entitlement that expo-notifications adds.
       `${repositoryPath}/config/without-push-entitlement`,
@@ -106,7 +106,7 @@ function createAppConfig(repositoryPath) {
         'expo-splash-screen',
         { image: getImagePath('splash-icon'), imageWidth: 140, backgroundColor: BACKGROUND_COLOR },
       ],
-      ['expo-font', createFontPluginOptions()],
+      ['expo-font', createFontPluginOptions(repositoryPath)],
       ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
       ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
       [
