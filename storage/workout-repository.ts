@@ -1,3 +1,4 @@
+import { getIdPrefix } from '@/lib/workout/create-workout';
 import { isSameDraft } from '@/lib/workout/same-draft';
 import type { Workout } from '@/lib/workout/schema';
 import { createWorkingCopy } from '@/lib/workout/working-copy';
@@ -12,8 +13,10 @@ const enqueueTask = createTaskQueue();
 
 async function findStoredWorkout(database: Database, sharedId: string | undefined) {
   if (sharedId === undefined) return undefined;
-  const workouts = await database.getCollection(workoutDefinition).loadAll();
-  return [...workouts.values()].find((workout) => workout.sharedId === sharedId);
+  const collection = database.getCollection(workoutDefinition);
+  const idPrefix = getIdPrefix(sharedId);
+  await collection.loadMatching((id) => id.startsWith(idPrefix));
+  return [...collection.store.getState().records.values()].find((workout) => workout.sharedId === sharedId);
 }
 
 /**

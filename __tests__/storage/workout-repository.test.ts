@@ -13,7 +13,7 @@ beforeEach(() => {
   database = createDatabase(storage);
 });
 
-const buildBundledWorkout = (sharedId = 'fran') => ({ ...buildWorkout({ source: 'daily' }), sharedId });
+const buildBundledWorkout = (sharedId = 'fran') => buildWorkout({ source: 'daily', sharedId });
 
 /** Reads through a new database, as the next launch does. */
 async function readRecords(definition) {
@@ -37,6 +37,14 @@ test('a sharedId opens its edited copy, and then its stored workout', async () =
   await saveWorkout(database, workout);
   expect(await openWorkingCopy(database, buildBundledWorkout())).toBe(workout.id);
   expect(await readRecords(workingCopyDefinition)).toEqual([]);
+});
+
+test('after a restart, a sharedId finds its workout without reading the others', async () => {
+  const workouts = [buildBundledWorkout('fran'), buildBundledWorkout('cindy'), buildWorkout()];
+  for (const workout of workouts) await saveWorkout(database, workout);
+  const multiGet = jest.spyOn(storage, 'multiGet');
+  expect(await importWorkout(createDatabase(storage), buildBundledWorkout('fran'))).toBe(workouts[0].id);
+  expect(multiGet.mock.calls).toEqual([[[`pizarron:workout:${workouts[0].id}`]]]);
 });
 
 test('opening a bundled workout twice gives one id', async () => {

@@ -16,11 +16,12 @@ export function buildWorkout({
   title = 'Fran',
   parts = [buildPart()],
   source = 'text',
+  sharedId,
   ...draftFields
 } = {}) {
   return createWorkout(
     { title, parts, ...draftFields },
-    { source, createdAt: '2027-01-05T18:00:00.000Z' },
+    { source, sharedId, createdAt: '2027-01-05T18:00:00.000Z' },
     randomUUID,
   );
 }
