@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { listHistoryEntries } from '@/lib/history/entries';
-import { getHistoryIndex } from '@/lib/history/history-index';
+import { getHistoryIndex, type HistoryIndex } from '@/lib/history/history-index';
 import { resultDefinition } from '@/storage/definitions/result';
 import { workoutDefinition } from '@/storage/definitions/workout';
 
@@ -15,19 +15,25 @@ export function useHistoryIndex() {
   return { index: getHistoryIndex(records), isLoaded };
 }
 
+/** The indexes whose workouts are loaded, so that a screen that mounts later shows no loading state. */
+const indexesWithWorkouts = new WeakSet<HistoryIndex>();
+
 /** Loads every result, then only the workouts that have no result. */
 export function useHistoryEntries() {
   const { index, isLoaded: areResultsLoaded } = useHistoryIndex();
   const workoutCollection = useServices().database.getCollection(workoutDefinition);
   const workouts = useStore(workoutCollection.store, (state) => state.records);
   const handleError = useReadErrorHandler();
-  const [isLoaded, setIsLoaded] = useState(false);
+  const [isLoaded, setIsLoaded] = useState(() => indexesWithWorkouts.has(index));
 
   useEffect(() => {
     if (!areResultsLoaded) return;
     workoutCollection
       .loadMatching((id) => !index.workoutIds.has(id))
-      .then(() => setIsLoaded(true), handleError);
+      .then(() => {
+        indexesWithWorkouts.add(index);
+        setIsLoaded(true);
+      }, handleError);
   }, [areResultsLoaded, index, workoutCollection, handleError]);
 
   return { index, entries: listHistoryEntries(index, workouts), isLoaded };

@@ -19,7 +19,7 @@ import { EntryCard } from './entry-card';
 import { MonthGrid } from './month-grid';
 
 /** FlashList lays out every row that it is given, so the list receives one more page at each scroll end. */
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 50;
 const VIEWS = ['list', 'calendar', 'saved'] as const;
 const ENTRY_TYPE_BY_VIEW = { list: undefined, calendar: 'result', saved: 'workout' } as const;
 
