@@ -1,4 +1,9 @@
+import { z } from 'zod';
+
 import { sessionSchema, type Session } from '@/lib/session/schema';
 import type { RecordDefinition } from '@/storage/record-format';
 
-export const sessionDefinition: RecordDefinition<Session> = { name: 'session', schema: sessionSchema };
+export const sessionDefinition: RecordDefinition<Session> = {
+  name: 'session',
+  schema: z.lazy(() => sessionSchema),
+};
