@@ -53,10 +53,7 @@ function createShareIntentFilter(host) {
     action: 'VIEW',
     autoVerify: true,
     category: ['BROWSABLE', 'DEFAULT'],
-    data: [
-      { scheme: 'https', host, path: '/w' },
-      { scheme: 'https', host, pathPrefix: '/w/' },
-    ],
+    data: [{ scheme: 'https', host, path: '/w' }],
   };
 }
 
