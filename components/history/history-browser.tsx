@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyMessage } from '@/components/ui/empty-message';
 import { Column } from '@/components/ui/layout';
 import { SearchInput } from '@/components/ui/search-input';
+import { SearchResultList } from '@/components/ui/search-result-list';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { spacing } from '@/constants/theme';
@@ -59,16 +60,13 @@ export function HistoryBrowser({
           onChange={setView}
         />
       </Column>
-      <FlashList
+      <SearchResultList
         ref={listRef}
         data={insertDateRows(listedEntries.slice(0, entryLimit))}
         onEndReached={() => listedEntries.length > entryLimit && setEntryLimit(entryLimit + PAGE_SIZE)}
         onEndReachedThreshold={3}
-        overrideProps={{ initialDrawBatchSize: 8 }}
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           view === 'calendar' ? (

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { ChipScroller } from '@/components/ui/chip-scroller';
 import { EmptyMessage } from '@/components/ui/empty-message';
 import { Column } from '@/components/ui/layout';
 import { SearchInput } from '@/components/ui/search-input';
+import { SearchResultList } from '@/components/ui/search-result-list';
 import { Section } from '@/components/ui/section';
 import { spacing } from '@/constants/theme';
 import {
@@ -20,12 +21,6 @@ import type { Movement } from '@/lib/movements/types';
 
 import { MovementCard } from './movement-card';
 
-/** FlashList otherwise follows the first visible row when results are reordered, which hides the best match. */
-const SCROLL_ANCHORING = { disabled: true };
-
-/** Mounting rows dominates a keystroke, so off-screen rows are rendered only once the list scrolls. */
-const DRAW_DISTANCE = { atTop: 40, scrolled: 250 };
-
 const getItemKey = (item: BrowserItem) => (typeof item === 'string' ? `heading:${item}` : item.id);
 const getItemType = (item: BrowserItem) => (typeof item === 'string' ? 'heading' : 'movement');
 
@@ -37,7 +32,6 @@ export function MovementBrowser({ initialQuery = '', onSelect }: Props) {
   const listRef = useRef<FlashListRef<BrowserItem>>(null);
   const [query, setQuery] = useState(initialQuery);
   const [filter, setFilter] = useState<MovementFilter>('all');
-  const [isScrolled, setIsScrolled] = useState(false);
 
   function changeQuery(nextQuery: string) {
     setQuery(nextQuery);
@@ -74,17 +68,13 @@ export function MovementBrowser({ initialQuery = '', onSelect }: Props) {
         value={filter}
         onChange={changeFilter}
       />
-      <FlashList
+      <SearchResultList
         ref={listRef}
         testID="movement-list"
         data={listBrowserItems(query, filter)}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
-        drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={styles.gutter}
         ListEmptyComponent={
