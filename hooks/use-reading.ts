@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useRef } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { getOriginFields, type ReadingInput } from '@/lib/reading/parse-request';
@@ -7,11 +7,11 @@ import { createWorkout } from '@/lib/workout/create-workout';
 import { createEmptyDraft } from '@/lib/workout/empty-draft';
 import type { Workout } from '@/lib/workout/schema';
 import { createId } from '@/services/create-id';
+import { openWorkingCopy } from '@/storage/workout-repository';
 
 import { useEntitlement } from './use-entitlement';
 import { useLanguage } from './use-language';
 import { useLeaveGuard } from './use-leave-guard';
-import { useOpenReview } from './use-open-review';
 import { useParseRequest, type InputLoader } from './use-parse-request';
 import { useServices } from './use-services';
 import { useStorageWrite } from './use-storage-write';
@@ -23,12 +23,12 @@ export type Reading = ReturnType<typeof useReading>;
  * `confirmDiscard` is defined, any other way out of the screen requires it to resolve to true.
  */
 export function useReading(confirmDiscard?: () => Promise<boolean>) {
-  const { imageFiles } = useServices();
+  const { database, imageFiles } = useServices();
   const language = useLanguage();
   const { canRead, recordReading } = useEntitlement();
   const { isPending, failure, sendRequest, endRequest } = useParseRequest();
   const { runWrite, isWriting } = useStorageWrite();
-  const openReview = useOpenReview();
+  const [reviewId, setReviewId] = useState<string>();
   const isOpeningReviewRef = useRef(false);
 
   useLeaveGuard(
@@ -36,10 +36,17 @@ export function useReading(confirmDiscard?: () => Promise<boolean>) {
     async () => isOpeningReviewRef.current || !confirmDiscard || confirmDiscard(),
   );
 
+  // A link or a reminder can cover this screen during a request, and `replace` acts on the top screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (reviewId) router.replace({ pathname: '/workout/[id]', params: { id: reviewId } });
+    }, [reviewId]),
+  );
+
   async function openWorkout(workout: Workout, input: ReadingInput): Promise<void> {
     const imagePath = input.kind === 'photo' ? await imageFiles.saveImage(input.imageBase64) : undefined;
     isOpeningReviewRef.current = true;
-    await openReview({ ...workout, imagePath }, { replace: true }).catch(async (error: unknown) => {
+    await openWorkingCopy(database, { ...workout, imagePath }).then(setReviewId, async (error: unknown) => {
       isOpeningReviewRef.current = false;
       if (imagePath) await imageFiles.deleteImage(imagePath);
       throw error;
