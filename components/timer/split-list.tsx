@@ -62,7 +62,7 @@ export function RoundSplits({ step, state }: TimerProps) {
   );
 }
 
-/** Compares each split, and their sum, with the athlete's best attempt. */
+/** Compares each split, and their sum, with the athlete's best attempt, in which 0 means not recorded. */
 export function HyroxSplits({ step, state }: TimerProps) {
   const { t } = useTranslation('session');
   const language = useLanguage();
@@ -81,7 +81,7 @@ export function HyroxSplits({ step, state }: TimerProps) {
     return {
       name: `${index + 1}. ${completed.segment.lines.map((line) => formatLine(line, language)).join()}`,
       durationSec,
-      difference: bestSec === undefined ? undefined : formatDifference(durationSec, bestSec),
+      difference: bestSec ? formatDifference(durationSec, bestSec) : undefined,
     };
   });
   const totalDifferenceSec = splits.reduce(
@@ -89,7 +89,9 @@ export function HyroxSplits({ step, state }: TimerProps) {
     0,
   );
   const title = t('splits.comparison', { difference: formatDifference(totalDifferenceSec, 0) });
-  return <SplitList title={bestSplits.length >= splits.length ? title : undefined} splits={splits} />;
+  return (
+    <SplitList title={splits.every(({ difference }) => difference) ? title : undefined} splits={splits} />
+  );
 }
 
 const styles = StyleSheet.create({
