@@ -83,12 +83,12 @@ test.describe('a double tap', () => {
     expect(await readRecords(page, 'result')).toEqual([results[1]]);
   });
 
-  test('on Dismiss result removes one pending result', async ({ page }) => {
+  test('on Discard result removes one pending result', async ({ page }) => {
     await openApp(page, '/', {
       records: keyRecords('pendingResult', [buildPendingResult(), buildPendingResult()]),
     });
-    await getButton(page, 'Dismiss').first().click();
-    await doubleTap(page, getButton(page, 'Dismiss result'));
+    await getButton(page, 'Discard').first().click();
+    await doubleTap(page, getButton(page, 'Discard result'));
     expect(await countRecords(page, 'pendingResult')).toBe(1);
   });
 

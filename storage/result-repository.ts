@@ -1,4 +1,5 @@
-import type { Result } from '@/lib/results/schema';
+import { getEpochDay, getLocalDate } from '@/lib/dates/local-date';
+import type { PendingResult, Result } from '@/lib/results/schema';
 
 import type { Database } from './database';
 import { pendingResultDefinition } from './definitions/pending-result';
@@ -11,6 +12,18 @@ import { leaveFinishedPart } from './session-writes';
 export async function saveResult(database: Database, result: Result): Promise<void> {
   await database.getCollection(resultDefinition).save(result.id, result);
   await database.getCollection(pendingResultDefinition).remove(result.id);
+}
+
+/** Returns a pending result of the part with `partId` that finished today or yesterday. */
+export async function findRecentPendingResult(
+  database: Database,
+  partId: string,
+): Promise<PendingResult | undefined> {
+  const pendingResults = await database.getCollection(pendingResultDefinition).loadAll();
+  const earliestDay = getEpochDay(getLocalDate(Date.now())) - 1;
+  return [...pendingResults.values()].find(
+    (pending) => pending.partId === partId && getEpochDay(getLocalDate(pending.finishedAt)) >= earliestDay,
+  );
 }
 
 /** Removes the pending records that have a result, which an interrupted save or an import leaves. */

@@ -5,7 +5,7 @@ import { createDatabase } from '@/storage/database';
 import { pendingResultDefinition } from '@/storage/definitions/pending-result';
 import { resultDefinition } from '@/storage/definitions/result';
 import { workoutDefinition } from '@/storage/definitions/workout';
-import { deleteResult, saveResult } from '@/storage/result-repository';
+import { deleteResult, findRecentPendingResult, saveResult } from '@/storage/result-repository';
 
 const pendingResult = buildPendingResult({ timeSec: 510 });
 const result = buildResult({ id: pendingResult.id, timeSec: 510 });
@@ -60,3 +60,19 @@ test('deleting a result keeps its workout, unless that is an empty free timer', 
   expect(await readAfterRestart(resultDefinition)).toEqual([]);
   expect(await readAfterRestart(workoutDefinition)).toEqual([writtenWorkout]);
 });
+
+test.each([
+  ['2027-01-06T23:59:00-06:00', pendingResult.partId, pendingResult],
+  ['2027-01-07T00:00:00-06:00', pendingResult.partId, undefined],
+  ['2027-01-05T13:00:00-06:00', 'another-part', undefined],
+])(
+  'a pending result is recent for its part until the next local date ends, case %#',
+  async (now, partId, expected) => {
+    const { database } = createFixture();
+    await database.getCollection(pendingResultDefinition).save(pendingResult.id, pendingResult);
+    const getNow = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(now));
+    const recentResult = await findRecentPendingResult(database, partId);
+    getNow.mockRestore();
+    expect(recentResult).toEqual(expected);
+  },
+);

@@ -7,8 +7,10 @@ import { ListRow, RowGroup } from '@/components/ui/row-group';
 import { goBack } from '@/components/ui/screen-header';
 import { Sheet } from '@/components/ui/sheet';
 import { useLanguage } from '@/hooks/use-language';
+import { useServices } from '@/hooks/use-services';
 import { useStorageWrite } from '@/hooks/use-storage-write';
 import { deriveTitle, formatPartName } from '@/lib/workout/format-part';
+import { findRecentPendingResult } from '@/storage/result-repository';
 
 import type { EditorProps } from './workout-editor-loader';
 
@@ -16,14 +18,22 @@ import type { EditorProps } from './workout-editor-loader';
 export function ReviewActions({ editor }: EditorProps) {
   const { t } = useTranslation(['review', 'common']);
   const language = useLanguage();
+  const { database } = useServices();
   const { runWrite } = useStorageWrite();
   const [isSelectingPart, setIsSelectingPart] = useState(false);
   const { id: workoutId, parts } = editor.workout;
 
   async function logResult(partIndex: number) {
     setIsSelectingPart(false);
-    if (await runWrite(editor.saveChanges))
-      router.navigate({ pathname: '/result/new', params: { workoutId, partIndex } });
+    await runWrite(async () => {
+      await editor.saveChanges();
+      // A new result beside the timer's pending one would log the same attempt twice.
+      const part = parts[partIndex];
+      const pendingResult = part && (await findRecentPendingResult(database, part.id));
+      if (pendingResult)
+        router.navigate({ pathname: '/result/pending/[id]', params: { id: pendingResult.id } });
+      else router.navigate({ pathname: '/result/new', params: { workoutId, partIndex } });
+    });
   }
 
   async function confirmDeletion() {
