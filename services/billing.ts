@@ -3,7 +3,7 @@ import { PRODUCT_IDS, type Product } from '@/lib/billing/products';
 import { deriveSubscription, isPurchaseActive, selectOffers } from '@/lib/billing/store-records';
 import type { StoreBillingModule } from '@/modules/store-billing';
 
-export type PurchaseOutcome =
+type PurchaseOutcome =
   { status: 'purchased'; subscription: Subscription } | { status: 'pending' | 'cancelled' };
 
 /** Every method rejects on a store error. */

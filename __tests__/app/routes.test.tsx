@@ -36,6 +36,9 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
 }));
 
+// With a cold cache, the first render also transforms most of the app.
+jest.setTimeout(180_000);
+
 const NOW_MS = Date.now();
 const SAMPLE_RESULT_COUNT = 30;
 const createSampleWorkout = (draft) =>
