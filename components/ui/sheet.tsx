@@ -69,7 +69,8 @@ export function Sheet({ title, onClose, children }: Props) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  backdrop: { backgroundColor: colors.backdrop },
+  // backfaceVisibility creates a compositing layer; without one, Chromium paints the backdrop twice below a toast.
+  backdrop: { backgroundColor: colors.backdrop, backfaceVisibility: 'hidden' },
   column: {
     flex: 1,
     width: '100%',
