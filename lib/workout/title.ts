@@ -18,7 +18,8 @@ export function resolveTitle(
   parts: readonly PartDraft[],
   language: Language,
 ): string {
-  const title = (writtenTitle ?? '').replace(/\s+/g, ' ').trim();
+  if (!writtenTitle) return deriveTitle(parts, language);
+  const title = writtenTitle.replace(/\s+/g, ' ').trim();
   const words = normalizeText(title).match(/[a-z]+/g) ?? [];
   const isOpenWorkoutNumber = /^\d\d\.[1-6]$/.test(title);
   return isOpenWorkoutNumber || words.some((word) => !GENERIC_WORDS.has(word))

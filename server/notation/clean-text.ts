@@ -2,6 +2,7 @@
 type ReplacementGroup = { trigger: RegExp; replacements: (readonly [RegExp, string])[] };
 
 // Every repetition is bounded or anchored, so that clean-up time is linear in the text length.
+// A lookbehind follows the first character of its pattern, which lets the engine scan for that character.
 
 /** These run before Unicode normalization, which would change the characters that they match. */
 const SYMBOL_GROUPS: readonly ReplacementGroup[] = [
@@ -74,9 +75,9 @@ const TEXT_GROUPS: readonly ReplacementGroup[] = [
       [/(\d)(?:\*| \* )(?=\d)/g, '$1x'],
       [/^ ?\*{1,2}(\p{L}[^*\n\d]{1,60})\*{1,2} ?$/gmu, `${BOLD_PREFIX}$1`],
       [/\*{1,2}([^*\s](?:[^*\n]{0,200}[^*\s])?)\*{1,2}/g, '$1'],
-      [/(?<=\S)\*( [^*\n]{0,200}[^*\s])\*/g, '$1'],
+      [/\*(?<=\S\*)( [^*\n]{0,200}[^*\s])\*/g, '$1'],
       // The reference to a footnote.
-      [/(?<=\p{L})\*(?= ?[(,@])/gu, ''],
+      [/\*(?<=[a-z]\*)(?= ?[(,@])/gi, ''],
       [/~[^~\s][^~\n]{0,80}[^~\s]~/g, ''],
       [/ ?[_`~]+ ?/g, ' '],
       [/''/g, '"'],
@@ -124,13 +125,13 @@ const TEXT_GROUPS: readonly ReplacementGroup[] = [
 ];
 
 /** "21, 15, 9" and "21 15 9". */
-const SEPARATED_SCHEME = /(?<![\d/x.,-])\d{1,2}(,|, | )\d{1,2}(?:\1\d{1,2}){1,30}(?![\d/:%]|[.,]\d)/gi;
+const SEPARATED_SCHEME = /\d(?<![\d/x.,-]\d)\d?(,|, | )\d{1,2}(?:\1\d{1,2}){1,30}(?![\d/:%]|[.,]\d)/gi;
 /** "10-9-8...1", "2-4-6-...-20", "del 10 al 1". */
 const ELIDED_SCHEME =
-  /(?<![\d/.-])(\d{1,3})(?:-(\d{1,3})(?:-\d{1,3}){0,5}[ ,-]{0,2}\.{2,4}[ ,-]{0,2}(?:hasta |to )?(\d{1,3})|(?:-| (?:al?|to|down to|hasta) )(1))(?![\d/:%-]|[.,]\d)/gi;
+  /(\d(?<![\d/.-]\d)\d{0,2})(?:-(\d{1,3})(?:-\d{1,3}){0,5}[ ,-]{0,2}\.{2,4}[ ,-]{0,2}(?:hasta |to )?(\d{1,3})|(?:-| (?:al?|to|down to|hasta) )(1))(?![\d/:%-]|[.,]\d)/gi;
 const MAX_ELIDED_STEP_COUNT = 30;
 const LEADING_DECORATION = /^(?:[ •*>#=|-]|\+(?!\d)|\.(?!\d|\.*$))+/;
-const TRAILING_DECORATION = /(?<![ •*=|-])[ •*=|-]+$/;
+const TRAILING_DECORATION = /[ •*=|-](?<![ •*=|-]{2})[ •*=|-]*$/;
 
 /** `style` is `heading` for a Markdown heading, `bold` between asterisks, and `footnote` after a lone asterisk. */
 export type CleanLine = { text: string; style: 'heading' | 'bold' | 'footnote' | 'plain' };

@@ -325,6 +325,11 @@ export const EXAMPLES = {
     ],
   ],
   'text that repeats or explains the prescription': [
+    [
+      'Notas:\nTraigan cuerda\nAMRAP 6\n9 burpees\n\n5x5 deadlift',
+      'amrap timeCapSec=360: 9 burpee',
+      'strength rounds=5: 5 deadlift',
+    ],
     ['Front squat 1x2\nWork up to a solid 2-rep front squat', 'strength rounds=1: 2 front-squat'],
     [
       'Hang clean + jerk 6x3\nEvery 2:00 x 6\n2 hang cleans\n1 jerk',
@@ -337,6 +342,9 @@ export const EXAMPLES = {
     ['3 rounds\n9 dips\n4. March 2027, 18:05', 'forTime rounds=3: 9 dip'],
   ],
   'numbers that describe a line': [
+    ['3 rounds\n50 m farmers carry\nDumbbells: 20/15 kg', 'forTime rounds=3: 50 m farmers-carry 20/15 kg'],
+    ['AMRAP 6\n200 m run\nMax dips\n(30 dips at most)', 'amrap timeCapSec=360: 200 m run; Max dip'],
+    ['AMRAP 5\n12 KB box step ups, 24/16, 20 in', 'amrap timeCapSec=300: 12 box-step-up 24/16 kg'],
     ['3 rounds\n9 dips\nRest 2-2:30 between rounds', 'forTime restSec=120 rounds=3: 9 dip'],
     [
       'EMOM x 4 rounds\nMin 1: box jumps (24)\nMin 2: row\n(Score: reps. Station 2 is easy)',
@@ -356,6 +364,8 @@ export const EXAMPLES = {
     ],
   ],
   'work that shares a clock': [
+    ['AMRAP 3\n200 m run into max dips', 'amrap timeCapSec=180: 200 m run; Max dip'],
+    ['3 rondas\n2 min remo\n1 min burpees', 'intervals rounds=3: 2:00 row; 1:00 burpee'],
     [
       'AMRAP 18\n200 m run\n3 rounds\n4 dips\n8 lunges',
       'amrap timeCapSec=1080: 200 m run; 3x 4 dip; 3x 8 lunge',
@@ -391,6 +401,11 @@ export const EXAMPLES = {
     ['For time\n30 dips\n8x10 m shuttle runs', 'forTime: 30 dip; 8x 10 m shuttle-run'],
   ],
   'headings with a time budget': [
+    [
+      'A) Back squat (12 min)\n4x6\nB) Snatch (8 min)\nEMOM\n2 snatches',
+      'strength rounds=4: 6 back-squat',
+      'emom rounds=8 workSec=60: 2 snatch',
+    ],
     ['push press 12min\nfind a heavy set of\n6 push presses', 'strength timeCapSec=720: 6 push-press'],
     [
       'hombros y espalda 6min\n40 s on / 20 s off x 6\nring rows',

@@ -89,6 +89,7 @@ describe('text that no field holds', () => {
     ['Warm up\n2 rounds\n10 lunges\nWOD\n', 'Warm up\n2 rounds\n10 lunges'],
     ['Warm up\n2 rounds\n10 lunges\n', 'Warm up\n2 rounds\n10 lunges'],
     ['Warm-up: AMRAP 5 of 10 inchworms\n', 'Warm-up: AMRAP 5 of 10 inchworms'],
+    ['Warm up\nPartner 1: 9 lunges\n\n', 'Warm up\nPartner 1: 9 lunges'],
     ['Calientan 10 min y luego ', 'Calientan 10 min'],
   ])('the warm-up %j is kept as text', (warmup, expectedWarmup) => {
     const draft = parseDraft(`${warmup}EMOM 8: 9 burpees`);
@@ -142,6 +143,8 @@ describe('flags', () => {
     ['a list number that looks like a range', '1-10 burpees'],
     ['a remark that adds a movement', 'Nota: agreguen 400m run'],
     ['an open end', 'Etc.'],
+    ['a penalty', 'Cada vez que sueltes: 3 burpees'],
+    ['a start time', 'At 12:00'],
     ['a substitute after a slash', '2 rope climbs / 8 ring rows'],
     ['a load in the position of the sets', 'Thruster 95 x 10'],
     ['a choice', 'Elige uno:'],
@@ -163,6 +166,8 @@ describe('flags', () => {
     ['Practice cartwheels for 10 minutes.\nDeadlift 5x3', 'Practice cartwheels for 10 minutes.'],
     ['AMRAP 2\n5 dips\n3:00 plank', 'AMRAP 2'],
     ['AMRAP 9\n2-4-6...\ndips\n5-10-15...\nlunges', '5-10-15...'],
+    ['6 rounds\n200 m run\n2 rounds\n5 dips', '6 rounds'],
+    ['Deadlift 5x5\n\nNivel 1\nAMRAP 6\n9 lunges\n\nNivel 2\nAMRAP 8\n9 pistols', 'Nivel 2'],
     ['Rope climbs\nAMRAP 9\n5 cleans', 'Rope climbs'],
     ['Nivel 1:\nEMOM 6\n5 dips', 'Nivel 1:'],
   ])('%j flags %j', (text, expectedLine) => {

@@ -62,10 +62,17 @@ function collectNote(list: BlockList, note: Statement): void {
 function collectTransition(list: BlockList, transition: Statement, next: Statement | undefined): void {
   const { entries, directives, slotCount } = list.block;
   const line = getSourceLine(transition);
-  // "Min 2: 10 cal ski into max lunges" is one slot.
-  const isOnSlotLine =
-    slotCount > 0 && getSourceLine(entries.at(-1)) === line && getSourceLine(directives[0]) !== line;
-  if (isOnSlotLine && next?.kind === 'item' && getSourceLine(next) === line) return;
+  // "10 cal ski into max lunges" stays in its slot or part.
+  const isInsideLine =
+    getSourceLine(entries.at(-1)) === line &&
+    getSourceLine(next) === line &&
+    getSourceLine(directives[0]) !== line;
+  if (
+    isInsideLine &&
+    next?.kind === 'item' &&
+    (slotCount > 0 || (directives.length > 0 && hasTag(next.tokens[0], 'max')))
+  )
+    return;
   if (entries.some(({ lineType }) => lineType !== 'buyIn')) list.openBlock('transition');
   else if (entries.length > 0) list.setLineType(undefined, undefined);
 }

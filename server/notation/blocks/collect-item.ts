@@ -13,8 +13,11 @@ import { collectName } from './collect-name';
 /** Returns whether the item is prose about an unknown thing, or about a line that the block already has. */
 function isMention(item: Item, block: Block): boolean {
   const isInSentence = isProse(item) && !isMeasure(item.tokens[0]) && !isOnPrescriptionLine(block, item);
+  const isParenthetical =
+    /^\([^()]*\)$/.test(getSourceLine(item)?.text ?? '') && !isOnPrescriptionLine(block, item);
   // A death by is followed by its explanation: "1 burpee, then 2 burpees".
-  if (hasMovement(block, item)) return block.hints.has('deathBy') || (isInSentence && !hasOwnSets(item));
+  if (hasMovement(block, item))
+    return block.hints.has('deathBy') || isParenthetical || (isInSentence && !hasOwnSets(item));
   const followsPart = block.isClosed && item.tokens[0] === item.name;
   return (isInSentence || followsPart) && !item.name?.movement && !hasOwnSets(item);
 }
@@ -27,8 +30,11 @@ function continuesSets(item: Item, block: Block): boolean {
 }
 
 /** In a list with one movement per line, "3 rope climbs / 12 pull-ups" probably offers a substitute. */
-function isSlashAlternative(item: Item, { entries, slotCount }: Block): boolean {
-  if (slotCount > 0 || entries.length < 2 || !followsSymbol(item, '/')) return false;
+function isSlashAlternative(item: Item, { entries, slotCount }: Block, next: Statement | undefined): boolean {
+  if (slotCount > 0 || !followsSymbol(item, '/')) return false;
+  const precedesPlainLine =
+    next?.kind === 'item' && next.name?.movement && !includesTag(next.name.line.tokens, 'slash');
+  if (entries.length < 2 && !precedesPlainLine) return false;
   const lines = entries.map(getSourceLine);
   return (
     lines.at(-1) === getSourceLine(item) && new Set(lines).size === lines.length && !entries[0]?.lineType
@@ -66,7 +72,7 @@ export function collectItem(list: BlockList, item: Item, next: Statement | undef
 
   if (isMention(item, block)) {
     list.addText(item);
-  } else if (lastItem && isSlashAlternative(item, block)) {
+  } else if (lastItem && isSlashAlternative(item, block, next)) {
     (lastItem.comments ??= []).push(tokens);
     flagTokens(tokens);
   } else if (lastItem && continuesSets(item, block)) {

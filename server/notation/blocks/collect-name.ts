@@ -29,7 +29,11 @@ function isProseName(item: Item, { entries, slotCount, captions }: Block): boole
 function getFirstNameRole(item: Item, block: Block): NameRole {
   const followsColon = item.name?.tag === 'name' && item.name.line.text.endsWith(': ', item.name.start);
   const isMovement =
-    item.name?.movement !== undefined || followsColon || item.tokens.some(isMeasure) || isFormatObject(item);
+    item.name?.movement !== undefined ||
+    followsColon ||
+    (block.values.format === 'tabata' && item.name?.tag === 'name') ||
+    item.tokens.some(isMeasure) ||
+    isFormatObject(item);
   const isUnderFormat = hasStructure(block.values) && (isMovement || !isOnPrescriptionLine(block, item));
   return block.slotCount > 0 || isUnderFormat ? 'entry' : 'caption';
 }

@@ -5,7 +5,7 @@ import { getSourceLine, hasQuantity, hasStructure, type Directive } from '../sta
 import { flagTokens, hasTag, includesTag } from '../tokenizer/token';
 import { createWordTest } from '../tokenizer/token-classes';
 import { DISTRIBUTIVE_WORDS, REPETITION_WORDS } from '../vocabulary/cue-words';
-import { applyDirective, hasMovement, hasOwnSets, listValueNames, type Block } from './block';
+import { applyDirective, hasOwnSets, listValueNames, type Block } from './block';
 
 const MIN_REST_BETWEEN_TABATAS_SEC = 30;
 
@@ -78,9 +78,15 @@ function isRemainingTimeAmrap({ values, boundary, entries }: Block, previousBloc
   const { format, totalSec, rounds, repScheme } = previousBlock.values;
   const isUntimedAmrap =
     values.format === 'amrap' && listValueNames(values).length === 1 && entries.length > 0;
-  const hasClock = totalSec !== undefined && !repScheme && (format ? format === 'amrap' : !rounds);
+  const hasClock =
+    totalSec !== undefined &&
+    !repScheme &&
+    (format ? format === 'amrap' && previousBlock.entries.length === 1 : !rounds);
   return isUntimedAmrap && hasClock && (boundary === 'none' || boundary === 'transition');
 }
+
+const listMovementKeys = ({ entries }: Block) =>
+  entries.flatMap((entry) => (entry.kind === 'item' ? (entry.name?.movement?.id ?? entry.name?.key) : []));
 
 /** Returns whether `block` only names the movements that `nextBlock` prescribes, as in "Clean + jerk 8x3". */
 function isSummary(block: Block, nextBlock: Block): boolean {
@@ -91,8 +97,7 @@ function isSummary(block: Block, nextBlock: Block): boolean {
     block.boundary !== 'none' &&
     new Set(block.entries.map(getSourceLine)).size === 1 &&
     block.entries.some((entry) => entry.kind === 'item' && !hasQuantity(entry)) &&
-    block.entries.every((entry) => entry.kind === 'item' && hasMovement(nextBlock, entry)) &&
-    nextBlock.entries.every((entry) => entry.kind === 'rest' || hasMovement(block, entry))
+    String(listMovementKeys(block)) === String(listMovementKeys(nextBlock))
   );
 }
 
@@ -120,10 +125,11 @@ export function resolveBlocks(blocks: readonly Block[]): Block[] {
       resolvedBlocks.push(...splitTabatas(block));
       return;
     }
-    // A movement without a prescription may be a part that the text leaves open.
+    // A movement or a level without a prescription may be a part that the text leaves open.
     for (const caption of block.captions) {
       if (caption.name?.movement && !isProse(caption)) flagTokens(caption.tokens);
     }
+    flagTokens(block.section.line?.tokens.filter(({ tag }) => tag === 'selectedLevel') ?? []);
     const target = resolvedBlocks.at(-1) ?? nextBlock;
     if (target) mergeBlockSettings(target, block);
   });

@@ -1,5 +1,5 @@
 import { getSourceLine, hasStructure, type Heading, type Statement } from '../statements/statement';
-import { consumeTokens, includesTag, type SourceLine } from '../tokenizer/token';
+import { includesTag, type SourceLine } from '../tokenizer/token';
 import { createTagTest } from '../tokenizer/token-classes';
 
 const isProseNeighbor = createTagTest('name filler find at');
@@ -43,6 +43,12 @@ function findSectionEnd(statements: readonly Statement[], startIndex: number, he
       (statement.kind === 'heading' && (isOnHeadingLine ? hasContent : !isInsideSentence(statement))) ||
       (statement.kind === 'marker' && statement.style === 'letter' && hasContent);
     if (statement.kind === 'transition' && isOnHeadingLine) return index;
+    if (
+      includesTag(heading.tokens, 'remark') &&
+      statement.tokens[0]?.start === 0 &&
+      startsTraining(statement)
+    )
+      return index;
     if (isNextPart || (statement.kind === 'blank' && hasContent)) {
       const trainingStatement = statements[trainingIndex ?? -1];
       return trainingStatement?.kind === 'item' ? (trainingIndex ?? index) : index;
@@ -83,9 +89,14 @@ export function extractUntimedSections(statements: readonly Statement[]) {
       training.push(...section.map(({ tokens }): Statement => ({ kind: 'note', tokens })));
     }
   }
+
   // A text that is only a warm-up is read as the workout.
   const hasMovement = training.some((statement) => statement.kind === 'item' && statement.name?.movement);
   if (!hasMovement) return { training: statements, coachWarmup: undefined };
-  for (const { tokens } of warmup) consumeTokens(tokens);
+  for (const token of warmup.flatMap(({ tokens }) => tokens)) {
+    token.isConsumed = true;
+    if (token === token.line.tokens.at(-1) && token.line !== getSourceLine(warmup[0]))
+      token.line.isFlagged = false;
+  }
   return { training, coachWarmup: listSpannedText(warmup).join('\n') || undefined };
 }

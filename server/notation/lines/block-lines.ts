@@ -67,7 +67,8 @@ function getRestRole(rest: Rest & Entry, index: number, block: Block, precedesPa
     return rest.scope && !values.format ? 'unassigned' : 'note';
   const isPerSet =
     hasSets || hints.has('sets') || section.role === 'strength' || (rest.scope ?? values.workSec);
-  return isPerSet || !precedesPart ? 'setting' : 'note';
+  const precedesRest = entries[index + 1]?.kind === 'rest';
+  return isPerSet || precedesRest || !precedesPart ? 'setting' : 'note';
 }
 
 /** Moves a set count or a rep scheme that is written on a line, but holds for all lines, to the block's values. */

@@ -25,6 +25,7 @@ function shareReps(complex: readonly SourcedLine[]): void {
 
 /** Completes the loads and reps of each barbell complex that is written on one line. */
 export function completeComplexes(lines: readonly SourcedLine[], hasSharedQuantity: boolean): void {
+  if (lines.length < 2) return;
   const workLines = lines.filter(({ entry }) => entry.kind === 'item');
   for (const sourceLine of new Set(workLines.map(({ entry }) => getSourceLine(entry)))) {
     const complex = workLines.filter(({ entry }) => getSourceLine(entry) === sourceLine);

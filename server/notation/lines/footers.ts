@@ -26,6 +26,8 @@ const isGenderInitial = createWordTest(GENDER_INITIALS);
 
 export const hasLoad = ({ line }: SourcedLine) =>
   Boolean(line.loadKg ?? line.loadPercent ?? line.setPrescriptions);
+/** A carry takes any implement. */
+const isCarry = ({ line }: SourcedLine) => findMovement(line.movementId)?.patterns[0] === 'carry';
 const isOnBox = ({ line }: SourcedLine) => findMovement(line.movementId)?.equipment.includes('box');
 
 export function getImplement({ line, entry }: SourcedLine): Implement | undefined {
@@ -49,7 +51,9 @@ function findTargets(token: Token, footer: Item, candidates: readonly SourcedLin
     ? [namedImplement]
     : [...new Set(candidates.flatMap((line) => getImplement(line) ?? []))];
   const matches = options.filter((implement) => options.length === 1 || isCustomaryLoad(token, implement));
-  return matches.length === 1 ? candidates.filter((line) => getImplement(line) === matches[0]) : [];
+  if (matches.length !== 1) return [];
+  const targets = candidates.filter((line) => getImplement(line) === matches[0]);
+  return targets.length > 0 ? targets : candidates.filter(isCarry);
 }
 
 function assignLoad(token: Token, { tokens }: Item, target: SourcedLine): void {

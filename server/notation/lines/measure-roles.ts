@@ -86,7 +86,8 @@ const resolvePair: RoleResolver = (token, context) => {
   const isPerSide = token.values[0] === token.values[1];
   if (!hasQuantity && (isPerSide || isLeading || (hasTag(previous, 'sets') && !hasSharedQuantity)))
     return 'quantity';
-  if (isPerSide || (isOnBox(context) && isBoxHeight(token))) return 'note';
+  const mayBeHeight = isOnBox(context) && !includesTag(context.item.tokens, 'height');
+  if (isPerSide || (mayBeHeight && isBoxHeight(token))) return 'note';
   return hasQuantity || hasSharedQuantity || findCustomaryUnit(implement, token.values) ? 'load' : 'quantity';
 };
 

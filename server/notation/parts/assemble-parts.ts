@@ -62,9 +62,15 @@ function continuesPart(primary: BuiltBlock, previous: BuiltBlock, next: BuiltBlo
   return boundary !== 'paragraph' || !isRepeated(previous.block);
 }
 
-/** Rounds above a series of AMRAPs repeat the whole series, which parts cannot express. */
+/** Flags rounds that may enclose the next block: those above a series of AMRAPs, or above one line and more rounds. */
 function flagOuterRounds(previous: BuiltBlock, next: BuiltBlock): void {
-  if (previous.format !== 'amrap' || next.format !== 'amrap' || next.block.boundary !== 'none') return;
+  const isAmrapSeries = previous.format === 'amrap' && next.format === 'amrap';
+  const mayBeNested =
+    isRoundsFormat(previous) &&
+    previous.block.entries.length === 1 &&
+    isRoundsFormat(next) &&
+    !(previous.block.values.format ?? next.block.values.format);
+  if (next.block.boundary !== 'none' || !(isAmrapSeries || mayBeNested)) return;
   for (const { tokens, values } of previous.block.directives) if (values.rounds) flagTokens(tokens);
 }
 

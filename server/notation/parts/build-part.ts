@@ -86,20 +86,18 @@ export function buildPart(builtBlocks: readonly BuiltBlock[], primary: BuiltBloc
     lines: sourcedLines,
     format,
   } = builtBlocks.length > 1 ? joinBlocks(builtBlocks, primary) : primary;
-  const settingTokens = (block.directives.length > 0 ? block.directives : block.entries).flatMap(
-    ({ tokens }) => tokens,
-  );
+
   const settings = pickValidFields(
     resolveSettings(block, format, sourcedLines),
     partDraftSchema.shape.settings.shape,
-    settingTokens,
+    block.directives.length > 0 ? block.directives : block.entries,
   );
   for (const { entry } of sourcedLines.slice(WORKOUT_LIMITS.lineCount)) flagTokens(entry.tokens);
 
   const lines = sourcedLines.slice(0, WORKOUT_LIMITS.lineCount).map(({ line, entry }, index) => {
     // A line with sets of its own inside a circuit is an inner group.
     if (line.groupRoundCount) line.groupIndex ??= builtBlocks.length + index;
-    return { rawName: '', ...pickValidFields(line, lineDraftSchema.shape, entry.tokens) };
+    return { rawName: '', ...pickValidFields(line, lineDraftSchema.shape, [entry]) };
   });
   const note = buildPartNote(block.notes);
   return {

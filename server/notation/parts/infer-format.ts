@@ -14,7 +14,7 @@ const MAX_HEAVY_REPS = 5;
 type BlockFacts = {
   block: Block;
   lines: LineDraft[];
-  hasRest: boolean;
+
   isLifting: boolean;
   isOneMovement: boolean;
 };
@@ -66,13 +66,13 @@ function isImpliedAmrap({ block: { values }, lines }: BlockFacts): boolean {
 }
 
 function inferUnstatedFormat(facts: BlockFacts, isHyrox: boolean): WorkoutFormat {
-  const { block, lines, hasRest, isLifting, isOneMovement } = facts;
+  const { block, lines, isLifting, isOneMovement } = facts;
   const { values, hints, section } = block;
   const isStrength = isLabeledStrength(facts);
   if (values.rounds && (hints.has('intervals') || (!isStrength && isDistanceRepeat(facts))))
     return 'intervals';
   if (isStrength || hasStrengthNotation(facts)) return 'strength';
-  if (values.rounds && hasRest && lines.every((line) => line.durationSec)) return 'intervals';
+  if (values.rounds && lines.every((line) => line.durationSec)) return 'intervals';
   const setsMeanRounds = isHyrox || (section.role === 'conditioning' && !(isLifting && isOneMovement));
   if (hints.has('sets') && !setsMeanRounds) return 'strength';
   if (isImpliedAmrap(facts)) return 'amrap';
@@ -85,17 +85,17 @@ export function inferFormat(
   sourcedLines: readonly SourcedLine[],
   isHyrox: boolean,
 ): WorkoutFormat {
-  const { format, workSec, restSec, totalSec } = block.values;
+  const { format, workSec, totalSec } = block.values;
   const hasOwnClock = format === 'emom' || format === 'tabata' || (format === 'amrap' && totalSec);
   if (workSec && !hasOwnClock) return 'intervals';
   if (format) return format;
 
   const lines = sourcedLines.map(({ line }) => line).filter((line) => line.lineType !== 'rest');
   const movements = lines.map((line) => findMovement(line.movementId));
-  const hasRest = restSec !== undefined || lines.length < sourcedLines.length;
+
   const isOneMovement = new Set(movements).size === 1;
   return inferUnstatedFormat(
-    { block, lines, hasRest, isLifting: movements.every(findImplement), isOneMovement },
+    { block, lines, isLifting: movements.every(findImplement), isOneMovement },
     isHyrox,
   );
 }

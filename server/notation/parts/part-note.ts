@@ -42,6 +42,7 @@ function findReadableSpan({ tokens }: SourceLine, noteTokens: ReadonlySet<Token>
 
 /** Joins the remarks that fit in a note, one line of the note per line of the text. */
 export function buildPartNote(notes: readonly Statement[]): string | undefined {
+  if (notes.length === 0) return undefined;
   for (const { tokens, kind } of notes)
     consumeTokens(kind === 'note' ? tokens : tokens.filter(({ tag }) => tag === 'height'));
   const noteTokens = new Set(notes.flatMap(({ tokens }) => tokens));

@@ -19,8 +19,14 @@ export function isPlausibleWorkout(
   blocks: readonly Block[],
   sourceLines: readonly SourceLine[],
 ): boolean {
+  const hasTimedMovement = parts.some(
+    (part) => hasTiming(part) && part.lines.some((line) => line.movementId),
+  );
+  if (hasTimedMovement && !sourceLines.some(({ isFlagged }) => isFlagged)) return true;
+
   const lines = parts.flatMap((part) => part.lines).filter((line) => line.lineType !== 'rest');
   const knownLines = lines.filter((line) => line.movementId);
+
   const items = blocks.flatMap(({ entries }) => entries).filter((entry) => entry.kind === 'item');
   const hasFormat = blocks.some(
     ({ values, entries }) => entries.length > 0 && (values.format ?? values.workSec),

@@ -7,6 +7,9 @@ import { getSourceLine } from '../statements/statement';
 import { consumeTokens, flagTokens, getValue, type Token } from '../tokenizer/token';
 import { resolveTiming } from './timing';
 
+/** A shorter rest is probably another measure, as in `2" off the floor`. */
+const MIN_REST_SEC = 5;
+
 const isRange = ({ separator, tag }: Token) => separator === '-' && tag !== 'scheme';
 
 /** "AMRAP 6-4-2 min" is several parts. */
@@ -43,8 +46,10 @@ export function resolveSettings(
 
   for (const { values, tokens } of block.directives) {
     const names = listValueNames(values);
+    const isRestTooShort = (values.restSec || MIN_REST_SEC) < MIN_REST_SEC;
     if (names.every((name) => acceptedNames.includes(name))) consumeTokens(tokens);
-    if ((isAmbiguous && names.length > 0) || tokens.some(hasSeveralDurations)) flagTokens(tokens);
+    if ((isAmbiguous && names.length > 0) || isRestTooShort || tokens.some(hasSeveralDurations))
+      flagTokens(tokens);
     if (dividesInterval && (values.workSec ?? values.restSec)) block.notes.push({ kind: 'note', tokens });
     else if (tokens.some(isRange)) block.notes.push({ kind: 'text', tokens });
   }

@@ -129,7 +129,8 @@ function resolveWorkRest(
   defaults?: typeof TABATA_DEFAULTS,
 ): Timing {
   // In "10 rounds: 30 s, rest 30 s", the duration is that of a round.
-  const roundSec = values.rounds && !values.workSec && !defaults ? values.totalSec : undefined;
+  const roundSec =
+    values.rounds && !values.workSec && !defaults && !lines[0]?.durationSec ? values.totalSec : undefined;
   const workSec =
     values.workSec ??
     defaults?.workSec ??

@@ -14,7 +14,7 @@ const MAX_SLOT_TOKEN_COUNT = 16;
 const isIntroduction = createTagTest('filler instruction link open calendar weekday');
 const isRemarkOpener = createTagTest('remark level condition or boilerplate');
 
-const findRules = createRuleMatcher([...LAYOUT_RULES, ...DIRECTIVE_RULES]);
+const findRule = createRuleMatcher([...LAYOUT_RULES, ...DIRECTIVE_RULES]);
 
 /** The slashes of "70%/3" and of the pace "2:00/500 m" separate nothing. */
 function isRatioSlash(tokens: readonly Token[], index: number): boolean {
@@ -54,7 +54,7 @@ class ClauseScanner {
   }
 
   readRule(tokens: readonly Token[], index: number): number | undefined {
-    const match = findRules(tokens, index).find(({ rule }) => this.isAtPosition(rule, index));
+    const match = findRule(tokens, index, (rule) => this.isAtPosition(rule, index));
     if (!match) return undefined;
     this.endClause();
     const statement = match.rule.build(match.tokens, match.tokens.filter(isMeasure));

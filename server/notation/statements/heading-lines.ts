@@ -1,7 +1,15 @@
-import { createToken, getValue, hasTag, includesTag, isMeasure, type SourceLine } from '../tokenizer/token';
+import {
+  createToken,
+  getValue,
+  hasTag,
+  includesTag,
+  isMeasure,
+  type SourceLine,
+  type Token,
+} from '../tokenizer/token';
 import { createTagTest, isName } from '../tokenizer/token-classes';
 import { findImplement } from '../vocabulary/implements';
-import type { Item, Statement } from './statement';
+import { getSourceLine, hasStructure, type Item, type Statement } from './statement';
 
 const MIN_SECTION_SEC = 180;
 
@@ -17,6 +25,7 @@ export function tagBoldTitles(lines: readonly SourceLine[]): void {
     const { style, text, tokens } = line;
     const isTitle =
       style === 'bold' &&
+      tokens.length > 1 &&
       hasTag(previousLine?.tokens[0], 'section') &&
       includesTag(tokens, 'name') &&
       !tokens.some(isStructureWord) &&
@@ -34,10 +43,7 @@ function startsPart(statement: Statement | undefined, isLift: boolean): boolean 
 }
 
 /** Reads a topic with a time budget, such as "back squat 15 min", as a heading when `next` starts a part. */
-export function parseTimedHeading(
-  { tokens }: SourceLine,
-  next: Statement | undefined,
-): Statement[] | undefined {
+function parseTimedTopic(tokens: Token[], next: Statement | undefined): Statement[] | undefined {
   const duration = tokens.at(hasTag(tokens.at(-1), 'close') ? -2 : -1);
   const durationSec = getValue(duration);
   if (duration?.tag !== 'time' || durationSec < MIN_SECTION_SEC || !tokens.some(isName)) return undefined;
@@ -58,4 +64,24 @@ export function parseTimedHeading(
     },
     ...tokens.filter(isName).map((name): Item => ({ kind: 'item', tokens: [name], name })),
   ];
+}
+
+/** Returns the statements of the line at `index` when it is a timed topic that opens a paragraph or a lettered part. */
+export function parseTimedHeading(lines: readonly Statement[][], index: number): Statement[] | undefined {
+  const statements = lines[index] ?? [];
+  const line = getSourceLine(statements.at(-1));
+  if (!line || !hasTag(line.tokens.at(-1), 'time', 'close') || statements[0]?.kind === 'note')
+    return undefined;
+  const marker = statements.slice(0, 2).find((statement) => statement.kind === 'marker');
+  const isMarked = marker?.style === 'letter' || line.style === 'heading';
+  const previousLine = lines[index - 1] ?? [];
+  const isInList = previousLine.some((statement) =>
+    statement.kind === 'directive' ? hasStructure(statement.values) : statement.kind === 'item' && !isMarked,
+  );
+  if (isInList && !previousLine.some(({ kind }) => kind === 'heading')) return undefined;
+
+  const [next, afterNext] = [lines[index + 1]?.[0], lines[index + 2]?.[0]];
+  const tokens = line.tokens.slice(marker?.tokens.length);
+  const heading = parseTimedTopic(tokens, isMarked && next?.kind === 'blank' ? afterNext : next);
+  return heading && marker ? [marker, ...heading] : heading;
 }

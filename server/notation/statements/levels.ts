@@ -1,5 +1,13 @@
 import { createRuleMatcher } from '../tokenizer/patterns';
-import { getValue, hasTag, includesTag, isMeasure, type SourceLine, type Token } from '../tokenizer/token';
+import {
+  flagTokens,
+  getValue,
+  hasTag,
+  includesTag,
+  isMeasure,
+  type SourceLine,
+  type Token,
+} from '../tokenizer/token';
 import { createTagTest } from '../tokenizer/token-classes';
 
 /** One level's version of a part. `lines` starts with the line that `label` opens. */
@@ -10,8 +18,9 @@ type VersionGroup = { versions: Version[]; followsPrescription: boolean };
 const RX_RANK = 100;
 
 const isHeadingWord = createTagTest('section strengthSection warmup cooldown part');
+const isFormatWord = createTagTest('amrap emom tabata forTime roundsForTime roundCount');
 const isLabelToken = createTagTest('level rx count colon');
-const findLabels = createRuleMatcher([
+const findLabel = createRuleMatcher([
   { pattern: 'level count =end|colon|dash|time|amrap|emom' },
   { pattern: 'name open rx|level close' },
   { pattern: 'rx colon? =end' },
@@ -26,7 +35,7 @@ function groupVersions(lines: readonly SourceLine[]): VersionGroup[] {
   let version: Version | undefined;
   let followsPrescription = false;
   for (const line of lines) {
-    const label = findLabels(line.tokens, 0)[0]?.tokens;
+    const label = findLabel(line.tokens, 0)?.tokens;
     if (label) {
       if (!group) groups.push((group = { versions: [], followsPrescription }));
       const rank = includesTag(label, 'rx') ? RX_RANK : getValue(label[1]) || 0;
@@ -59,11 +68,15 @@ function mergeLabel(label: readonly Token[]): void {
 
 /** Selects the Rx or highest level of each part that has several, and returns the lines of the other levels. */
 export function selectLevels(lines: readonly SourceLine[]): Set<SourceLine> {
+  if (!lines.some(({ tokens }) => tokens[0]?.tag === 'level' || tokens[2]?.tag === 'level')) return new Set();
   const otherVersions = groupVersions(lines).flatMap(({ versions, followsPrescription }) => {
     const [highest, ...others] = versions.toSorted((first, second) => second.rank - first.rank);
     if (!highest || others.length === 0) return [];
     if (hasTag(highest.label[0], 'rx')) return others.filter(({ rank }) => rank < RX_RANK);
-    if (followsPrescription) return versions;
+    const hasOwnFormat = highest.lines.some(({ tokens }) => tokens.some(isFormatWord));
+    if (followsPrescription && !hasOwnFormat) return versions;
+    // The prescription above is either another part or the Rx version of this one.
+    if (followsPrescription) flagTokens(highest.label);
     mergeLabel(highest.label);
     return others.filter(({ rank }) => rank < highest.rank || rank === 0);
   });

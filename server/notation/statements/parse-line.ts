@@ -20,6 +20,8 @@ const isPrescriptionCue = createTagTest('amrap emom tabata roundCount load pair 
 
 /** A line such as "16:42", "5 + 27" or "Ana 7+12 Rx" is a score; a round time such as "12:00" needs a name. */
 function isScoreLine(tokens: readonly Token[]): boolean {
+  if (!tokens.every((token) => token.tag === 'sum' || token.tag === 'time' || isScoreContext(token)))
+    return false;
   const scores = tokens.filter((token) => !isScoreContext(token));
   const hasPersonName = hasTag(tokens[0], 'name') && !tokens[0]?.key.includes(' ');
   const clockPattern = hasPersonName ? /:/ : /:(?!00|30)/;
@@ -64,9 +66,9 @@ export function parseLine(line: SourceLine): Statement[] {
   if (tokens.length === 0) return [{ kind: 'blank', tokens }];
   if (isScoreLine(tokens) || isRemarkFootnote(line) || isDefinition(tokens) || isStimulusLine(tokens))
     return [{ kind: 'note', tokens }];
-  // A draft cannot express the unwritten end of a ladder, a choice between parts, or simultaneous work.
+  // A draft cannot express the unwritten end of a ladder, conditional work, or simultaneous work.
   if (
-    hasTag(tokens[0], 'etcetera', 'ellipsis', 'choice', 'partnerLabel') ||
+    hasTag(tokens[0], 'etcetera', 'ellipsis', 'branch', 'partnerLabel') ||
     tokens.every(({ tag }) => tag === 'or')
   )
     flagTokens(tokens);

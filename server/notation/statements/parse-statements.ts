@@ -12,9 +12,12 @@ import { hasQuantity, type Statement } from './statement';
 /** `introducesLines` is true when lines of a board follow the comment. */
 type CommentContext = { introducesLines: boolean; isRepetition: boolean; hasTimeLimitWord: boolean };
 
-/** The movements and numbers that the lines of a section have prescribed so far. */
-type SectionContent = { movements: Set<Movement>; values: Set<number> };
+/** The movements and the tokens of a section's prescription so far. */
+type SectionContent = { movements: Set<Movement>; tokens: Token[] };
 
+const MAX_RESTATED_TOKEN_COUNT = 80;
+
+const createSectionContent = (): SectionContent => ({ movements: new Set(), tokens: [] });
 const isRepetitionWord = createWordTest(REPETITION_WORDS);
 
 /** A level or a condition that heads the first movements ("WOD principiantes: ...") starts no remark. */
@@ -102,14 +105,14 @@ function isComment(
 }
 
 /** Returns whether a line such as "Build to a heavy 3-rep squat" only repeats numbers of the lines above it. */
-function isRestatement({ tokens }: SourceLine, { movements, values }: SectionContent): boolean {
+function isRestatement({ tokens }: SourceLine, section: SectionContent): boolean {
+  const recentTokens = section.tokens.slice(-MAX_RESTATED_TOKEN_COUNT);
+  const isStated = (value: number) => recentTokens.some(({ values }) => values.includes(value));
   return (
     tokens.some(isMeasure) &&
     !includesTag(tokens, 'then', 'increase', 'forTime') &&
     tokens.every(
-      (token) =>
-        (!token.movement || movements.has(token.movement)) &&
-        token.values.every((value) => values.has(value)),
+      (token) => (!token.movement || section.movements.has(token.movement)) && token.values.every(isStated),
     )
   );
 }
@@ -122,18 +125,13 @@ function parseLines(sourceLines: readonly SourceLine[]): Statement[][] {
   const lines = sourceLines.map((line): Statement[] =>
     otherLevelLines.has(line) ? [{ kind: 'note', tokens: line.tokens, isOtherLevel: true }] : parseLine(line),
   );
-  return sourceLines.map((line, index) => {
-    const startsParagraph = (lines[index - 1] ?? []).every(
-      ({ kind }) => kind === 'blank' || kind === 'heading' || kind === 'note',
-    );
-    return (startsParagraph && parseTimedHeading(line, lines[index + 1]?.[0])) || (lines[index] ?? []);
-  });
+  return lines.map((statements, index) => parseTimedHeading(lines, index) ?? statements);
 }
 
 /** Parses each line, and tells the coach's comments from the prescription by the movements above them. */
 export function parseStatements(sourceLines: readonly SourceLine[]): Statement[] {
   const lines = parseLines(sourceLines);
-  const section: SectionContent = { movements: new Set(), values: new Set() };
+  let section = createSectionContent();
   return lines.flatMap((statements, index): Statement[] => {
     const [first] = statements;
     const line = sourceLines[index];
@@ -149,15 +147,11 @@ export function parseStatements(sourceLines: readonly SourceLine[]): Statement[]
       const nextLine = lines.slice(index + 1, index + 3).find(([next]) => next?.kind !== 'blank');
       return demoteComment(line, statements, nextLine ?? [], section);
     }
-    if (first?.kind === 'heading') {
-      section.movements.clear();
-      section.values.clear();
-    }
+    if (first?.kind === 'heading') section = createSectionContent();
     for (const movement of movements) section.movements.add(movement);
     for (const { kind, tokens } of statements) {
       if (kind === 'note') checkRemark(tokens, section.movements);
-      if (kind !== 'item' && kind !== 'directive') continue;
-      for (const { values } of tokens) for (const value of values) section.values.add(value);
+      else if (kind === 'item' || kind === 'directive') section.tokens.push(...tokens);
     }
     return statements;
   });

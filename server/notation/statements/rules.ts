@@ -86,6 +86,7 @@ function buildRest(tokens: Token[], [duration]: Token[]): Rest {
   return { kind: 'rest', tokens, durationSec: duration && readSeconds(duration), scope };
 }
 
+const buildText = (tokens: Token[]): Statement => ({ kind: 'text', tokens });
 const getWorkRest = (pair: Token | undefined) => ({
   workSec: readSeconds(pair),
   restSec: readSeconds(pair, 1),
@@ -165,7 +166,9 @@ export const DIRECTIVE_RULES: readonly Rule[] = [
       getValue(work) >= 20 && getValue(work) >= getValue(rest) && fillsCycle(getValue(work), getValue(rest)),
   }),
   createRule('time|count link? work', getWork),
-  { pattern: 'restUntil link? unit? time|count name?', build: (tokens) => ({ kind: 'text', tokens }) },
+  { pattern: 'restUntil link? unit? time|count name?', build: buildText },
+  // "At 8:00" is a start time rather than a duration.
+  { pattern: 'at link? time =end', position: 'beforeName', build: buildText },
   // "30 s on / 30 s of x 8"
   { pattern: 'time link =x|times', build: buildRest },
   ...REST_PATTERNS.map((pattern) => ({ pattern, build: buildRest })),

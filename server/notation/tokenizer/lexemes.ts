@@ -20,9 +20,11 @@ const LEXEME_PATTERNS: readonly (readonly [Tag, string])[] = [
   ['manner', String.raw`\S`],
 ];
 const LEXEME_PATTERN = new RegExp(LEXEME_PATTERNS.map(([, pattern]) => `(${pattern})`).join('|'), 'giu');
+const NON_ASCII_PATTERN = /[^ -~]/;
 const THOUSANDS_PATTERN = new RegExp(`^${THOUSANDS}`);
 
 function parseNumber(text: string): number {
+  if (!text.includes('.') && !text.includes(',')) return Number(text);
   return Number(text.replace(/[.,]/, THOUSANDS_PATTERN.test(text) ? '' : '.'));
 }
 
@@ -33,10 +35,11 @@ function parseClock(text: string): number {
 /** Splits `line` into words, numbers, clock values, quoted names and single symbols. */
 export function splitLexemes(line: SourceLine): Token[] {
   const tokens: Token[] = [];
+  const isAscii = !NON_ASCII_PATTERN.test(line.text);
   for (let match; (match = LEXEME_PATTERN.exec(line.text));) {
     const [text] = match;
     const tag = LEXEME_PATTERNS[match.indexOf(text, 1) - 1]?.[0] ?? 'manner';
-    const key = /[^ -~]/.test(text) ? normalizeText(text) : text.toLowerCase();
+    const key = !isAscii && NON_ASCII_PATTERN.test(text) ? normalizeText(text) : text.toLowerCase();
     const token = createToken(tag, key, line, match.index, match.index + text.length);
     if (tag === 'number') token.values = [parseNumber(text)];
     if (tag === 'clock') token.values = [parseClock(text)];

@@ -1,5 +1,5 @@
 import { UNITS, type Unit } from '../vocabulary/units';
-import { getText, hasTag, type Tag, type Token } from './token';
+import { getText, hasTag, isMeasure, type Tag, type Token } from './token';
 
 /** One number with its unit; `nextIndex` is the index of the token after it. */
 type Amount = { value: number; unit: Unit | undefined; nextIndex: number };
@@ -141,7 +141,7 @@ export function tagMeasures(tokens: readonly Token[]): Token[] {
   return tokens.filter((token, index) => {
     if (index < nextIndex) return false;
     followsName ||= hasTag(token, 'movement', 'name', 'remark');
-    const first = readCompoundAmount(tokens, index);
+    const first = isMeasure(token) ? readCompoundAmount(tokens, index) : undefined;
     if (!first) {
       // "RM" without a number is a 1RM.
       if (token.unit === UNITS.repMax) Object.assign(token, { tag: 'repMax', values: [1], isConsumed: true });

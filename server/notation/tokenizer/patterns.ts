@@ -7,7 +7,11 @@ import type { Token } from './token';
 export type PatternRule = { pattern: string; isMatch?: (tokens: Token[]) => boolean };
 
 type Element = { tags: Set<string>; isOptional: boolean; lookahead: string | undefined };
+type CompiledRule<Rule> = { rule: Rule; elements: Element[] };
 type RuleMatch<Rule> = { rule: Rule; tokens: Token[] };
+
+/** The index key for every tag that no pattern names. */
+const ANY_TAG = '*';
 
 function compileElement(source: string): Element {
   return {
@@ -38,23 +42,46 @@ function matchElements(
     : endIndex;
 }
 
-/** Returns a function that lists, in table order, the `rules` that match at an index of a token list. */
+function listTags<Rule>(rules: readonly CompiledRule<Rule>[], elementIndex: number): string[] {
+  return [...new Set(rules.flatMap(({ elements }) => [...(elements[elementIndex]?.tags ?? [])]))];
+}
+
+/** Maps a tag to those of `rules` that can match when their second token has it. */
+function indexBySecondTag<Rule>(rules: readonly CompiledRule<Rule>[]): Map<string, CompiledRule<Rule>[]> {
+  const listRules = (tag: string) =>
+    rules.filter(
+      ({ elements: [, second] }) =>
+        !second || second.isOptional || second.lookahead === '!' || second.tags.has(tag),
+    );
+  return new Map([ANY_TAG, ...listTags(rules, 1)].map((tag) => [tag, listRules(tag)]));
+}
+
+/** Returns a function that finds the first of `rules` that matches at an index of a token list. */
 export function createRuleMatcher<Rule extends PatternRule>(rules: readonly Rule[]) {
-  const rulesByFirstTag = new Map<string | undefined, { rule: Rule; elements: Element[] }[]>();
-  for (const rule of rules) {
-    const elements = rule.pattern.split(' ').map(compileElement);
-    for (const tag of elements[0]?.tags ?? []) {
-      rulesByFirstTag.set(tag, [...(rulesByFirstTag.get(tag) ?? []), { rule, elements }]);
-    }
-  }
-  return (tokens: readonly Token[], index: number): RuleMatch<Rule>[] => {
-    const matches: RuleMatch<Rule>[] = [];
-    for (const { rule, elements } of rulesByFirstTag.get(tokens[index]?.tag) ?? []) {
-      const endIndex = matchElements(elements, 0, tokens, index);
-      if (endIndex < 0) continue;
+  const compiledRules = rules.map((rule) => ({
+    rule,
+    elements: rule.pattern.split(' ').map(compileElement),
+  }));
+  const rulesByFirstTag = new Map(
+    listTags(compiledRules, 0).map((tag) => [
+      tag,
+      indexBySecondTag(compiledRules.filter(({ elements }) => elements[0]?.tags.has(tag))),
+    ]),
+  );
+  return (
+    tokens: readonly Token[],
+    index: number,
+    isAllowed?: (rule: Rule) => boolean,
+  ): RuleMatch<Rule> | undefined => {
+    const candidates = rulesByFirstTag.get(tokens[index]?.tag ?? 'end');
+    if (!candidates) return undefined;
+    const secondTag = tokens[index + 1]?.tag ?? 'end';
+    for (const { rule, elements } of candidates.get(secondTag) ?? candidates.get(ANY_TAG) ?? []) {
+      const endIndex = matchElements(elements, 1, tokens, index + 1);
+      if (endIndex < 0 || isAllowed?.(rule) === false) continue;
       const matchedTokens = tokens.slice(index, endIndex);
-      if (rule.isMatch?.(matchedTokens) ?? true) matches.push({ rule, tokens: matchedTokens });
+      if (rule.isMatch?.(matchedTokens) ?? true) return { rule, tokens: matchedTokens };
     }
-    return matches;
+    return undefined;
   };
 }

@@ -92,6 +92,7 @@ export function tagTerms(lexemes: readonly Token[]): Token[] {
   let nextIndex = 0;
   return lexemes.filter((token, index) => {
     if (index < nextIndex) return false;
+    if (!root.children.has(token.key) && token.tag !== 'word') return true;
     const { term, lastIndex } = findLongestTerm(root, lexemes, index) ?? {
       term: inferTerm(token, lexemes[index - 1]),
       lastIndex: index,

@@ -10,6 +10,7 @@ import { getText, getValue, hasTag, isMeasure, type SourceLine, type Tag, type T
 import { createWordTest } from './token-classes';
 
 const MAX_PAUSE_SEC = 10;
+const MAX_RISER_INCHES = 9;
 
 /** A tempo such as 31X1 has two digits of at most 5 before the "x"; "tempo 5x3" and "10x1" are sets. */
 const hasTempoDigits = (tokens: Token[]) => /^[2-5][0-4]$/.test(tokens.find(isMeasure)?.key ?? '');
@@ -21,6 +22,7 @@ const isShortPause = (tokens: Token[]) => getValue(tokens.find(isMeasure)) <= MA
 const isLiftPhase = createWordTest(LIFT_PHASE_WORDS);
 const isInchHeight = ([length]: Token[]) =>
   length?.unit === UNITS.doublePrime &&
+  getValue(length) <= MAX_RISER_INCHES &&
   /^ ?(?:riser|d[eé]ficit|plate|disco|mat|abmat)/i.test(length.line.text.slice(length.end));
 
 /** Each match becomes one token with `tag` and the values of its first measure. */
@@ -91,7 +93,7 @@ const COMPOUND_RULES: readonly (PatternRule & { tag: Tag })[] = [
 ];
 const MULTIPLE_WORDS = ['singles', 'doubles', 'triples'];
 
-const findCompounds = createRuleMatcher(COMPOUND_RULES);
+const findCompound = createRuleMatcher(COMPOUND_RULES);
 
 /** "12/10 Row Calories" */
 function precedesCalorieName(tokens: readonly Token[], index: number): boolean {
@@ -104,7 +106,7 @@ function tagCompounds(tokens: readonly Token[]): Token[] {
   let previousTag: Tag | undefined;
   return tokens.filter((token, index) => {
     if (index < nextIndex) return false;
-    const [match] = findCompounds(tokens, index);
+    const match = findCompound(tokens, index);
     if (match) {
       const { values, unit, separator } = match.tokens.find(isMeasure) ?? token;
       Object.assign(token, { tag: match.rule.tag, values, unit, separator, end: match.tokens.at(-1)?.end });
@@ -122,6 +124,6 @@ function tagCompounds(tokens: readonly Token[]): Token[] {
 
 export function tokenizeLine({ text, style }: CleanLine): SourceLine {
   const line: SourceLine = { text, style, tokens: [], isFlagged: false };
-  line.tokens = tagCompounds(tagMeasures(tagNames(tagTerms(splitLexemes(line)))));
+  if (text) line.tokens = tagCompounds(tagMeasures(tagNames(tagTerms(splitLexemes(line)))));
   return line;
 }

@@ -67,7 +67,9 @@ export const KEYWORDS = {
   increase:
     'add, adding, increase by, increasing by, suma, suman, sumen, sumando, aumenta, aumentan, aumentando, agrega, agregando, subiendo',
   etcetera: 'etc, and so on, asi sucesivamente, y asi',
-  choice: 'choose one, pick one, elige uno, elige una opcion, elijan uno, escoge uno, escojan uno',
+  /** Introduces work that depends on a choice or on an event. */
+  branch: `choose one, pick one, options, opciones, elige uno, elige una opcion, elijan uno, escoge uno,
+    escojan uno, every time, each time, every break, cada vez que`,
   multiple: 'singles, doubles, triples',
 
   warmup: `warm up, warm-up, warmup, wu, calentamiento, calentar, calentamos, entrada en calor, mobility,

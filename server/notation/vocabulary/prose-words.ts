@@ -1,6 +1,7 @@
 /** Words for the training effect of a part. */
 export const STIMULUS_WORDS = `aerobic, anaerobic, lactate, endurance, stamina, hypertrophy, capacity, muscular,
-  absolute strength, relative strength, explosive power, aerobico, resistencia, hipertrofia`;
+  absolute strength, relative strength, explosive power, strength endurance, skill capacity,
+  aerobico, resistencia, hipertrofia`;
 
 /** Words of conversation. They end a movement name, and mark their clause as prose. */
 export const FILLER_WORDS = `hoy, manana, toca, tocan, hay, va, van, vamos, vayan, es, son, sera, seran,
