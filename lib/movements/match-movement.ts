@@ -103,8 +103,7 @@ function findStems(word: string): string[] | undefined {
 
 /** Word order is ignored, since Spanish and English put the same words in opposite orders. */
 const createKey = (stems: readonly string[]) => [...stems].sort().join(' ');
-const getAllStems = (words: readonly string[]) =>
-  new Array<string>().concat(...words.map((word) => findStems(word) ?? word));
+const getAllStems = (words: readonly string[]) => words.flatMap((word) => findStems(word) ?? word);
 
 const movementsByKey = new Map(
   spellings.map(({ movement, words }) => [createKey(getAllStems(words)), movement]),

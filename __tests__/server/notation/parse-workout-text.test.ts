@@ -143,6 +143,7 @@ describe('flags', () => {
     ['a list number that looks like a range', '1-10 burpees'],
     ['a remark that adds a movement', 'Nota: agreguen 400m run'],
     ['an open end', 'Etc.'],
+    ['a parenthesis about an earlier line', '(30 dips at most)'],
     ['a penalty', 'Cada vez que sueltes: 3 burpees'],
     ['a start time', 'At 12:00'],
     ['a substitute after a slash', '2 rope climbs / 8 ring rows'],

@@ -58,5 +58,6 @@ export const LUNGE_WORDS = 'reverse, reversa';
 export const IMPLEMENT_WORDS = 'dumbbell, kettlebell, barbell, barra, sandbag';
 
 /** Real words that are one edit away from a movement word, and are never read as its misspelling. */
-export const NEAR_MISS_WORDS = `planche, plant, plan, squad, clear, beach, lunes, spring, sling, presa, swim, trust,
-  bear, rock, pistola, corte, correo, cargado, cardio, cartera, robe, role, roll, lounge, snack, nada, headstand, prone, supine, slip`;
+export const NEAR_MISS_WORDS = `planche, plant, plan, squad, clear, beach, lunes, spring, sling, presa, swim,
+  trust, bear, rock, pistola, corte, correo, cargado, cardio, cartera, robe, role, roll, lounge, snack, nada,
+  headstand, prone, supine, slip`;

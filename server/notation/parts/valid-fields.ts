@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+import { WORKOUT_LIMITS } from '@/lib/workout/schema';
+
 import type { Statement } from '../statements/statement';
 import { flagTokens } from '../tokenizer/token';
 
@@ -11,8 +13,11 @@ export function pickValidFields<Fields extends object>(
 ): Partial<Fields> {
   const validFields: Partial<Fields> = {};
   for (const name in fields) {
-    if (fields[name] === undefined) continue;
-    if (shape[name].safeParse(fields[name]).success) validFields[name] = fields[name];
+    const value = fields[name];
+    if (value === undefined) continue;
+    // A string is valid by its type unless it exceeds the smallest length limit.
+    const isShortString = typeof value === 'string' && value.length <= WORKOUT_LIMITS.nameLength;
+    if (isShortString || shape[name].safeParse(value).success) validFields[name] = value;
     else for (const { tokens } of sources) flagTokens(tokens);
   }
   return validFields;

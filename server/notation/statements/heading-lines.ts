@@ -48,7 +48,7 @@ function parseTimedTopic(tokens: Token[], next: Statement | undefined): Statemen
   const durationSec = getValue(duration);
   if (duration?.tag !== 'time' || durationSec < MIN_SECTION_SEC || !tokens.some(isName)) return undefined;
   if (!tokens.every((token) => token === duration || isTopicWord(token))) return undefined;
-  if (tokens.some(({ key }) => /\b(?:prep|primer)\b/.test(key)) && !includesTag(tokens, 'filler', 'section'))
+  if (tokens.some(({ key }) => /\bprep\b| primer$/.test(key)) && !includesTag(tokens, 'filler', 'section'))
     return [{ kind: 'heading', tokens, role: 'warmup' }];
 
   const names = tokens.filter(({ movement }) => movement);

@@ -15,9 +15,9 @@ export const KEYWORDS = {
   instruction: `complete, perform, accumulate, completa, completen, completar, realiza, realicen, realizar,
     acumula, acumulen, acumular`,
   /** Phrases that belong to a movement name although they hold a keyword, a number or a period. */
-  word: `touch and go, touch & go, touch n go, 1 arm, 1-arm, one arm, one-arm, two hand, two-hand, scap.,
-    med., steps up, good morning, to target, al target, to a target, the seven, one legged, touch-and-go, get up, z press,
-    z-press, v-up, feet elevated, feet assisted, foot assisted, pies elevados`,
+  word: `touch and go, touch & go, touch n go, 1 arm, 1-arm, one arm, one-arm, two hand, two-hand, scap., med.,
+    steps up, good morning, to target, al target, to a target, the seven, one legged, touch-and-go, get up,
+    z press, z-press, v-up, feet elevated, feet assisted, foot assisted, pies elevados`,
 
   forTime: `for time, por tiempo, x tiempo, a tiempo de, contra reloj, contrarreloj, contra el reloj, afap,
     fortime, as fast as possible, as fast as you can, as quickly as possible, lo mas rapido posible,
@@ -36,8 +36,8 @@ export const KEYWORDS = {
   deathBy: 'death by, muerte por',
   intervals: 'interval, intervalo, each for time, repeats, hiit',
   hyrox: 'hyrox',
-  quality:
-    'for quality, por calidad, de calidad, not for time, sin tiempo, for load, for weight, por peso, for max load, for max weight',
+  quality: `for quality, por calidad, de calidad, not for time, sin tiempo, for load, for weight, por peso,
+    for max load, for max weight`,
   superset: 'superset, super set, superserie, super serie, biserie, triserie',
   alternate: `alternating, alternate, alt, alt., alternando, alternado, alternada, alterna, alternan, alternen,
     rotando, rotan, rotate, rotating, switching`,
@@ -64,8 +64,8 @@ export const KEYWORDS = {
   cashOut: 'cash out, cash-out, cashout, buy out, buy-out, buyout, salida',
   max: `max, max., maximo, maxima, maximum, max effort, al fallo, to failure, as many, max distance,
     max distancia, maxima distancia`,
-  increase:
-    'add, adding, increase by, increasing by, suma, suman, sumen, sumando, aumenta, aumentan, aumentando, agrega, agregando, subiendo',
+  increase: `add, adding, increase by, increasing by, suma, suman, sumen, sumando, aumenta, aumentan,
+    aumentando, agrega, agregando, subiendo`,
   etcetera: 'etc, and so on, asi sucesivamente, y asi',
   /** Introduces work that depends on a choice or on an event. */
   branch: `choose one, pick one, options, opciones, elige uno, elige una opcion, elijan uno, escoge uno,
@@ -111,8 +111,8 @@ export const KEYWORDS = {
   condition: `if, si, quien, los que, el que, debe, deben, intenten, intenta, traten, trata de, try to, sub,
     progresion, progression, instead, en vez de, en lugar de, sustituye, substitute`,
   /** Starts a sentence that says nothing about the training. */
-  boilerplate:
-    'post, submit, log your, anota tu, anoten, registra tu, registren, nos vemos, see you, los espero, los esperamos, forwarded, reenviado',
+  boilerplate: `post, submit, log your, anota tu, anoten, registra tu, registren, nos vemos, see you,
+    los espero, los esperamos, forwarded, reenviado`,
   /** Makes the numbers of its clause logistics rather than prescription. */
   logistics: `late, early, tarde, temprano, antes, retraso, tolerancia, cupo, lugares, spots, behind,
     clase de, sesion de, duracion de la clase`,
