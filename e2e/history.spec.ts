@@ -59,6 +59,20 @@ test('the title filter, the calendar and the workouts without a result', async (
   await expect(page).toHaveURL(`/workout/${workout.id}`);
 });
 
+test('a new result is listed although History was filtered', async ({ page }) => {
+  await openHistory(page, { workouts: [buildWorkout({ title: 'Sábado largo' })] });
+  await page.getByRole('radio', { name: 'To do' }).click();
+  await getField(page, 'Filter by title').fill('largo');
+  await getHistoryEntries(page).click();
+  await getButton(page, 'Log a result without the timer').click();
+  await submitResult(page, { Time: '9:15' });
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('radio', { name: 'All' })).toBeChecked();
+  await expect(getField(page, 'Filter by title')).toHaveValue('');
+  await expect(getHistoryEntries(page).filter({ hasText: '9:15' })).toBeInViewport();
+});
+
 test('PRs follow an edited date, an edited time and a deletion', async ({ page }) => {
   await openHistory(page, { path: '/' });
   await getHistoryEntries(page).first().click();

@@ -39,8 +39,16 @@ export function HistoryBrowser({
   /** The month or the local date that the calendar lists. */
   const [period = getMonth(today), setPeriod] = useState<string>();
   const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
+  // A new result clears the filters that could hide it.
+  const [resultCount, setResultCount] = useState(index.results.length);
+  if (index.results.length !== resultCount) setResultCount(index.results.length);
+  if (index.results.length > resultCount) {
+    setQuery('');
+    setPeriod(undefined);
+    if (view === 'saved') setView('list');
+  }
   const listRef = useRef<FlashListRef<HistoryRow>>(null);
-  useEffect(() => listRef.current?.scrollToTop(), [query, view]);
+  useEffect(() => listRef.current?.scrollToTop(), [query, view, resultCount]);
 
   const matchingEntries = filterEntries(entries, query, ENTRY_TYPE_BY_VIEW[view]);
   const listedEntries =

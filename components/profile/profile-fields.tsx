@@ -30,6 +30,7 @@ export function ProfileFields({
         control={control}
         name="goal"
         appearance="chips"
+        columnCount={2}
         label={t('goal.label')}
         options={GOALS.map((value) => ({ value, label: t(`goal.${value}`) }))}
       />

@@ -28,7 +28,7 @@ export function ReviewHeader({ editor: { workout, isBlank } }: EditorProps) {
         </EditTarget>
       </Row>
       <Row isWrapping style={styles.sourceRow}>
-        <Tag tone="neutral" label={t(`sources.${workout.source}`)} />
+        {workout.source !== 'free' && <Tag tone="neutral" label={t(`sources.${workout.source}`)} />}
         {hasOriginal && (
           <Button
             variant="plain"

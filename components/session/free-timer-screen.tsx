@@ -87,6 +87,7 @@ export function FreeTimerScreen() {
       }
     >
       <ChipGroup
+        columnCount={3}
         label={t('free.format')}
         options={FREE_TIMER_FORMATS.map((value) => ({
           value,

@@ -14,6 +14,7 @@ import { useServices } from '@/hooks/use-services';
 import { useStorageWrite } from '@/hooks/use-storage-write';
 import { formatDate } from '@/lib/dates/local-date';
 import type { PendingResult } from '@/lib/results/schema';
+import { isTitleDerived } from '@/lib/workout/edit-draft';
 import { getFormatName } from '@/lib/workout/format-part';
 import { pendingResultDefinition } from '@/storage/definitions/pending-result';
 
@@ -50,7 +51,9 @@ export function PendingBanner({
             </Text>
           </Row>
           <Text variant="footnote" color="secondary" numberOfLines={2}>
-            {workoutTitle.includes(partName) ? workoutTitle : `${workoutTitle} · ${partName}`}
+            {isTitleDerived({ title: workoutTitle, parts: [partSnapshot] })
+              ? workoutTitle
+              : `${workoutTitle} · ${partName}`}
           </Text>
         </Column>
       </Row>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/ui/layout';
 import { MeasuredArea } from '@/components/ui/measured-area';
 import { Text } from '@/components/ui/text';
-import { sizes, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
 import { useProfile } from '@/hooks/use-profile';
 import { findMovement } from '@/lib/movements/catalog';
@@ -95,13 +95,13 @@ export function TimerLines({ step, state, fontSize, isTall }: LinesProps) {
       {hasLargeDrawing && (
         <MeasuredArea style={styles.drawingArea}>
           {({ width, height }) => (
-            <Row>
+            <View style={styles.drawingPanel}>
               <LineDrawing
                 line={firstLine}
                 size={Math.floor(Math.min(width, height))}
                 isAnimated={step.isWarmup}
               />
-            </Row>
+            </View>
           )}
         </MeasuredArea>
       )}
@@ -155,6 +155,7 @@ export function TimerLineSummary({ step, state, fontSize }: TimerProps & { fontS
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   drawingArea: { minHeight: 96, maxHeight: 320 },
+  drawingPanel: { alignItems: 'center', borderRadius: radii.card, backgroundColor: colors.inset },
   prescription: {
     flexDirection: 'row',
     flexWrap: 'wrap',

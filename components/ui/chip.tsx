@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, spacing, tabularFigures } from '@/constants/theme';
 
@@ -15,11 +15,17 @@ export type ChoiceProps<Value> = {
   onChange: (value: Value) => void;
 };
 
-type ChipProps = { label: string; isSelected: boolean; onPress: () => void; role?: 'radio' | 'checkbox' };
+type ChipProps = {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox';
+  style?: ViewStyle;
+};
 
-export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps) {
+export function Chip({ label, isSelected, onPress, role = 'radio', style }: ChipProps) {
   return (
-    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={[styles.target, style]}>
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         <Text
           variant="chip"
@@ -34,8 +40,18 @@ export function Chip({ label, isSelected, onPress, role = 'radio' }: ChipProps) 
   );
 }
 
-/** A wrapping single choice. */
-export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+/** A wrapping single choice. With `columnCount`, the chips fill equal columns. */
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  columnCount,
+}: ChoiceProps<Value> & { columnCount?: number }) {
+  // With the gaps, this basis leaves no room for one more column.
+  const chipStyle: ViewStyle | undefined = columnCount
+    ? { flexGrow: 1, flexBasis: `${100 / (columnCount + 1)}%` }
+    : undefined;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -44,6 +60,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProp
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          style={chipStyle}
         />
       ))}
     </View>

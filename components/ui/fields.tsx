@@ -91,6 +91,8 @@ export function TextField<Values extends FieldValues, Output>({
 type ChoiceFieldProps = {
   options: readonly Option<string | number | boolean>[];
   appearance?: 'segments' | 'chips';
+  /** Applies to chips. */
+  columnCount?: number;
 };
 
 export function ChoiceField<Values extends FieldValues, Output>({
@@ -98,13 +100,19 @@ export function ChoiceField<Values extends FieldValues, Output>({
   name,
   options,
   appearance = 'segments',
+  columnCount,
   ...fieldProps
 }: ControlledProps<Values, Output> & ChoiceFieldProps) {
   const { field, fieldState } = useController({ control, name });
   const Choice = appearance === 'chips' ? ChipGroup : SegmentedControl;
   return (
     <LabeledField {...fieldProps} errorKey={fieldState.error?.message}>
-      <Choice label={fieldProps.label} options={options} value={field.value} onChange={field.onChange} />
+      <Choice
+        label={fieldProps.label}
+        {...{ options, columnCount }}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </LabeledField>
   );
 }

@@ -68,13 +68,17 @@ export function formatSet({ reps, loadKg }: { reps?: number; loadKg?: number }, 
 
 /**
  * Formats the label, format and settings of a part, such as `Metcon · AMRAP · 12:00`, for display below `title`.
- * A format that `title` or the label already names is omitted.
+ * A format that `title` or the label already names is omitted, except before the bare duration of an AMRAP or EMOM.
  */
 export function describePart(part: PartDraft, title: string, language: Language): string {
   const formatName = getFormatName(part.format, language);
   const label = part.label === formatName ? '' : part.label;
   const isFormatNamed = `${title} ${label}`.toLowerCase().includes(formatName.toLowerCase());
-  return [label, !isFormatNamed && formatName, formatPartSettings(part, language)]
+  return [
+    label,
+    (!isFormatNamed || part.format === 'amrap' || part.format === 'emom') && formatName,
+    formatPartSettings(part, language),
+  ]
     .filter(Boolean)
     .join(' · ');
 }

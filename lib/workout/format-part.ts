@@ -49,8 +49,9 @@ export function getFormatName(format: WorkoutFormat, language: Language): string
   return FORMAT_NAMES[format][language];
 }
 
-/** Formats a name that is unique within the workout, such as `2. Metcon` or `2. AMRAP`. */
+/** Formats a name such as `2. Metcon` or `2. AMRAP`. A label with its own letter, such as `B`, gets no number. */
 export function formatPartName({ order, label, format }: WorkoutPart, language: Language): string {
+  if (/^[A-Z]\d?($| ·|\))/.test(label)) return label;
   return `${order + 1}. ${label || getFormatName(format, language)}`;
 }
 

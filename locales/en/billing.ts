@@ -30,7 +30,7 @@ export const billing: typeof source = {
       'Timers, the workout of the day, manual entry, shared links, your history, movements, plans and meals all work without a subscription.',
   },
   renewalTerms:
-    'Your App Store or Google Play account is charged when you confirm, or when the trial ends. To stop the renewal, cancel in your store’s subscriptions at least 24 hours before the period ends.',
+    "Your App Store or Google Play account is charged when you confirm, or when the trial ends. To stop the renewal, cancel in your store's subscriptions at least 24 hours before the period ends.",
   unavailable:
     'Purchases are unavailable here. Subscribe in the app installed from the App Store or Google Play.',
   productsError: "We couldn't get the prices from the store. Check your connection.",

@@ -6,7 +6,7 @@ export const home: typeof source = {
   actions: {
     scan: {
       title: 'Scan board',
-      description: 'Take a photo of your gym’s WOD',
+      description: "Take a photo of your gym's WOD",
     },
     paste: {
       title: 'Paste text',

@@ -29,8 +29,8 @@ export const profile: typeof source = {
   },
   loadCategory: {
     label: 'Rx loads',
-    men: 'Men’s',
-    women: 'Women’s',
+    men: "Men's",
+    women: "Women's",
     both: 'Show both',
   },
   bodyWeight: {

@@ -20,7 +20,6 @@ export const review: typeof source = {
     generated: 'Built for you',
     shared: 'Shared',
     daily: 'From the library',
-    free: 'Made by you',
   },
   original: {
     show: 'Show original',

@@ -3,7 +3,7 @@ import type { session as source } from '../es/session';
 export const session: typeof source = {
   warmup: {
     title: 'Warm-up',
-    summary: '{{minutes}} min, guided by voice. Tap a movement to see how it’s done.',
+    summary: "{{minutes}} min, guided by voice. Tap a movement to see how it's done.",
     start: 'Start warm-up',
     skip: 'Skip to workout',
   },
@@ -104,7 +104,7 @@ export const session: typeof source = {
     showMore_other: 'Show {{count}} more pending results',
     confirmation: {
       title: 'Discard this result?',
-      message: 'What the timer measured is deleted, and we won’t remind you again.',
+      message: "What the timer measured is deleted, and we won't remind you again.",
       confirmLabel: 'Discard result',
     },
   },

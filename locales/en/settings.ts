@@ -21,7 +21,7 @@ export const settings: typeof source = {
     title: 'Reminders',
     label: 'Remind me to log',
     description: 'If a result is missing: after 2 hours and the next morning.',
-    denied: 'Notifications from Pizarrón are blocked. Allow them in your phone’s settings.',
+    denied: "Notifications from Pizarrón are blocked. Allow them in your phone's settings.",
     openSettings: 'Open phone settings',
     unsupported: 'A browser gets no notifications. Pending results appear on Home.',
   },

@@ -18,7 +18,6 @@ export const review = {
     generated: 'Armado para ti',
     shared: 'Compartido',
     daily: 'De la biblioteca',
-    free: 'Hecho por ti',
   },
   original: {
     show: 'Ver original',

@@ -42,5 +42,5 @@ test('sets convert to the unit, and a part description does not repeat its forma
   expect(formatSet({ reps: 5, loadKg: 100 }, 'lb')).toBe('5 reps · 220 lb');
   expect(formatSet({ reps: 0 }, 'kg')).toBe('0 reps');
   expect(describePart({ ...AMRAP_PART, label: 'AMRAP' }, 'Cindy', 'es')).toBe('AMRAP · 12:00');
-  expect(describePart({ ...AMRAP_PART, label: 'Metcon' }, 'AMRAP: Burpee', 'es')).toBe('Metcon · 12:00');
+  expect(describePart(STRENGTH_PART, 'Fuerza: Back squat', 'es')).toBe('3 series');
 });

@@ -15,6 +15,6 @@ test.each([
 
 test('only a derived title is shortened to the label or format', () => {
   expect(getShortTitle('AMRAP: Burpee', amrapPart, 'en')).toBe('Metcon');
-  expect(getShortTitle('Strength: Back squat', { ...liftPart, label: '' }, 'en')).toBe('Strength');
+  expect(getShortTitle('Strength: Back squat', { ...liftPart, label: 'A' }, 'en')).toBe('A · Strength');
   expect(getShortTitle('Cindy', amrapPart, 'en')).toBe('Cindy');
 });

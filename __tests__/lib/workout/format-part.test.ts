@@ -20,6 +20,7 @@ test.each([
 test('a part is named by its position and its label or format', () => {
   expect(formatPartName(buildPart({ order: 0 }), 'es')).toBe('1. Por tiempo');
   expect(formatPartName(buildPart({ order: 1, label: 'Metcon' }), 'es')).toBe('2. Metcon');
+  expect(formatPartName(buildPart({ order: 1, label: 'B · Metcon' }), 'es')).toBe('B · Metcon');
 });
 
 test('a slot is a minute only when its interval lasts one', () => {
