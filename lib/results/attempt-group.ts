@@ -1,4 +1,5 @@
 import { normalizeText } from '@/lib/text/normalize-text';
+import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
 import { isWorkLine } from '@/lib/timer/round-lines';
 import { isTitleDerived } from '@/lib/workout/edit-draft';
 import type { PartDraft } from '@/lib/workout/schema';
@@ -30,6 +31,23 @@ function simplifyRepScheme(repScheme: number[] | undefined) {
   return new Set(repScheme).size === 1 ? repScheme?.[0] : repScheme;
 }
 
+/** Returns the round count, and the durations that bound a score. */
+function getTimingKey({ format, settings }: Pick<PartDraft, 'format' | 'settings'>) {
+  const { rounds, repScheme, timeCapSec, workSec } = settings;
+  const roundCount = rounds ?? repScheme?.length ?? 1;
+  switch (format) {
+    case 'amrap':
+      return [roundCount, timeCapSec ?? workSec];
+    case 'tabata':
+      return [rounds ?? TABATA_DEFAULTS.rounds, workSec ?? TABATA_DEFAULTS.workSec];
+    case 'emom':
+    case 'intervals':
+      return [roundCount, workSec, rounds ? undefined : timeCapSec];
+    default:
+      return [roundCount];
+  }
+}
+
 /**
  * Identifies the work of a part: format, movements and quantities, and the durations that bound a score.
  * Loads, labels, notes, rests and the cap of a timed part are excluded.
@@ -37,11 +55,9 @@ function simplifyRepScheme(repScheme: number[] | undefined) {
 const getPartSignature = memoizeByIdentity(({ format, settings, lines }: PartDraft) =>
   JSON.stringify([
     format,
-    settings.rounds ?? settings.repScheme?.length ?? 1,
+    getTimingKey({ format, settings }),
     settings.repIncrement,
     settings.repeatCount ?? 1,
-    format === 'amrap' && settings.timeCapSec,
-    (format === 'emom' || format === 'intervals') && settings.workSec,
     lines
       .filter(isWorkLine)
       .map((line) => [

@@ -94,6 +94,19 @@ test('"5-5-5" matches "3 x 5", and a longer AMRAP is another workout', () => {
   ]);
 });
 
+test.each([
+  [false, 'tabata', {}, { workSec: 45 }],
+  [false, 'emom', { timeCapSec: 600 }, { timeCapSec: 1200 }],
+  [false, 'amrap', { workSec: 240 }, { workSec: 480 }],
+  [true, 'tabata', {}, { rounds: 8, workSec: 20, restSec: 10 }],
+])('isPR is %s for more reps when %s changes from %o to %o', (expected, format, settings, nextSettings) => {
+  const attempts = [
+    { reps: 50, partSnapshot: { ...EMOM_PART, format, settings } },
+    { reps: 90, partSnapshot: { ...EMOM_PART, format, settings: nextSettings } },
+  ];
+  expect(listPRFlags(attempts)).toEqual([false, expected]);
+});
+
 test('the same lift competes across unnamed classes and languages, and a named class keeps its title', () => {
   function getLiftTitle(metcon, language) {
     const parts = [STRENGTH_PART, metcon];
