@@ -52,6 +52,7 @@ export function createCollection<Data>(
   definition: RecordDefinition<Data>,
   storage: KeyValueStorage,
   enqueueTask: EnqueueTask,
+  listInitialKeys: () => Promise<readonly string[]>,
   onUnreadable: (key: string, reason: UnreadableReason) => void,
 ): Collection<Data> {
   const prefix = `${KEY_PREFIX}${definition.name}:`;
@@ -96,7 +97,7 @@ export function createCollection<Data>(
 
   async function loadMatching(isSelected: (id: string) => boolean) {
     if (store.getState().isLoaded) return;
-    const keys = await enqueueTask(() => storage.getAllKeys());
+    const keys = await listInitialKeys();
     const ids = keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
     await runInBatches(ids.filter(isSelected), readRecords);
   }

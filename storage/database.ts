@@ -17,9 +17,13 @@ export function createDatabase(storage: KeyValueStorage) {
   /** The reason for each storage key that could not be decoded since launch. */
   const unreadableKeyStore = createStore<Record<string, UnreadableReason>>(() => ({}));
 
+  let initialKeys: readonly string[] | undefined;
+  /** Lists the keys once for all collections: a record written later is already in its collection's store. */
+  const listInitialKeys = () => enqueueTask(async () => (initialKeys ??= await storage.getAllKeys()));
+
   function getCollection<Data>(definition: RecordDefinition<Data>): Collection<Data> {
     if (!collections.has(definition.name)) {
-      const collection = createCollection(definition, storage, enqueueTask, (key, reason) =>
+      const collection = createCollection(definition, storage, enqueueTask, listInitialKeys, (key, reason) =>
         unreadableKeyStore.setState({ [key]: reason }),
       );
       collections.set(definition.name, collection);

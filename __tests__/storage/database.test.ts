@@ -105,3 +105,15 @@ test("clear removes only the app's keys and empties the stores", async () => {
   expect((await collection.loadAll()).size).toBe(0);
   expect(database.unreadableKeyStore.getState()).toEqual({});
 });
+
+test('the keys are listed once, and a later load reflects the writes since', async () => {
+  const { storage, database, collection } = createFixture({
+    'pizarron:counter:a': encodeRecord({ count: 1 }),
+  });
+  const getAllKeys = jest.spyOn(storage, 'getAllKeys');
+  await database.getCollection({ ...definition, name: 'other' }).loadAll();
+  await collection.remove('a');
+  await collection.save('b', { count: 2 });
+  expect([...(await collection.loadAll()).keys()]).toEqual(['b']);
+  expect(getAllKeys).toHaveBeenCalledTimes(1);
+});
