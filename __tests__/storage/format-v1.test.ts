@@ -1,12 +1,14 @@
 import { readdirSync } from 'node:fs';
 
 import { createFixtureEntries } from '@/__tests__/support/storage-fixture';
+import { buildWorkout } from '@/__tests__/support/workouts';
 import { createMemoryStorage } from '@/dev/memory-storage';
 import { getSessionStep } from '@/lib/session/session';
 import { listRoundSplits } from '@/lib/timer/result-values';
 import { getElapsedMs, getTimerState } from '@/lib/timer/timer-state';
 import { createDatabase } from '@/storage/database';
 import { sessionDefinition } from '@/storage/definitions/session';
+import { importWorkout } from '@/storage/workout-repository';
 
 const DEFINITIONS = readdirSync('storage/definitions').flatMap((fileName) =>
   Object.values(jest.requireActual(`@/storage/definitions/${fileName}`)),
@@ -40,4 +42,11 @@ test('a version 1 session resumes with its clock, round and splits', async () =>
     segment: { round: { number: 2 }, lines: [{ reps: 15 }] },
   });
   expect([getElapsedMs(state), listRoundSplits(state)]).toEqual([300_000, [90]]);
+});
+
+test('a link stored in version 1 is found by its id prefix, and not imported again', async () => {
+  const entries = createFixtureEntries();
+  const workout = { ...buildWorkout(), sharedId: 'link:AAAAAAAA0123abcd' };
+  await importWorkout(createDatabase(createMemoryStorage(entries)), workout);
+  expect(entries).toEqual(createFixtureEntries());
 });
