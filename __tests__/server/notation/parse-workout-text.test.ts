@@ -157,6 +157,7 @@ describe('flags', () => {
 
   test.each([
     ['AMRAP\n10 burpees', 'AMRAP'],
+    ['EMOM 8\n1. 10 dips\n2. 40 double unders / 80 single unders', '2. 40 double unders / 80 single unders'],
     ['Every 3 min for 10 min\n10 burpees', 'Every 3 min for 10 min'],
     ['AMRAP 6-4-2 min\n10 burpees', 'AMRAP 6-4-2 min'],
     ['AMRAP 12\n10 burpees\n5 rondas', '5 rondas'],

@@ -41,6 +41,11 @@ function isSlashAlternative(item: Item, { entries, slotCount }: Block, next: Sta
   );
 }
 
+/** Inside one minute, "40 double unders / 80 singles" can mean both movements or either one. */
+function sharesSlotAfterSlash(item: Item, lastItem: Item): boolean {
+  return item.slotIndex !== undefined && item.slotIndex === lastItem.slotIndex && followsSymbol(item, '/');
+}
+
 /** A movement with sets of its own is a part, unless it is in a superset, in a slot, or cardio in a circuit. */
 function startsNewBlock(item: Item, lastItem: Item, { hints, values, isClosed, slotCount }: Block): boolean {
   if (hints.has('superset') && !isClosed) return false;
@@ -87,5 +92,6 @@ export function collectItem(list: BlockList, item: Item, next: Statement | undef
     else if (!lastItem && followsSymbol(item, '+') && getSourceLine(lastCaption) === name.line)
       list.promoteCaptions();
     list.addEntry(item);
+    if (lastItem && sharesSlotAfterSlash(item, lastItem)) flagTokens(tokens);
   }
 }
