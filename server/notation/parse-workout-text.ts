@@ -1,5 +1,5 @@
 import type { Language } from '@/lib/text/language';
-import { WORKOUT_LIMITS, type WorkoutDraft } from '@/lib/workout/schema';
+import { WORKOUT_LIMITS, type PartDraft, type WorkoutDraft } from '@/lib/workout/schema';
 import { resolveTitle } from '@/lib/workout/title';
 
 import { expandBenchmark } from './benchmarks';
@@ -23,6 +23,15 @@ function isUnparsed({ isFlagged, tokens }: SourceLine): boolean {
 /** Clean-up can lengthen a text, for example where it spells out an ellipsis. */
 const limitLength = (text: string) => text.slice(0, WORKOUT_LIMITS.textLength);
 
+/** Review asks what to do with an unparsed line, so the note does not also hold it. */
+function omitUnparsedNotes({ note, ...part }: PartDraft, unparsedLines: readonly string[]): PartDraft {
+  const remainingNote = note
+    ?.split('\n')
+    .filter((line) => !unparsedLines.includes(line))
+    .join('\n');
+  return remainingNote ? { ...part, note: remainingNote } : part;
+}
+
 /** Reads a coach's text into a valid draft; returns undefined when `text` holds no workout. */
 export function parseWorkoutText(text: string, language: Language): ParsedWorkout | undefined {
   const { lines, title } = expandBenchmark(cleanText(text).map(tokenizeLine), language);
@@ -37,7 +46,7 @@ export function parseWorkoutText(text: string, language: Language): ParsedWorkou
   );
   const draft: WorkoutDraft = {
     title: resolveTitle(title ?? findWrittenTitle(training, blocks), parts, language),
-    parts,
+    parts: unparsedLines.length > 0 ? parts.map((part) => omitUnparsedNotes(part, unparsedLines)) : parts,
     ...(unparsedLines.length > 0 && { unparsedLines }),
     ...(coachWarmup && { coachWarmup: limitLength(coachWarmup) }),
   };

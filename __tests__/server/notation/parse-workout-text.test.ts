@@ -222,3 +222,26 @@ test.each([
 ])('the unit of %s at %j is %s', (movementId, values, expectedUnit) => {
   expect(inferLoadUnit(movementId, values)).toBe(expectedUnit);
 });
+
+test.each(['DB hang snatch', 'dumbbell squat cleans', 'swings rusos', 'renegade rows'])(
+  'the alias "%s" keeps its variant in the note',
+  (name) => {
+    const [line] = parseDraft(`AMRAP 10\n12 ${name}`).parts[0].lines;
+    expect(line).toMatchObject({
+      movementId: expect.any(String),
+      reps: 12,
+      note: expect.stringContaining(name),
+    });
+  },
+);
+
+test("the day's heading is not the label of its first part", () => {
+  const { parts } = parseDraft('WOD lunes\nA) Fuerza\nBack squat 5x3\nB) Metcon\nAMRAP 8\n10 burpees');
+  expect(parts.map(({ label }) => label)).toEqual(['A · Fuerza', 'B · Metcon']);
+});
+
+test('an unparsed line is not also a note', () => {
+  const { parts, unparsedLines } = parseDraft('AMRAP 8\n10 burpees\n\nTraigan 2 toallas y 15 pesos');
+  expect(unparsedLines).toEqual(['Traigan 2 toallas y 15 pesos']);
+  expect(parts[0].note).toBeUndefined();
+});

@@ -51,6 +51,10 @@ export const VARIANT_WORDS = `single, double, dual, doble, one, two, 1, arm, han
   supino, supina, pronated, prono, prona, underhand, overhand, deadstop, halting, elevated, elevado, elevada, feet,
   parallette, d, dball`;
 
+/** Words with which an alias says more than its movement's name, as in "dumbbell hang snatch". */
+export const SPECIFIC_WORDS = `hang, squat, power, strict, russian, ruso, american, americano, kipping, butterfly,
+  renegade, pendlay, walking, hanging, assault, echo`;
+
 /** Words that select a variant of a lunge, and make any other movement a different one. */
 export const LUNGE_WORDS = 'reverse, reversa';
 

@@ -13,7 +13,11 @@ function hasContent({ entries, directives, captions, boundary, isClosed, values 
 
 /** Consecutive headings, such as "A) Fuerza", describe one section. */
 function mergeSections(first: Section, second: Section): Section {
-  const labels = new Set([...first.label.split(LABEL_SEPARATOR), second.label].filter(Boolean));
+  // "WOD" on a line above "A)" heads the whole day, not its first part.
+  const isDayHeading =
+    first.role === 'conditioning' && first.line !== second.line && second.label.length === 1;
+  const firstLabels = isDayHeading ? [] : first.label.split(LABEL_SEPARATOR);
+  const labels = new Set([...firstLabels, second.label].filter(Boolean));
   const keepsRole = second.role === 'plain' || (first.role === 'strength' && first.line === second.line);
   return {
     label: [...labels].slice(0, 2).join(LABEL_SEPARATOR),

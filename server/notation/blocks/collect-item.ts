@@ -5,7 +5,7 @@ import { getSourceLine, hasQuantity, hasStructure, type Item, type Statement } f
 import { flagTokens, includesTag, isMeasure } from '../tokenizer/token';
 import { isPracticeWord } from '../tokenizer/token-classes';
 import { findImplement } from '../vocabulary/implements';
-import { findLastItem, hasMovement, hasOwnSets, isOnPrescriptionLine, type Block } from './block';
+import { findLastItem, hasMovement, hasOwnSets, isOnPrescriptionLine, type Block, type Entry } from './block';
 import type { BlockList } from './block-list';
 import { collectMeasures } from './collect-measures';
 import { collectName } from './collect-name';
@@ -42,7 +42,7 @@ function isSlashAlternative(item: Item, { entries, slotCount }: Block, next: Sta
 }
 
 /** Inside one minute, "40 double unders / 80 singles" can mean both movements or either one. */
-function sharesSlotAfterSlash(item: Item, lastItem: Item): boolean {
+function sharesSlotAfterSlash(item: Item & Entry, lastItem: Entry): boolean {
   return item.slotIndex !== undefined && item.slotIndex === lastItem.slotIndex && followsSymbol(item, '/');
 }
 
