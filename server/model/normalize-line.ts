@@ -1,4 +1,4 @@
-import { matchMovementId } from '@/lib/movements/match-movement';
+import { matchMovement } from '@/lib/movements/match-movement';
 import { convertToKg } from '@/lib/units/load';
 import { lineDraftSchema, type LineDraft } from '@/lib/workout/schema';
 import { inferLoadUnit } from '@/server/notation/lines/loads';
@@ -51,13 +51,14 @@ function convertDistances({ distance, distanceUnit, alternateQuantity, reps, cal
 /** Resolves the movement and converts the units. Returns undefined when a value is outside the schema's bounds. */
 export function normalizeLine(line: ModelLine): LineDraft | undefined {
   const { name, englishName, lineType } = line;
-  const movementId =
-    lineType === 'rest' ? undefined : (matchMovementId(name) ?? matchMovementId(englishName ?? ''));
+  const match = lineType === 'rest' ? undefined : (matchMovement(name) ?? matchMovement(englishName ?? ''));
+  const movementId = match?.movement.id;
   const fields = omitEmptyValues({
     ...line,
     ...convertLoads(line, movementId),
     ...convertDistances(line),
     movementId,
+    note: [match?.isVariant && name.trim(), line.note].filter(Boolean).join(', '),
     lineType: lineType !== 'work' && lineType,
   });
   return lineDraftSchema.safeParse({ ...fields, rawName: name.trim() }).data;

@@ -111,3 +111,10 @@ test('decimal commas, thousands separators and list numbers are not flagged', ()
 test('rest alone is not a workout', () => {
   expect(normalizeLines([{ sourceText: 'Rest day', name: 'Rest', lineType: 'rest' }])).toBeUndefined();
 });
+
+test('a variant of a catalog movement stays visible in the note', () => {
+  expect(normalizeLine({ name: 'DB hang snatch', note: 'alternating' })).toMatchObject({
+    movementId: 'dumbbell-snatch',
+    note: 'DB hang snatch, alternating',
+  });
+});
