@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
 import { useAnimationClock } from '@/hooks/use-animation-clock';

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from 'expo-router';
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { Path } from 'react-native-svg';
@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { findDrawing } from '@/lib/drawings/find-drawing';
 import { findThumbnail, renderStill } from '@/lib/drawings/still';
 
-jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
 jest.mock('@/components/ui/icon', () => ({ Icon: () => null }));
 
 const getRenderedPaths = () => screen.UNSAFE_queryAllByType(Path).map(({ props }) => props.d);
