@@ -7,7 +7,6 @@ import { Column, Row } from '@/components/ui/layout';
 import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { goBack } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -15,6 +14,7 @@ import { useBillingActions } from '@/hooks/use-billing';
 import { useEntitlement } from '@/hooks/use-entitlement';
 import { useProducts } from '@/hooks/use-products';
 import { getYearlySavingPercent } from '@/lib/billing/products';
+import { goBack } from '@/services/navigation';
 
 import { ProductOption } from './product-option';
 

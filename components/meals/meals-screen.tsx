@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TrainingTimeField } from '@/components/profile/training-time-field';
 import { Column } from '@/components/ui/layout';
-import { LoadingIndicator } from '@/components/ui/loading-indicator';
+import { LoadingScreen } from '@/components/ui/loading-screen';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
@@ -23,13 +23,7 @@ export function MealsScreen() {
   const language = useLanguage();
   const day = useMealPlan();
   const [swapSlot, setSwapSlot] = useState<MealSlot>();
-  if (!day) {
-    return (
-      <Screen title={t('title')}>
-        <LoadingIndicator />
-      </Screen>
-    );
-  }
+  if (!day) return <LoadingScreen title={t('title')} />;
   const { input, plan, nextMeal } = day;
   const swapMeal = plan.meals.find(({ slot }) => slot === swapSlot);
   return (

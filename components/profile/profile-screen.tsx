@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { requestConfirmation } from '@/components/ui/confirmation-dialog';
 import { Screen } from '@/components/ui/screen';
-import { goBack } from '@/components/ui/screen-header';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useProfile } from '@/hooks/use-profile';
 import { useProfileForm } from '@/hooks/use-profile-form';
 import { useStorageWrite } from '@/hooks/use-storage-write';
+import { goBack } from '@/services/navigation';
 
 import { ProfileFields } from './profile-fields';
 

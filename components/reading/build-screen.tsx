@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
-import { LoadingIndicator } from '@/components/ui/loading-indicator';
+import { LoadingScreen } from '@/components/ui/loading-screen';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -31,12 +31,8 @@ const MINUTE_PRESETS = [15, 30, 45, 60, 90].map((value) => ({ value, label: Stri
 export function BuildScreen() {
   const { t } = useTranslation('reading');
   const { document, value, isLoaded } = useDocument(buildInputDefinition);
-  if (isLoaded) return <BuildForm defaultValues={value ?? DEFAULT_BUILD_INPUT} saveInput={document.save} />;
-  return (
-    <Screen title={t('build.title')}>
-      <LoadingIndicator />
-    </Screen>
-  );
+  if (!isLoaded) return <LoadingScreen title={t('build.title')} />;
+  return <BuildForm defaultValues={value ?? DEFAULT_BUILD_INPUT} saveInput={document.save} />;
 }
 
 type FormProps = { defaultValues: BuildInput; saveInput: (input: BuildInput) => Promise<void> };

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { LoadingScreen } from '@/components/ui/loading-screen';
 import { MissingRecordScreen } from '@/components/ui/missing-record-screen';
-import { goBack } from '@/components/ui/screen-header';
 import { useRecord } from '@/hooks/use-storage';
+import { goBack } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { resultDefinition } from '@/storage/definitions/result';
 
-import { LoadingScreen } from './loading-screen';
 import { ResultFormScreen } from './result-form-screen';
 
 export function EditResultScreen({ id }: { id: string }) {

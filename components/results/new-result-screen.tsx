@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { LoadingScreen } from '@/components/ui/loading-screen';
 import { MissingRecordScreen } from '@/components/ui/missing-record-screen';
-import { goBack } from '@/components/ui/screen-header';
 import { useLanguage } from '@/hooks/use-language';
 import { useProfile } from '@/hooks/use-profile';
 import { useRecord } from '@/hooks/use-storage';
@@ -9,9 +9,9 @@ import { createDefaultResult } from '@/lib/results/create-result';
 import { getPartTitle } from '@/lib/results/part-title';
 import { getMainPart } from '@/lib/workout/main-part';
 import { createId } from '@/services/create-id';
+import { goBack } from '@/services/navigation';
 import { workoutDefinition } from '@/storage/definitions/workout';
 
-import { LoadingScreen } from './loading-screen';
 import { ResultEntry } from './result-entry';
 
 /** Logs a part of a stored workout without the timer. An undefined `partIndex` selects the main part. */

@@ -1,10 +1,10 @@
+import { LoadingScreen } from '@/components/ui/loading-screen';
 import { MissingRecordScreen } from '@/components/ui/missing-record-screen';
-import { goBack } from '@/components/ui/screen-header';
 import { useRecord } from '@/hooks/use-storage';
+import { goBack } from '@/services/navigation';
 import { pendingResultDefinition } from '@/storage/definitions/pending-result';
 import { resultDefinition } from '@/storage/definitions/result';
 
-import { LoadingScreen } from './loading-screen';
 import { PendingResultEntry } from './pending-result-entry';
 import { ResultSavedScreen } from './result-saved-screen';
 

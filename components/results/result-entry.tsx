@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { LoadingScreen } from '@/components/ui/loading-screen';
 import { useRecord } from '@/hooks/use-storage';
 import { resultDefinition } from '@/storage/definitions/result';
 
-import { LoadingScreen } from './loading-screen';
 import { ResultFormScreen, type ResultFormScreenProps } from './result-form-screen';
 import { ResultSavedScreen } from './result-saved-screen';
 

@@ -8,7 +8,6 @@ import { requestConfirmation } from '@/components/ui/confirmation-dialog';
 import { ChoiceField, TextField } from '@/components/ui/fields';
 import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
-import { goBack } from '@/components/ui/screen-header';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useProfile } from '@/hooks/use-profile';
 import { useServices } from '@/hooks/use-services';
@@ -18,6 +17,7 @@ import { hasMovements } from '@/lib/results/attempt-group';
 import { createResultFormSchema, listScoreModes, type ResultFormOutput } from '@/lib/results/form';
 import { applyResultForm, getResultFormInput } from '@/lib/results/form-values';
 import { MAX_RESULT_NOTES_LENGTH, type Result } from '@/lib/results/schema';
+import { goBack } from '@/services/navigation';
 import { saveResult } from '@/storage/result-repository';
 
 import { DateField } from './date-field';

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { FieldRow } from '@/components/ui/field-row';
 import { TextField } from '@/components/ui/fields';
-import { Row } from '@/components/ui/layout';
 import { getFieldLimits, type ScoreMode } from '@/lib/results/form';
 import { getTotalTimeCapSec } from '@/lib/results/prescription';
 import { formatDuration } from '@/lib/units/duration';
@@ -35,7 +34,7 @@ export function ScoreFields({ control, mode, part, unit }: Props) {
       return <TextField {...getCountProps(limits.cappedReps)} name="reps" label={t('fields.cappedReps')} />;
     case 'rounds':
       return (
-        <Row style={styles.row}>
+        <FieldRow>
           <TextField {...getCountProps(limits.rounds)} isFlexible name="rounds" label={t('fields.rounds')} />
           <TextField
             {...getCountProps(limits.extraReps)}
@@ -43,7 +42,7 @@ export function ScoreFields({ control, mode, part, unit }: Props) {
             name="reps"
             label={t('fields.extraReps')}
           />
-        </Row>
+        </FieldRow>
       );
     case 'reps':
       return (
@@ -70,7 +69,3 @@ export function ScoreFields({ control, mode, part, unit }: Props) {
       return <SetFields control={control} unit={unit} limits={limits} />;
   }
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-});

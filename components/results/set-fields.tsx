@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { FieldRow } from '@/components/ui/field-row';
 import { TextField } from '@/components/ui/fields';
 import { IconButton } from '@/components/ui/icon-button';
-import { Column, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import type { LoadUnit } from '@/lib/units/load';
@@ -21,7 +22,7 @@ export function SetFields({ control, unit, limits }: Props) {
   return (
     <Column gap="md">
       {fields.map(({ id }, index) => (
-        <Row key={id} style={styles.row}>
+        <FieldRow key={id}>
           <TextField
             isFlexible
             selectTextOnFocus
@@ -46,7 +47,7 @@ export function SetFields({ control, unit, limits }: Props) {
             onPress={() => remove(index)}
             style={styles.removeButton}
           />
-        </Row>
+        </FieldRow>
       ))}
       <Text variant="caption" color="muted">
         {t('sets.hint')}
@@ -62,6 +63,5 @@ export function SetFields({ control, unit, limits }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
   removeButton: { marginTop: spacing.xl - spacing.xxs },
 });

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,10 +19,6 @@ type FieldProps<Values extends FieldValues, Output> = {
   hint?: string;
   isFlexible?: boolean;
 };
-
-export function FieldRow({ children }: { children: ReactNode }) {
-  return <Row style={styles.fieldRow}>{children}</Row>;
-}
 
 export function CountField<Values extends FieldValues, Output>({
   max,
@@ -117,7 +112,6 @@ export function CheckboxField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  fieldRow: { alignItems: 'flex-start' },
   flexible: { flex: 1 },
   checkbox: { minHeight: sizes.touchTarget },
 });

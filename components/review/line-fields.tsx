@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MovementThumbnail } from '@/components/drawings/movement-thumbnail';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { FieldRow } from '@/components/ui/field-row';
 import { ChoiceField, TextField } from '@/components/ui/fields';
 import { Column, Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
@@ -18,7 +19,7 @@ import { FORMAT_SETTING_NAMES } from '@/lib/workout/part-settings';
 import { WORKOUT_LIMITS, type LineDraft, type PartDraft } from '@/lib/workout/schema';
 
 import { AdvancedLineFields } from './advanced-line-fields';
-import { CountField, DurationField, FieldRow, NoteField } from './editor-fields';
+import { CountField, DurationField, NoteField } from './editor-fields';
 import { LineLoadFields, type LineControl } from './line-load-fields';
 
 function MovementField({ control, onPickMovement }: { control: LineControl; onPickMovement: () => void }) {

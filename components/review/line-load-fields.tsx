@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { FieldRow } from '@/components/ui/field-row';
 import { ChoiceField, TextField } from '@/components/ui/fields';
 import { IconButton } from '@/components/ui/icon-button';
 import { Section } from '@/components/ui/section';
@@ -10,8 +11,6 @@ import { useProfile } from '@/hooks/use-profile';
 import { convertToKg, LOAD_UNITS, type LoadUnit } from '@/lib/units/load';
 import type { LineFormInput } from '@/lib/workout/line-form';
 import { WORKOUT_LIMITS, type LineDraft } from '@/lib/workout/schema';
-
-import { FieldRow } from './editor-fields';
 
 export type LineControl = Control<LineFormInput, unknown, LineDraft>;
 

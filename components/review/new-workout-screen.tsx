@@ -1,13 +1,13 @@
 import { Stack } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
-import { goBack } from '@/components/ui/screen-header';
 import { useLanguage } from '@/hooks/use-language';
 import { useOpenReview } from '@/hooks/use-open-review';
 import { useWriteErrorHandler } from '@/hooks/use-storage-write';
 import { createWorkout } from '@/lib/workout/create-workout';
 import { createEmptyDraft } from '@/lib/workout/empty-draft';
 import { createId } from '@/services/create-id';
+import { goBack } from '@/services/navigation';
 
 import { ReviewLoadingScreen } from './workout-editor-loader';
 

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { requestConfirmation } from '@/components/ui/confirmation-dialog';
 import { ListRow, RowGroup } from '@/components/ui/row-group';
-import { goBack } from '@/components/ui/screen-header';
 import { Sheet } from '@/components/ui/sheet';
 import { useLanguage } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
 import { useStorageWrite } from '@/hooks/use-storage-write';
 import { deriveTitle, formatPartName } from '@/lib/workout/format-part';
+import { goBack } from '@/services/navigation';
 import { findRecentPendingResult } from '@/storage/result-repository';
 
 import type { EditorProps } from './workout-editor-loader';

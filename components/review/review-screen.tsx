@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DoubleTapGuard } from '@/components/session/double-tap-guard';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { requestConfirmation } from '@/components/ui/confirmation-dialog';
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';

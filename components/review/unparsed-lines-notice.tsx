@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DoubleTapGuard } from '@/components/session/double-tap-guard';
 import { Button } from '@/components/ui/button';
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';

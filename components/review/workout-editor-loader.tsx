@@ -2,20 +2,15 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LoadingIndicator } from '@/components/ui/loading-indicator';
+import { LoadingScreen } from '@/components/ui/loading-screen';
 import { MissingRecordScreen } from '@/components/ui/missing-record-screen';
-import { Screen } from '@/components/ui/screen';
 import { useWorkoutEditor, type WorkoutEditor } from '@/hooks/use-workout-editor';
 
 export type EditorProps = { editor: WorkoutEditor };
 
 export function ReviewLoadingScreen() {
   const { t } = useTranslation('review');
-  return (
-    <Screen title={t('title')}>
-      <LoadingIndicator />
-    </Screen>
-  );
+  return <LoadingScreen title={t('title')} />;
 }
 
 /** Loads the workout that the route's `id` names, and renders `component` with its editor. */

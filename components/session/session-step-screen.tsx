@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { TimerScreen } from '@/components/timer/timer-screen';
 import { requestConfirmation } from '@/components/ui/confirmation-dialog';
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { useSessionActions } from '@/hooks/use-session';
 import { useTimerState } from '@/hooks/use-timer-state';
 import { createPendingResult, type SessionStep } from '@/lib/session/session';
 
-import { DoubleTapGuard } from './double-tap-guard';
 import { FreeTimerFinish } from './free-timer-finish';
 import { ResultStep } from './result-step';
 import { PartPreview, WarmupPreview } from './step-previews';

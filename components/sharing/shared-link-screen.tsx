@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/button';
 import { EmptyMessage } from '@/components/ui/empty-message';
 import { LoadingIndicator } from '@/components/ui/loading-indicator';
 import { Screen } from '@/components/ui/screen';
-import { goBack } from '@/components/ui/screen-header';
 import { useLinkImport } from '@/hooks/use-link-import';
+import { goBack } from '@/services/navigation';
 
 /** Imports a share link and replaces itself with Review, leaving the screens below it mounted. */
 export function SharedLinkScreen() {

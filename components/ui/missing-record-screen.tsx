@@ -1,15 +1,10 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+
+import { goHome } from '@/services/navigation';
 
 import { Button } from './button';
 import { EmptyMessage } from './empty-message';
 import { Screen } from './screen';
-
-/** `dismissTo` cannot switch tabs, so the current stack is emptied first. */
-function goHome(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/');
-}
 
 /** Shown for an unknown route or id. */
 export function MissingRecordScreen() {

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { goBack } from '@/services/navigation';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -15,12 +15,6 @@ export type ScreenHeaderProps = {
   onBack?: () => void;
   headerActions?: ReactNode;
 };
-
-/** Pops the stack, or opens Home when a deep link left nothing below the screen. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 export function ScreenHeader({
   title,

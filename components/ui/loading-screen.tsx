@@ -1,5 +1,5 @@
-import { LoadingIndicator } from '@/components/ui/loading-indicator';
-import { Screen } from '@/components/ui/screen';
+import { LoadingIndicator } from './loading-indicator';
+import { Screen } from './screen';
 
 export function LoadingScreen({ title = '' }: { title?: string }) {
   return (
