@@ -3,7 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { requestConfirmation } from '@/components/ui/confirmation-dialog';
+import { useDiscardConfirmation } from '@/components/ui/confirmation-dialog';
 import { Screen } from '@/components/ui/screen';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useProfile } from '@/hooks/use-profile';
@@ -15,15 +15,14 @@ import { ProfileFields } from './profile-fields';
 
 export function ProfileScreen() {
   const { t } = useTranslation(['common', 'profile']);
+  const confirmDiscard = useDiscardConfirmation();
   const { updateProfile } = useProfile();
   const { control, handleSubmit } = useProfileForm();
   const { isDirty } = useFormState({ control });
   const { runWrite } = useStorageWrite();
   const [isSaved, setIsSaved] = useState(false);
 
-  useLeaveGuard(isDirty && !isSaved, () =>
-    requestConfirmation({ ...t('discardChanges', { returnObjects: true }), isDestructive: true }),
-  );
+  useLeaveGuard(isDirty && !isSaved, () => confirmDiscard());
   useEffect(() => {
     if (isSaved) goBack();
   }, [isSaved]);

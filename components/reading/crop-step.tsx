@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { requestConfirmation } from '@/components/ui/confirmation-dialog';
+import { useDiscardConfirmation } from '@/components/ui/confirmation-dialog';
 import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -17,15 +17,10 @@ import { CropEditor } from './crop-editor';
 import { ReadingFooter } from './reading-footer';
 
 export function CropStep({ photo, onRetake }: { photo: Photo; onRetake: () => void }) {
-  const { t } = useTranslation(['reading', 'common']);
+  const { t } = useTranslation('reading');
+  const confirmDiscard = useDiscardConfirmation();
   const [edit, setEdit] = useState(INITIAL_PHOTO_EDIT);
-  const reading = useReading(() =>
-    requestConfirmation({
-      ...t('common:discardChanges', { returnObjects: true }),
-      title: t('photo.discardTitle'),
-      isDestructive: true,
-    }),
-  );
+  const reading = useReading(() => confirmDiscard({ title: t('photo.discardTitle') }));
   const isBusy = reading.isPending || reading.isWriting;
   const loadInput: InputLoader = async () => ({ kind: 'photo', imageBase64: await encodePhoto(photo, edit) });
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { requestConfirmation } from '@/components/ui/confirmation-dialog';
+import { requestConfirmation, useDiscardConfirmation } from '@/components/ui/confirmation-dialog';
 import { Input } from '@/components/ui/input';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
@@ -21,7 +21,8 @@ import { showToast } from '@/services/toast';
 import { ReadingFooter } from './reading-footer';
 
 export function PasteScreen() {
-  const { t } = useTranslation(['reading', 'common']);
+  const { t } = useTranslation('reading');
+  const confirmDiscard = useDiscardConfirmation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(textInputSchema),
     defaultValues: { text: '' },
@@ -34,13 +35,8 @@ export function PasteScreen() {
   const isTooLong = length > TEXT_LENGTH_RANGE.max;
   const isInvalid = isTooLong || fieldState.invalid;
 
-  const confirmDiscard = () =>
-    requestConfirmation({
-      ...t('common:discardChanges', { returnObjects: true }),
-      title: t('text.discardTitle'),
-      isDestructive: true,
-    });
-  const reading = useReading(length > 0 ? confirmDiscard : undefined);
+  const confirmTextDiscard = () => confirmDiscard({ title: t('text.discardTitle') });
+  const reading = useReading(length > 0 ? confirmTextDiscard : undefined);
   const loadInput: InputLoader = async () => ({ kind: 'text', text: value.trim() });
 
   function changeText(text: string) {

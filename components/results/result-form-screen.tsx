@@ -4,7 +4,7 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { requestConfirmation } from '@/components/ui/confirmation-dialog';
+import { useDiscardConfirmation } from '@/components/ui/confirmation-dialog';
 import { ChoiceField, TextField } from '@/components/ui/fields';
 import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
@@ -46,6 +46,7 @@ export function ResultFormScreen({
   children,
 }: ResultFormScreenProps) {
   const { t } = useTranslation(['results', 'common']);
+  const confirmDiscard = useDiscardConfirmation();
   const { database } = useServices();
   const { runWrite, isWriting } = useStorageWrite();
   // Typed loads stay in the unit in which the form opened.
@@ -65,10 +66,7 @@ export function ResultFormScreen({
 
   async function confirmLeave() {
     if (!isDirty || canLeaveRef.current) return true;
-    canLeaveRef.current = await requestConfirmation({
-      ...t('common:discardChanges', { returnObjects: true }),
-      isDestructive: true,
-    });
+    canLeaveRef.current = await confirmDiscard();
     return canLeaveRef.current;
   }
   useLeaveGuard(isDirty, confirmLeave);

@@ -3,7 +3,7 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { requestConfirmation } from '@/components/ui/confirmation-dialog';
+import { requestConfirmation, useDiscardConfirmation } from '@/components/ui/confirmation-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
@@ -31,20 +31,13 @@ export function EditorScreen<Input extends FieldValues, Output>({
   children,
 }: Props<Input, Output>) {
   const { t } = useTranslation(['review', 'common']);
+  const confirmDiscard = useDiscardConfirmation();
   const { isDirty } = useFormState({ control: form.control });
   const { runWrite } = useStorageWrite();
   // The screen still receives taps during its closing transition.
   const isAppliedRef = useRef(false);
 
-  useLeaveGuard(
-    isDirty,
-    async () =>
-      isAppliedRef.current ||
-      requestConfirmation({
-        ...t('common:discardChanges', { returnObjects: true }),
-        isDestructive: true,
-      }),
-  );
+  useLeaveGuard(isDirty, async () => isAppliedRef.current || confirmDiscard());
 
   async function applyAndClose(edit: DraftEdit) {
     if (isAppliedRef.current || !(await runWrite(() => editor.editWorkout(edit)))) return;

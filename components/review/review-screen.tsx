@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { requestConfirmation } from '@/components/ui/confirmation-dialog';
+import { useDiscardConfirmation } from '@/components/ui/confirmation-dialog';
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/layout';
@@ -28,6 +28,7 @@ import type { EditorProps } from './workout-editor-loader';
 
 export function ReviewScreen({ editor }: EditorProps) {
   const { t } = useTranslation(['review', 'common', 'sharing']);
+  const confirmDiscard = useDiscardConfirmation();
   const { isOnboarded } = useProfile();
   const shareWorkout = useShareWorkout();
   const { runWrite } = useStorageWrite();
@@ -39,11 +40,9 @@ export function ReviewScreen({ editor }: EditorProps) {
   const writeEdit = (edit: DraftEdit) => runWrite(() => editor.editWorkout(edit));
 
   useLeaveGuard(isDirty, async () => {
-    const isConfirmed = await requestConfirmation({
-      ...t('common:discardChanges', { returnObjects: true }),
-      ...(!isStored && t('discardWorkout', { returnObjects: true })),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDiscard(
+      isStored ? undefined : t('discardWorkout', { returnObjects: true }),
+    );
     return isConfirmed && runWrite(editor.discardChanges);
   });
 

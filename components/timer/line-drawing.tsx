@@ -1,9 +1,6 @@
-import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-
 import { MovementAnimation } from '@/components/drawings/movement-animation';
 import { MovementThumbnail } from '@/components/drawings/movement-thumbnail';
-import { Touchable } from '@/components/ui/touchable';
+import { MovementLink } from '@/components/movements/movement-link';
 import { useLanguage } from '@/hooks/use-language';
 import { findMovement } from '@/lib/movements/catalog';
 import { formatLineName } from '@/lib/workout/format-line';
@@ -13,18 +10,14 @@ type Props = { line: LineDraft; size: number; isAnimated: boolean };
 
 /** Opens the guide of the line's movement. An unknown movement gets a placeholder of the same size. */
 export function LineDrawing({ line, size, isAnimated }: Props) {
-  const { t } = useTranslation('session');
   const language = useLanguage();
   const id = findMovement(line.movementId)?.id;
   if (line.lineType === 'rest') return null;
   if (!id) return <MovementThumbnail movementId={undefined} size={size} />;
   const Drawing = isAnimated ? MovementAnimation : MovementThumbnail;
   return (
-    <Touchable
-      aria-label={t('lines.showMovement', { name: formatLineName(line, language) })}
-      onPress={() => router.navigate({ pathname: '/movement/[id]', params: { id } })}
-    >
+    <MovementLink movementId={id} name={formatLineName(line, language)}>
       <Drawing movementId={id} size={size} />
-    </Touchable>
+    </MovementLink>
   );
 }

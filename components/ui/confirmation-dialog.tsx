@@ -31,6 +31,13 @@ export function requestConfirmation(options: ConfirmationOptions): Promise<boole
   return new Promise((resolve) => useConfirmationStore.setState({ request: { ...options, resolve } }));
 }
 
+/** Returns a function that asks whether to discard unsaved input. `text` replaces the default question. */
+export function useDiscardConfirmation() {
+  const { t } = useTranslation();
+  return (text?: Pick<ConfirmationOptions, 'title' | 'message'>) =>
+    requestConfirmation({ ...t('discardChanges', { returnObjects: true }), ...text, isDestructive: true });
+}
+
 export function ConfirmationDialog() {
   const { t } = useTranslation();
   const request = useConfirmationStore((state) => state.request);

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MovementThumbnail } from '@/components/drawings/movement-thumbnail';
+import { MovementLink } from '@/components/movements/movement-link';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-language';
 import type { ProfileValues } from '@/lib/profile/schema';
@@ -25,7 +24,6 @@ import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 import { EditTarget } from './edit-target';
 
 function LineThumbnail({ line, name, isFlagged }: { line: LineDraft; name: string; isFlagged: boolean }) {
-  const { t } = useTranslation('review');
   const { movementId: id } = line;
   const isUnknown = isUnknownMovement(line);
   if (isUnknown && !isFlagged) return <MovementThumbnail movementId={undefined} />;
@@ -37,12 +35,9 @@ function LineThumbnail({ line, name, isFlagged }: { line: LineDraft; name: strin
     );
   }
   return (
-    <Touchable
-      aria-label={t('line.showMovement', { name })}
-      onPress={() => router.navigate({ pathname: '/movement/[id]', params: { id } })}
-    >
+    <MovementLink movementId={id} name={name}>
       <MovementThumbnail movementId={id} />
-    </Touchable>
+    </MovementLink>
   );
 }
 

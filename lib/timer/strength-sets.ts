@@ -77,7 +77,7 @@ export function createSetFormSchema(unit: LoadUnit) {
         isInteger: true,
         message: 'session:sets.repsError',
       }),
-      load: createNumberFieldSchema({ min: 0, max: getMaxLoad(unit), message: 'session:sets.loadError' }),
+      load: createNumberFieldSchema({ min: 0, max: getMaxLoad(unit), message: 'results:errors.load' }),
     })
     .transform(({ reps, load }): SetValues => ({ reps, loadKg: load && convertToKg(load, unit) }));
 }

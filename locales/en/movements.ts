@@ -51,6 +51,7 @@ export const movements: typeof source = {
     inCategory: 'No results in {{category}}',
     searchAll: 'Search all categories',
   },
+  showGuide: 'How to do it: {{name}}',
   otherNames: 'Also written as: {{names}}',
   steps: 'Steps',
   faults: 'Common faults',

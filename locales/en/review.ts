@@ -92,7 +92,6 @@ export const review: typeof source = {
     isLoadFixed: 'Race loads: never scaled',
   },
   line: {
-    showMovement: 'How to do it: {{name}}',
     scaledLoad: 'Scaled {{load}}',
     ownLoad: 'Your load {{load}}',
     unknown: 'Not in the dictionary',

@@ -54,7 +54,6 @@ export const session: typeof source = {
   },
   lines: {
     next: 'Up next',
-    showMovement: 'How to do it: {{name}}',
   },
   splits: {
     comparison: 'Against your best: {{difference}}',
@@ -65,7 +64,6 @@ export const session: typeof source = {
     complete: 'Check off set {{number}}',
     completed: 'Done',
     upcoming: 'To do',
-    loadError: 'Enter a load from 0 to {{max}} {{unit}}.',
     repsError: 'Enter reps as a whole number from 0 to 10,000.',
   },
   sound: {

@@ -49,6 +49,7 @@ export const movements = {
     inCategory: 'Sin resultados en {{category}}',
     searchAll: 'Buscar en todas las categorías',
   },
+  showGuide: 'Cómo se hace: {{name}}',
   otherNames: 'También lo verás como: {{names}}',
   steps: 'Cómo se hace',
   faults: 'Errores comunes',

@@ -91,7 +91,6 @@ export const review = {
     isLoadFixed: 'Cargas de competencia: no se escalan',
   },
   line: {
-    showMovement: 'Cómo se hace: {{name}}',
     scaledLoad: 'Escalado {{load}}',
     ownLoad: 'Tu carga {{load}}',
     unknown: 'No está en el diccionario',

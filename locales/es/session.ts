@@ -52,7 +52,6 @@ export const session = {
   },
   lines: {
     next: 'Sigue',
-    showMovement: 'Cómo se hace: {{name}}',
   },
   splits: {
     comparison: 'Contra tu mejor marca: {{difference}}',
@@ -63,7 +62,6 @@ export const session = {
     complete: 'Marcar serie {{number}}',
     completed: 'Hecha',
     upcoming: 'Pendiente',
-    loadError: 'Escribe una carga de 0 a {{max}} {{unit}}.',
     repsError: 'Escribe las reps como un entero de 0 a 10,000.',
   },
   sound: {

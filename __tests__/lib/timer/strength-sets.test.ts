@@ -45,5 +45,5 @@ test('the set form refuses values outside the stored range', () => {
     createSetFormSchema('lb')
       .safeParse({ load: '1323', reps: '1.5' })
       .error.issues.map(({ message }) => message),
-  ).toEqual(['session:sets.repsError', 'session:sets.loadError']);
+  ).toEqual(['session:sets.repsError', 'results:errors.load']);
 });
