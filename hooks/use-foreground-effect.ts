@@ -1,17 +1,14 @@
-import { useEffect, useRef } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
+
+import { subscribeToForeground } from '@/services/app-state';
+
+import { useStableCallback } from './use-stable-callback';
 
 /** Calls the latest `callback` on mount and each time that the app returns to the foreground. */
 export function useForegroundEffect(callback: () => void): void {
-  const callbackRef = useRef(callback);
+  const runCallback = useStableCallback(callback);
   useEffect(() => {
-    callbackRef.current = callback;
-  });
-  useEffect(() => {
-    callbackRef.current();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') callbackRef.current();
-    });
-    return () => subscription.remove();
-  }, []);
+    runCallback();
+    return subscribeToForeground(runCallback);
+  }, [runCallback]);
 }

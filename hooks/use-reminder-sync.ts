@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { getRemindedCount, planReminders } from '@/lib/reminders/plan-reminders';
+import { subscribeToForeground } from '@/services/app-state';
 import { pendingResultDefinition } from '@/storage/definitions/pending-result';
 import { createTaskQueue } from '@/storage/task-queue';
 
@@ -52,7 +52,6 @@ export function useReminderSync(): void {
     const requestSync = () =>
       void enqueueTask(syncReminders).catch((error) => console.warn('Reminder sync failed:', error));
     requestSync();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && requestSync());
-    return () => subscription.remove();
+    return subscribeToForeground(requestSync);
   }, [isLoaded, records, settings, collection, notifications, enqueueTask, t]);
 }

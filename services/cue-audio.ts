@@ -1,9 +1,10 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Settings } from '@/lib/settings/schema';
 import type { Cue, CueTone } from '@/lib/timer/cues';
 
+import { subscribeToForeground } from './app-state';
 import { createBackgroundTicker, disposePlayer } from './background-ticker';
 import { createCueSpeech } from './cue-speech';
 
@@ -85,13 +86,10 @@ export function createCueAudio(): CueAudio {
           .then(() => isActive && ticker.start(title, onTick))
           .catch(reportAudioError);
       void startTicker();
-      const subscription = AppState.addEventListener(
-        'change',
-        (state) => state === 'active' && startTicker(),
-      );
+      const unsubscribe = subscribeToForeground(startTicker);
       return () => {
         isActive = false;
-        subscription.remove();
+        unsubscribe();
         ticker.stop();
       };
     },

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { subscribeToForeground } from './app-state';
 
 /** Bounds how long a change of the system clock goes unnoticed. */
 const MAX_TICK_DELAY_MS = 1000;
@@ -14,11 +14,11 @@ export function scheduleTicks(onTick: () => number): () => void {
     if (!isCancelled) timeoutId = setTimeout(runTick, delayMs);
   }
 
-  const subscription = AppState.addEventListener('change', (state) => state === 'active' && runTick());
+  const unsubscribe = subscribeToForeground(runTick);
   runTick();
   return () => {
     isCancelled = true;
     clearTimeout(timeoutId);
-    subscription.remove();
+    unsubscribe();
   };
 }
