@@ -1,6 +1,6 @@
 import type { ResultValues } from '@/lib/results/schema';
-import { deriveTitle } from '@/lib/workout/format-part';
 import type { LineDraft, PartDraft, PartSettings, WorkoutFormat } from '@/lib/workout/schema';
+import { deriveTitle } from '@/lib/workout/title';
 
 type SampleAttempt = { title: string; part: PartDraft; values: ResultValues };
 

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
+import { getPreviousDate } from '@/lib/dates/local-date';
 import { planDay, type PlanInput } from '@/lib/meals/day-plan';
-import { findNextMeal, getPlanClock, getPreviousDate } from '@/lib/meals/schedule';
+import { findNextMeal, getPlanClock } from '@/lib/meals/schedule';
 import { DEFAULT_TRAINING_TIME } from '@/lib/profile/schema';
 import { mealDayDefinition } from '@/storage/definitions/meal-day';
 

@@ -5,7 +5,7 @@ import { createMemoryStorage } from '@/dev/memory-storage';
 import { DEFAULT_PROFILE_VALUES } from '@/lib/profile/schema';
 import { createFreeTimerSession } from '@/lib/session/free-timer';
 import { createSession } from '@/lib/session/session';
-import { deriveTitle } from '@/lib/workout/format-part';
+import { deriveTitle } from '@/lib/workout/title';
 import { createDatabase } from '@/storage/database';
 import {
   appendSessionEvents,

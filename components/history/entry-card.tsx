@@ -11,7 +11,8 @@ import { tabularFigures } from '@/constants/theme';
 import { useScoreDisplay } from '@/hooks/use-score-display';
 import type { HistoryEntry } from '@/lib/history/entries';
 import type { HistoryIndex } from '@/lib/history/history-index';
-import { describePart, formatResult } from '@/lib/results/format-score';
+import { formatResult } from '@/lib/results/format-score';
+import { describePart } from '@/lib/results/part-title';
 import { getMainPart } from '@/lib/workout/main-part';
 
 function openEntry({ type, id }: HistoryEntry) {

@@ -1,7 +1,7 @@
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
-import { describePart } from '@/lib/results/format-score';
+import { describePart } from '@/lib/results/part-title';
 import type { Result } from '@/lib/results/schema';
 
 export function ResultHeading({ result, align }: { result: Result; align?: 'center' }) {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/ui/fields';
 import { useLanguage } from '@/hooks/use-language';
 import { detailsFormSchema, getDetailsFormInput } from '@/lib/workout/details-form';
-import { deriveTitle } from '@/lib/workout/format-part';
 import { WORKOUT_LIMITS } from '@/lib/workout/schema';
+import { deriveTitle } from '@/lib/workout/title';
 
 import { EditorScreen } from './editor-screen';
 import type { EditorProps } from './workout-editor-loader';

@@ -8,8 +8,9 @@ import { ChoiceField, TextField } from '@/components/ui/fields';
 import { IconButton } from '@/components/ui/icon-button';
 import { Section } from '@/components/ui/section';
 import { useProfile } from '@/hooks/use-profile';
-import { convertToKg, LOAD_UNITS, type LoadUnit } from '@/lib/units/load';
+import { LOAD_UNITS, type LoadUnit } from '@/lib/units/load';
 import type { LineFormInput } from '@/lib/workout/line-form';
+import { getMaxLoad } from '@/lib/workout/max-load';
 import { WORKOUT_LIMITS, type LineDraft } from '@/lib/workout/schema';
 
 export type LineControl = Control<LineFormInput, unknown, LineDraft>;
@@ -23,8 +24,7 @@ type LoadFieldProps = ControlProps & {
 };
 
 function LoadField({ label, unit, ...props }: LoadFieldProps) {
-  const max =
-    unit === '%' ? WORKOUT_LIMITS.loadPercent : Math.floor(WORKOUT_LIMITS.loadKg / convertToKg(1, unit));
+  const max = unit === '%' ? WORKOUT_LIMITS.loadPercent : getMaxLoad(unit);
   return (
     <TextField
       {...props}

@@ -8,7 +8,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { useLanguage } from '@/hooks/use-language';
 import { useServices } from '@/hooks/use-services';
 import { useStorageWrite } from '@/hooks/use-storage-write';
-import { deriveTitle, formatPartName } from '@/lib/workout/format-part';
+import { formatPartName } from '@/lib/workout/format-part';
+import { deriveTitle } from '@/lib/workout/title';
 import { goBack } from '@/services/navigation';
 import { findRecentPendingResult } from '@/storage/result-repository';
 

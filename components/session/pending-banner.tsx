@@ -14,8 +14,8 @@ import { useServices } from '@/hooks/use-services';
 import { useStorageWrite } from '@/hooks/use-storage-write';
 import { formatDate } from '@/lib/dates/local-date';
 import type { PendingResult } from '@/lib/results/schema';
-import { isTitleDerived } from '@/lib/workout/edit-draft';
 import { getFormatName } from '@/lib/workout/format-part';
+import { isTitleDerived } from '@/lib/workout/title';
 import { pendingResultDefinition } from '@/storage/definitions/pending-result';
 
 export function PendingBanner({

@@ -10,8 +10,8 @@ import { RevealViewContext } from '@/components/ui/screen-scroll-view';
 import { Text } from '@/components/ui/text';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useStableCallback } from '@/hooks/use-stable-callback';
-import { getMaxLoad } from '@/lib/results/loads';
 import type { StrengthSet } from '@/lib/timer/strength-sets';
+import { getMaxLoad } from '@/lib/workout/max-load';
 
 import { ActiveSetRow, InactiveSetRow, SetColumnLabels, type SetForm } from './set-rows';
 

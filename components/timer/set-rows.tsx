@@ -8,7 +8,8 @@ import { Input, type InputProps } from '@/components/ui/input';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors, radii, sizes, spacing, typography } from '@/constants/theme';
-import { getSetFormInput, type StrengthSet } from '@/lib/timer/strength-sets';
+import { getSetFormInput } from '@/lib/timer/set-form';
+import type { StrengthSet } from '@/lib/timer/strength-sets';
 import type { SetValues } from '@/lib/timer/types';
 import type { LoadUnit } from '@/lib/units/load';
 

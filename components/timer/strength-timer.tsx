@@ -6,12 +6,8 @@ import { Keyboard } from 'react-native';
 import { useLanguage } from '@/hooks/use-language';
 import { useProfile } from '@/hooks/use-profile';
 import { useSessionActions } from '@/hooks/use-session';
-import {
-  createSetFormSchema,
-  getSetFormInput,
-  listStrengthSets,
-  type StrengthSet,
-} from '@/lib/timer/strength-sets';
+import { createSetFormSchema, getSetFormInput } from '@/lib/timer/set-form';
+import { listStrengthSets, type StrengthSet } from '@/lib/timer/strength-sets';
 import { formatLine } from '@/lib/workout/format-line';
 
 import { SetCard } from './set-card';

@@ -28,3 +28,7 @@ export function formatDate(date: string, style: keyof typeof DATE_TEMPLATES, lan
 export function getEpochDay(localDate: string): number {
   return Date.parse(`${localDate}T00:00:00Z`) / 86_400_000;
 }
+
+export function getPreviousDate(date: string): string {
+  return getLocalDate(dayjs(date).subtract(1, 'day').valueOf());
+}

@@ -1,7 +1,8 @@
+import { compareByDate } from '@/lib/dates/compare-by-date';
 import { getLocalDate } from '@/lib/dates/local-date';
-import { compareByDate, getTextKey } from '@/lib/results/attempt-group';
-import { memoizeByIdentity } from '@/lib/results/memoize-by-identity';
 import type { Result } from '@/lib/results/schema';
+import { getTextKey } from '@/lib/text/normalize-text';
+import { memoizeByIdentity } from '@/lib/utils/memoize-by-identity';
 import type { Workout } from '@/lib/workout/schema';
 
 import type { HistoryIndex } from './history-index';

@@ -1,7 +1,8 @@
-import { compareByDate, findMatchingResults, getCandidateKey } from '@/lib/results/attempt-group';
-import { memoizeByIdentity } from '@/lib/results/memoize-by-identity';
+import { compareByDate } from '@/lib/dates/compare-by-date';
+import { findMatchingResults, getCandidateKey } from '@/lib/results/attempt-group';
 import { rankAttempts, type Attempt } from '@/lib/results/records';
 import type { Result } from '@/lib/results/schema';
+import { memoizeByIdentity } from '@/lib/utils/memoize-by-identity';
 
 export type HistoryIndex = {
   /** Newest first. */

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { getLocalDate } from '@/lib/dates/local-date';
+import { getLocalDate, getPreviousDate } from '@/lib/dates/local-date';
 
 import type { MealSlot } from './schema';
 import type { ScheduledMeal } from './types';
@@ -56,10 +56,6 @@ export function scheduleDay(trainingTime: string): Record<MealSlot | 'training',
   const hasLongLead = previousMeal !== undefined && training - previousMeal >= MAIN_MEAL_GAP_MIN;
   const preWorkout = training - PRE_WORKOUT_LEAD_MIN[hasLongLead ? 'long' : 'short'];
   return { breakfast, preWorkout, training, postWorkout: training + TRAINING_DURATION_MIN, lunch, dinner };
-}
-
-export function getPreviousDate(date: string): string {
-  return getLocalDate(dayjs(date).subtract(1, 'day').valueOf());
 }
 
 /** Returns the date of the plan in effect and the minute within it. A plan lasts until its last meal is over. */

@@ -1,7 +1,6 @@
 import { COMMON_MOVEMENT_IDS, HYROX_MOVEMENT_IDS } from '@/content/movements/collections';
 
-import { MOVEMENTS } from './catalog';
-import { findMovements } from './find-movements';
+import { MOVEMENTS, findMovements } from './catalog';
 import { searchMovements } from './search';
 import { MOVEMENT_CATEGORIES, type Movement, type MovementCategory } from './types';
 

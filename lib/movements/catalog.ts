@@ -16,3 +16,8 @@ export function findMovement(movementId: string | undefined): Movement | undefin
 export function getMovementName(movement: Movement, language: Language): string {
   return language === 'es' ? movement.nameEs : movement.nameEn;
 }
+
+/** Returns the catalog entries of `movementIds` in the same order, without the unknown ids. */
+export function findMovements(movementIds: readonly string[]): Movement[] {
+  return movementIds.flatMap((movementId) => findMovement(movementId) ?? []);
+}

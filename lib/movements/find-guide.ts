@@ -1,7 +1,7 @@
 import { GUIDE_LOADERS } from '@/content/movements/guides';
 import { WARMUP_DRILLS_BY_MOVEMENT } from '@/content/movements/warmup-drills';
 
-import { findMovements } from './find-movements';
+import { findMovements } from './catalog';
 import type { MovementGuide } from './guide-types';
 import type { Movement } from './types';
 

@@ -3,8 +3,7 @@ import { COMMON_MOVEMENT_IDS, HYROX_MOVEMENT_IDS } from '@/content/movements/col
 import { SEARCH_KEYWORDS } from '@/content/movements/search-keywords';
 import { splitList } from '@/lib/text/split-list';
 
-import { MOVEMENTS } from './catalog';
-import { findMovements } from './find-movements';
+import { MOVEMENTS, findMovements } from './catalog';
 import { tokenizeText } from './search-terms';
 import type { Movement } from './types';
 

@@ -1,16 +1,11 @@
-import { normalizeText } from '@/lib/text/normalize-text';
+import { getTextKey } from '@/lib/text/normalize-text';
 import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
 import { isWorkLine } from '@/lib/timer/round-lines';
-import { isTitleDerived } from '@/lib/workout/edit-draft';
+import { memoizeByIdentity } from '@/lib/utils/memoize-by-identity';
 import type { PartDraft } from '@/lib/workout/schema';
+import { isTitleDerived } from '@/lib/workout/title';
 
-import { memoizeByIdentity } from './memoize-by-identity';
 import type { Result } from './schema';
-
-/** Returns `text` without case, accents or whitespace. */
-export function getTextKey(text: string): string {
-  return normalizeText(text).replaceAll(' ', '');
-}
 
 /** A title derived from `part` has the same key in either language. */
 function getTitleKey(title: string, part: PartDraft): string {
@@ -89,18 +84,5 @@ export function findMatchingResults(results: Iterable<Result>, workoutTitle: str
     result.workoutTitle === workoutTitle || getResultTitleKey(result) === titleKey;
   return [...results].filter(
     (result) => getPartSignature(result.partSnapshot) === signature && hasSameTitle(result),
-  );
-}
-
-type Dated = Pick<Result, 'id' | 'date' | 'localDate'>;
-
-const compareStrings = (first: string, second: string) => (first < second ? -1 : first > second ? 1 : 0);
-
-/** A total order, oldest first, that does not depend on the order of entry. */
-export function compareByDate(first: Dated, second: Dated): number {
-  return (
-    compareStrings(first.localDate, second.localDate) ||
-    compareStrings(first.date, second.date) ||
-    compareStrings(first.id, second.id)
   );
 }

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { createNumberFieldSchema } from '@/lib/text/decimal';
 import type { LoadUnit } from '@/lib/units/load';
+import { getMaxLoad } from '@/lib/workout/max-load';
 import { WORKOUT_LIMITS, type PartDraft } from '@/lib/workout/schema';
 
-import { getMaxLoad } from './loads';
 import { getRepsPerRound, getTotalRepCount, getTotalTimeCapSec } from './prescription';
 import { MAX_RESULT_NOTES_LENGTH } from './schema';
 import { AMRAP_ROUND_WEIGHT } from './score';

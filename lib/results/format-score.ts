@@ -1,8 +1,6 @@
 import type { Language } from '@/lib/text/language';
 import { formatDuration } from '@/lib/units/duration';
 import { convertFromKg, formatLoad, type LoadUnit } from '@/lib/units/load';
-import { formatPartSettings, getFormatName } from '@/lib/workout/format-part';
-import type { PartDraft } from '@/lib/workout/schema';
 
 import { hasMovements } from './attempt-group';
 import { compareScores, getScore, splitAmrapScore, type Score, type ScoredValues } from './score';
@@ -62,23 +60,6 @@ export function formatResult(attempt: ScoredValues, options: ScoreDisplayOptions
 /** Formats a strength set, such as `5 reps · 100 kg`. */
 export function formatSet({ reps, loadKg }: { reps?: number; loadKg?: number }, loadUnit: LoadUnit): string {
   return [reps !== undefined && formatCount(reps, 'rep'), loadKg && formatLoad(loadKg, loadUnit)]
-    .filter(Boolean)
-    .join(' · ');
-}
-
-/**
- * Formats the label, format and settings of a part, such as `Metcon · AMRAP · 12:00`, for display below `title`.
- * A format that `title` or the label already names is omitted, except before the bare duration of an AMRAP or EMOM.
- */
-export function describePart(part: PartDraft, title: string, language: Language): string {
-  const formatName = getFormatName(part.format, language);
-  const label = part.label === formatName ? '' : part.label;
-  const isFormatNamed = `${title} ${label}`.toLowerCase().includes(formatName.toLowerCase());
-  return [
-    label,
-    (!isFormatNamed || part.format === 'amrap' || part.format === 'emom') && formatName,
-    formatPartSettings(part, language),
-  ]
     .filter(Boolean)
     .join(' · ');
 }

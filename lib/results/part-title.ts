@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language } from '@/lib/text/language';
-import { isTitleDerived } from '@/lib/workout/edit-draft';
-import { deriveTitle, getFormatName } from '@/lib/workout/format-part';
+import { formatPartSettings, getFormatName } from '@/lib/workout/format-part';
 import type { PartDraft, WorkoutDraft } from '@/lib/workout/schema';
+import { deriveTitle, isTitleDerived } from '@/lib/workout/title';
 
 /** A label such as `A` or `B2` does not describe its part. */
 const MAX_LIST_MARKER_LENGTH = 2;
@@ -26,4 +26,21 @@ export function getShortTitle(title: string, part: PartDraft, language: Language
   if (!isTitleDerived({ title, parts: [part] })) return title;
   if (part.label.length > MAX_LIST_MARKER_LENGTH) return part.label;
   return [part.label, getFormatName(part.format, language)].filter(Boolean).join(' · ');
+}
+
+/**
+ * Formats the label, format and settings of a part, such as `Metcon · AMRAP · 12:00`, for display below `title`.
+ * A format that `title` or the label already names is omitted, except before the bare duration of an AMRAP or EMOM.
+ */
+export function describePart(part: PartDraft, title: string, language: Language): string {
+  const formatName = getFormatName(part.format, language);
+  const label = part.label === formatName ? '' : part.label;
+  const isFormatNamed = `${title} ${label}`.toLowerCase().includes(formatName.toLowerCase());
+  return [
+    label,
+    (!isFormatNamed || part.format === 'amrap' || part.format === 'emom') && formatName,
+    formatPartSettings(part, language),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

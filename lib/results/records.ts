@@ -1,6 +1,7 @@
+import { compareByDate } from '@/lib/dates/compare-by-date';
 import type { PartDraft } from '@/lib/workout/schema';
 
-import { compareByDate, findMatchingResults } from './attempt-group';
+import { findMatchingResults } from './attempt-group';
 import type { Result } from './schema';
 import { compareScores, getScore, getScoreScale, type Score } from './score';
 

@@ -7,3 +7,8 @@ export function normalizeText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Returns `text` without case, accents or whitespace. */
+export function getTextKey(text: string): string {
+  return normalizeText(text).replaceAll(' ', '');
+}

@@ -1,11 +1,6 @@
-import { z } from 'zod';
-
 import type { ProfileValues } from '@/lib/profile/schema';
-import { getMaxLoad } from '@/lib/results/loads';
-import { createNumberFieldSchema } from '@/lib/text/decimal';
-import { convertFromKg, convertToKg, type LoadUnit } from '@/lib/units/load';
-import { getRxLoads, getScaledLoads } from '@/lib/workout/scaling';
-import { WORKOUT_LIMITS, type LineDraft, type PartDraft } from '@/lib/workout/schema';
+import { getAthleteLoads } from '@/lib/workout/scaling';
+import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 
 import type { Segment, SetValues, Timeline, TimerState } from './types';
 import { listUpcomingWork } from './upcoming-segments';
@@ -20,12 +15,6 @@ export type StrengthSet = SetValues & {
   number: number;
   line: LineDraft | undefined;
 };
-
-/** Returns the loads that the athlete lifts: the scaled loads, or else the Rx loads of their category. */
-export function getAthleteLoads(line: LineDraft, part: PartDraft, profile: ProfileValues): number[] {
-  const scaledLoads = getScaledLoads(line, part, profile);
-  return scaledLoads.length > 0 ? scaledLoads : getRxLoads(line, profile.loadCategory);
-}
 
 const isSet = (segment: Segment) => segment.completionEvent === 'completeSet';
 
@@ -62,22 +51,4 @@ export function listStrengthSets(
       return { status, index: completedSets.length + index, number, line, reps: line?.reps, loadKg };
     });
   return [...completedSets, ...remainingSets];
-}
-
-export function getSetFormInput({ reps, loadKg }: SetValues, unit: LoadUnit) {
-  return { reps: String(reps ?? ''), load: loadKg === undefined ? '' : String(convertFromKg(loadKg, unit)) };
-}
-
-export function createSetFormSchema(unit: LoadUnit) {
-  return z
-    .object({
-      reps: createNumberFieldSchema({
-        min: 0,
-        max: WORKOUT_LIMITS.reps,
-        isInteger: true,
-        message: 'session:sets.repsError',
-      }),
-      load: createNumberFieldSchema({ min: 0, max: getMaxLoad(unit), message: 'results:errors.load' }),
-    })
-    .transform(({ reps, load }): SetValues => ({ reps, loadKg: load && convertToKg(load, unit) }));
 }

@@ -1,9 +1,9 @@
 import type { ProfileValues } from '@/lib/profile/schema';
 import type { Language } from '@/lib/text/language';
 import { formatLine, formatRxLoad } from '@/lib/workout/format-line';
+import { getAthleteLoads } from '@/lib/workout/scaling';
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 
-import { getAthleteLoads } from './strength-sets';
 import type { Timeline, TimerState } from './types';
 import { getNextSegment, haveSameLines, listUpcomingWork } from './upcoming-segments';
 

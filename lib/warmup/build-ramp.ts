@@ -2,8 +2,8 @@ import { findMovement } from '@/lib/movements/catalog';
 import { isBarbellLift } from '@/lib/movements/equipment';
 import type { Movement } from '@/lib/movements/types';
 import type { ProfileValues } from '@/lib/profile/schema';
-import { getAthleteLoads } from '@/lib/timer/strength-sets';
 import { convertToKg, type LoadUnit } from '@/lib/units/load';
+import { getAthleteLoads } from '@/lib/workout/scaling';
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 
 import type { WarmupDrill } from './schema';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { isTitleDerived } from './edit-draft';
 import { createTextFieldSchema } from './form-fields';
 import { WORKOUT_LIMITS, type WorkoutDraft } from './schema';
+import { isTitleDerived } from './title';
 
 /** A blank title stands for the derived one. */
 export const detailsFormSchema = z.object({

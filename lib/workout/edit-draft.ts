@@ -1,14 +1,10 @@
-import { LANGUAGES, type Language } from '@/lib/text/language';
+import type { Language } from '@/lib/text/language';
 
-import { deriveTitle } from './format-part';
 import { workoutDraftSchema, type LineDraft, type PartDraft, type WorkoutDraft } from './schema';
+import { deriveTitle, isTitleDerived } from './title';
 
 export type DraftEdit = (draft: WorkoutDraft) => WorkoutDraft;
 export type MoveOffset = -1 | 1;
-
-export function isTitleDerived({ title, parts }: WorkoutDraft): boolean {
-  return LANGUAGES.some((language) => title === deriveTitle(parts, language));
-}
 
 /** Applies `edit` and validates the outcome. A derived or blank title is derived again in `language`. */
 export function applyEdit(draft: WorkoutDraft, edit: DraftEdit, language: Language): WorkoutDraft {

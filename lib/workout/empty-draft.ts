@@ -1,7 +1,7 @@
 import type { Language } from '@/lib/text/language';
 
-import { deriveTitle } from './format-part';
 import type { PartDraft, WorkoutDraft } from './schema';
+import { deriveTitle } from './title';
 
 export function createEmptyPart(): PartDraft {
   return { label: '', format: 'forTime', settings: {}, lines: [] };

@@ -2,9 +2,7 @@ import type { Language, LocalizedText } from '@/lib/text/language';
 import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
 import { formatDuration } from '@/lib/units/duration';
 
-import { formatLineName } from './format-line';
-import { getMainPart } from './main-part';
-import { WORKOUT_LIMITS, type PartDraft, type WorkoutFormat, type WorkoutPart } from './schema';
+import type { PartDraft, WorkoutFormat, WorkoutPart } from './schema';
 
 // Workout notation is localized here, not in locales/, because the API also writes titles with it.
 const FORMAT_NAMES: Record<WorkoutFormat, LocalizedText> = {
@@ -42,8 +40,6 @@ const TERMS = {
     betweenBlocks: 'between blocks',
   },
 };
-
-const TITLE_MOVEMENT_COUNT = 3;
 
 export function getFormatName(format: WorkoutFormat, language: Language): string {
   return FORMAT_NAMES[format][language];
@@ -91,18 +87,4 @@ export function formatPartSettings(
   ]
     .filter(Boolean)
     .join(' · ');
-}
-
-/** Returns the deterministic title of an unnamed workout: the main part's format and first movements. */
-export function deriveTitle(parts: readonly PartDraft[], language: Language): string {
-  const { format, lines } = getMainPart(parts);
-  const workLines = lines.filter((line) => line.lineType !== 'rest');
-  const names = [...new Set(workLines.map((line) => formatLineName(line, language)))];
-  const omittedCount = names.length - TITLE_MOVEMENT_COUNT;
-  const movementList =
-    names.slice(0, TITLE_MOVEMENT_COUNT).join(', ') + (omittedCount > 0 ? ` +${omittedCount}` : '');
-  return [getFormatName(format, language), movementList]
-    .filter(Boolean)
-    .join(': ')
-    .slice(0, WORKOUT_LIMITS.titleLength);
 }

@@ -34,3 +34,9 @@ export function getScaledLoads(
     ...new Set(getRxLoads(line, profile.loadCategory).map((loadKg) => scaleLoad(loadKg, profile.level))),
   ];
 }
+
+/** Returns the loads that the athlete lifts: the scaled loads, or else the Rx loads of their category. */
+export function getAthleteLoads(line: LineDraft, part: PartDraft, profile: ProfileValues): number[] {
+  const scaledLoads = getScaledLoads(line, part, profile);
+  return scaledLoads.length > 0 ? scaledLoads : getRxLoads(line, profile.loadCategory);
+}

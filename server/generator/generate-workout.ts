@@ -2,9 +2,9 @@ import assert from 'node:assert';
 
 import { PART_LABELS } from '@/content/workouts/part-labels';
 import type { BuildRequest } from '@/lib/reading/parse-request';
-import { deriveTitle } from '@/lib/workout/format-part';
 import type { WorkoutDraft } from '@/lib/workout/schema';
 import { localizePart, type PartTemplate } from '@/lib/workout/template';
+import { deriveTitle } from '@/lib/workout/title';
 
 import { buildMetcon } from './build-metcon';
 import { buildAccessory, buildSecondStrength, buildStrength } from './build-strength';

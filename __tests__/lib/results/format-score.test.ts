@@ -1,5 +1,6 @@
 import { AMRAP_PART, buildResult, EMOM_PART, FREE_PART, STRENGTH_PART } from '@/__tests__/support/results';
-import { describePart, formatResult, formatScoreChange, formatSet } from '@/lib/results/format-score';
+import { formatResult, formatScoreChange, formatSet } from '@/lib/results/format-score';
+import { describePart } from '@/lib/results/part-title';
 
 const DISPLAY = { language: 'en', loadUnit: 'kg' };
 

@@ -13,7 +13,7 @@ import { getHistoryIndex } from '@/lib/history/history-index';
 import { getPartTitle } from '@/lib/results/part-title';
 import { findBestResult } from '@/lib/results/records';
 import { convertToKg } from '@/lib/units/load';
-import { deriveTitle } from '@/lib/workout/format-part';
+import { deriveTitle } from '@/lib/workout/title';
 
 const createIndex = (results) => getHistoryIndex(new Map(results.map((result) => [result.id, result])));
 

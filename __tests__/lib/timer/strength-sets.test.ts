@@ -1,7 +1,8 @@
 import { createTimer } from '@/__tests__/support/timer';
 import { buildLine, buildPart } from '@/__tests__/support/workouts';
 import { DEFAULT_PROFILE_VALUES } from '@/lib/profile/schema';
-import { createSetFormSchema, getSetFormInput, listStrengthSets } from '@/lib/timer/strength-sets';
+import { createSetFormSchema, getSetFormInput } from '@/lib/timer/set-form';
+import { listStrengthSets } from '@/lib/timer/strength-sets';
 
 function describeSets(settings, lineFields, taps) {
   const part = buildPart({

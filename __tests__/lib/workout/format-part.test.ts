@@ -1,6 +1,7 @@
 import { buildLine, buildPart } from '@/__tests__/support/workouts';
-import { deriveTitle, formatPartName, formatPartSettings } from '@/lib/workout/format-part';
+import { formatPartName, formatPartSettings } from '@/lib/workout/format-part';
 import { formatSlotName, getLineSections } from '@/lib/workout/line-sections';
+import { deriveTitle } from '@/lib/workout/title';
 
 test.each([
   ['forTime', {}, ''],
