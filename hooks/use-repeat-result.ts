@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { getRepeatWorkout } from '@/lib/history/repeat-workout';
 import type { Result } from '@/lib/results/schema';
+import { isPartEmpty } from '@/lib/workout/empty-draft';
 import { createId } from '@/services/create-id';
 import { workoutDefinition } from '@/storage/definitions/workout';
 
@@ -13,8 +14,7 @@ export function useRepeatResult() {
   const { database } = useServices();
   const openReview = useOpenReview();
   return async (result: Result): Promise<void> => {
-    const { lines, note } = result.partSnapshot;
-    if (lines.length === 0 && !note) return router.navigate('/free-timer');
+    if (isPartEmpty(result.partSnapshot)) return router.navigate('/free-timer');
     const storedWorkout = await database.getCollection(workoutDefinition).load(result.workoutId);
     const workout = getRepeatWorkout(result, storedWorkout, new Date().toISOString(), createId);
     if (workout === storedWorkout) router.navigate({ pathname: '/workout/[id]', params: { id: workout.id } });

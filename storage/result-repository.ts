@@ -1,5 +1,6 @@
 import { getEpochDay, getLocalDate } from '@/lib/dates/local-date';
 import type { PendingResult, Result } from '@/lib/results/schema';
+import { isPartEmpty } from '@/lib/workout/empty-draft';
 
 import type { Database } from './database';
 import { pendingResultDefinition } from './definitions/pending-result';
@@ -42,7 +43,6 @@ export async function deleteResult(database: Database, id: string): Promise<void
   const workouts = database.getCollection(workoutDefinition);
   const result = await results.load(id);
   const workout = result && (await workouts.load(result.workoutId));
-  if (workout?.source === 'free' && workout.parts.every(({ lines, note }) => lines.length === 0 && !note))
-    await workouts.remove(workout.id);
+  if (workout?.source === 'free' && workout.parts.every(isPartEmpty)) await workouts.remove(workout.id);
   await results.remove(id);
 }

@@ -6,13 +6,14 @@ import { Section } from '@/components/ui/section';
 import { PartCard } from '@/components/workout/part-card';
 import { useRecord } from '@/hooks/use-storage';
 import type { Result } from '@/lib/results/schema';
+import { isPartEmpty } from '@/lib/workout/empty-draft';
 import { workoutDefinition } from '@/storage/definitions/workout';
 
 /** The part as it was performed, and a link to its workout while that is stored. */
 export function PrescriptionSection({ result: { partSnapshot, workoutId } }: { result: Result }) {
   const { t } = useTranslation('history');
   const { record: workout } = useRecord(workoutDefinition, workoutId);
-  if (partSnapshot.lines.length === 0 && !partSnapshot.note) return null;
+  if (isPartEmpty(partSnapshot)) return null;
   return (
     <Section label={t('detail.prescription')}>
       {/* Loads scaled for the current profile are not a record of this attempt. */}

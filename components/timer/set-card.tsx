@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import type { StrengthSet } from '@/lib/timer/strength-sets';
+import { clampValue } from '@/lib/utils/clamp-value';
 import { getMaxLoad } from '@/lib/workout/max-load';
 
 import { ActiveSetRow, InactiveSetRow, SetColumnLabels, type SetForm } from './set-rows';
@@ -24,9 +25,9 @@ type SetListProps = SetForm & { sets: StrengthSet[]; rowHeight: number; maxHeigh
 /** Shows the whole rows that fit in `maxHeight`, with the active set in the middle. */
 function SetList({ sets, rowHeight, maxHeight, ...form }: SetListProps) {
   const scrollRef = useRef<ScrollView>(null);
-  const rowCount = Math.min(sets.length, Math.max(1, Math.floor(maxHeight / rowHeight)));
+  const rowCount = clampValue(Math.floor(maxHeight / rowHeight), 1, sets.length);
   const activeIndex = sets.findIndex(({ status }) => status === 'active');
-  const firstIndex = Math.max(0, Math.min(sets.length - rowCount, activeIndex - Math.floor(rowCount / 2)));
+  const firstIndex = clampValue(activeIndex - Math.floor(rowCount / 2), 0, sets.length - rowCount);
   const scrollToActiveSet = useStableCallback(() =>
     scrollRef.current?.scrollTo({ y: firstIndex * rowHeight, animated: false }),
   );
@@ -72,7 +73,7 @@ export function SetCard({ name, nextName, sets, ...form }: Props) {
   const { errors } = useFormState({ control: form.control });
   const errorKey = (errors.load ?? errors.reps)?.message;
   const { fontScale } = useWindowDimensions();
-  const rowHeight = Math.round(sizes.button * Math.min(Math.max(1, fontScale), MAX_ROW_SCALE));
+  const rowHeight = Math.round(sizes.button * clampValue(fontScale, 1, MAX_ROW_SCALE));
   const { unit } = form;
   const line = sets[0]?.line;
   const details = [line?.note, nextName && `${t('lines.next')}: ${nextName}`].filter(Boolean).join(' · ');

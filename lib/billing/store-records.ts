@@ -1,3 +1,5 @@
+import { DAY_MS } from '@/lib/units/duration';
+
 import type { Subscription } from './entitlement';
 import { findProductPeriod, PRODUCT_IDS, PRODUCT_PERIODS, type Product } from './products';
 
@@ -19,8 +21,6 @@ export type StorePurchase = {
   expirationTimeMs?: number;
   isIntroductory?: boolean;
 };
-
-const DAY_MS = 86_400_000;
 
 function getTrialDayCount({ phases: [firstPhase, ...paidPhases] }: StoreOffer): number | undefined {
   if (firstPhase?.price !== 0 || paidPhases.length !== 1) return undefined;

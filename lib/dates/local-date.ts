@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/es-mx';
 
 import type { Language, LocalizedText } from '@/lib/text/language';
+import { DAY_MS } from '@/lib/units/duration';
 
 const DAYJS_LOCALES: LocalizedText = { es: 'es-mx', en: 'en' };
 
@@ -26,7 +27,7 @@ export function formatDate(date: string, style: keyof typeof DATE_TEMPLATES, lan
 
 /** Returns the number of days from 1970-01-01 to `localDate`, independent of the time zone. */
 export function getEpochDay(localDate: string): number {
-  return Date.parse(`${localDate}T00:00:00Z`) / 86_400_000;
+  return Date.parse(`${localDate}T00:00:00Z`) / DAY_MS;
 }
 
 export function getPreviousDate(date: string): string {

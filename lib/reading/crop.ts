@@ -1,3 +1,5 @@
+import { clampValue } from '@/lib/utils/clamp-value';
+
 export type Size = { width: number; height: number };
 
 /** Edges as fractions, from 0 to 1, of the rotated photo. */
@@ -21,8 +23,6 @@ export const INITIAL_PHOTO_EDIT: PhotoEdit = {
   rotationDegrees: 0,
   crop: { left: 0, top: 0, right: 1, bottom: 1 },
 };
-
-const clampValue = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
 
 /** Moves `crop` by a fraction of the photo on each axis, and stops it at the photo's edges. */
 export function moveCrop({ left, top, right, bottom }: Crop, deltaX: number, deltaY: number): Crop {

@@ -1,8 +1,8 @@
 import { getTextKey } from '@/lib/text/normalize-text';
-import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
-import { isWorkLine } from '@/lib/timer/round-lines';
 import { memoizeByIdentity } from '@/lib/utils/memoize-by-identity';
+import { isWorkLine } from '@/lib/workout/line-type';
 import type { PartDraft } from '@/lib/workout/schema';
+import { TABATA_DEFAULTS } from '@/lib/workout/timing-defaults';
 import { isTitleDerived } from '@/lib/workout/title';
 
 import type { Result } from './schema';

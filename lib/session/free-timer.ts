@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { getLocalDate } from '@/lib/dates/local-date';
 import type { PendingResult, Result } from '@/lib/results/schema';
 import { buildTimeline } from '@/lib/timer/build-timeline';
-import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
 import { getElapsedMs } from '@/lib/timer/timer-state';
 import type { TimerState } from '@/lib/timer/types';
 import { createWorkout } from '@/lib/workout/create-workout';
 import { partDraftSchema, type PartSettings } from '@/lib/workout/schema';
+import { TABATA_DEFAULTS } from '@/lib/workout/timing-defaults';
 
 import type { Session } from './schema';
 

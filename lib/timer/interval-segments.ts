@@ -1,11 +1,10 @@
+import { isWorkLine } from '@/lib/workout/line-type';
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
+import { DEFAULT_INTERVAL_SEC, TABATA_DEFAULTS } from '@/lib/workout/timing-defaults';
 
-import { getRoundLines, getSchemeLength, isWorkLine } from './round-lines';
+import { getRoundLines, getSchemeLength } from './round-lines';
 import { createRestSegment } from './round-segments';
 import type { Segment } from './types';
-
-export const TABATA_DEFAULTS = { rounds: 8, workSec: 20, restSec: 10 };
-const DEFAULT_INTERVAL_SEC = 60;
 
 /** Returns the lines of each alternating interval. A work line without `intervalIndex` is in every work slot. */
 function listSlots({ format, lines }: PartDraft): LineDraft[][] {

@@ -1,7 +1,6 @@
 import type { ProfileValues } from '@/lib/profile/schema';
+import { isWorkLine } from '@/lib/workout/line-type';
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
-
-export const isWorkLine = (line: LineDraft) => line.lineType !== 'rest';
 
 const hasOtherMeasure = (line: LineDraft) =>
   Boolean(line.calories ?? line.distanceM ?? line.durationSec ?? line.isMaxEffort);

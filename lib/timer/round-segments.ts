@@ -1,10 +1,10 @@
+import { isWorkLine } from '@/lib/workout/line-type';
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
+import { DEFAULT_SET_REST_SEC } from '@/lib/workout/timing-defaults';
 
-import { getRoundLines, getSchemeLength, isWorkLine } from './round-lines';
+import { getRoundLines, getSchemeLength } from './round-lines';
 import { MAX_TIMER_DURATION_MS } from './timer-state';
 import type { Segment } from './types';
-
-const DEFAULT_SET_REST_SEC = 120;
 
 /** Without `durationSec`, the rest lasts until it is skipped. */
 export function createRestSegment(durationSec: number | undefined): Segment {

@@ -1,3 +1,5 @@
+export const DAY_MS = 86_400_000;
+
 const padTwoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** Formats `durationSec`, rounded down, as `m:ss`, or as `h:mm:ss` from one hour. */

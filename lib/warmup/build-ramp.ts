@@ -3,6 +3,7 @@ import { isBarbellLift } from '@/lib/movements/equipment';
 import type { Movement } from '@/lib/movements/types';
 import type { ProfileValues } from '@/lib/profile/schema';
 import { convertToKg, type LoadUnit } from '@/lib/units/load';
+import { clampValue } from '@/lib/utils/clamp-value';
 import { getAthleteLoads } from '@/lib/workout/scaling';
 import type { LineDraft, PartDraft } from '@/lib/workout/schema';
 
@@ -83,7 +84,7 @@ function getSetLoads(
       loadUnit,
     );
     const roundedKg = Math.round((loadKg * fraction) / stepKg) * stepKg;
-    return Math.min(loadKg, Math.max(isBarbellLift(movement) ? emptyBarKg : stepKg, roundedKg));
+    return clampValue(roundedKg, isBarbellLift(movement) ? emptyBarKg : stepKg, loadKg);
   });
 }
 

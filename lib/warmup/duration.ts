@@ -1,4 +1,5 @@
 import { isBarbellLift } from '@/lib/movements/equipment';
+import { clampValue } from '@/lib/utils/clamp-value';
 import { estimateDurationSec } from '@/lib/workout/estimate-duration';
 import { listMovements } from '@/lib/workout/list-movements';
 import type { Workout, WorkoutDraft } from '@/lib/workout/schema';
@@ -7,7 +8,7 @@ const BUILT_WARMUP_MINUTES = { min: 3, max: 10 };
 const BASE_WARMUP_MINUTES = 7;
 
 function clampBuiltMinutes(minutes: number): number {
-  return Math.min(BUILT_WARMUP_MINUTES.max, Math.max(BUILT_WARMUP_MINUTES.min, Math.round(minutes)));
+  return clampValue(Math.round(minutes), BUILT_WARMUP_MINUTES.min, BUILT_WARMUP_MINUTES.max);
 }
 
 /** Returns the share of a built session of `sessionMinutes` that its warm-up takes. */

@@ -2,6 +2,7 @@ import { SECONDS_PER_METER, SECONDS_PER_REP, SECONDS_PER_REP_BY_CATEGORY } from 
 import { findMovement } from '@/lib/movements/catalog';
 
 import type { LineDraft, PartDraft } from './schema';
+import { DEFAULT_INTERVAL_SEC, DEFAULT_SET_REST_SEC, TABATA_DEFAULTS } from './timing-defaults';
 
 type TimedLine = Omit<LineDraft, 'rawName' | 'note'>;
 type TimedPart = Pick<PartDraft, 'format' | 'settings'> & { lines: readonly TimedLine[] };
@@ -11,7 +12,6 @@ const SECONDS_PER_CALORIE = 4;
 const TRANSITION_SEC = 5;
 const UNQUANTIFIED_LINE_SEC = 45;
 const OPEN_ENDED_PART_SEC = 900;
-const DEFAULT_SET_REST_SEC = 120;
 /** A time cap counts in full unless it exceeds the estimated work by more than this factor. */
 const MAX_CAP_TO_WORK_RATIO = 1.5;
 
@@ -48,8 +48,12 @@ export function estimateTaskSec({ format, settings, lines }: TimedPart): number 
 function estimateRepeatSec(part: TimedPart): number {
   const { timeCapSec, rounds, workSec, restSec } = part.settings;
   if (part.format === 'amrap') return timeCapSec ?? OPEN_ENDED_PART_SEC;
-  if (part.format === 'emom') return rounds ? rounds * (workSec ?? 60) : (timeCapSec ?? OPEN_ENDED_PART_SEC);
-  if (part.format === 'tabata') return (rounds ?? 8) * ((workSec ?? 20) + (restSec ?? 10));
+  if (part.format === 'emom')
+    return rounds ? rounds * (workSec ?? DEFAULT_INTERVAL_SEC) : (timeCapSec ?? OPEN_ENDED_PART_SEC);
+  if (part.format === 'tabata') {
+    const roundSec = (workSec ?? TABATA_DEFAULTS.workSec) + (restSec ?? TABATA_DEFAULTS.restSec);
+    return (rounds ?? TABATA_DEFAULTS.rounds) * roundSec;
+  }
   if (part.format === 'intervals' && workSec) return (rounds ?? 1) * (workSec + (restSec ?? 0));
   const taskSec = estimateTaskSec(part);
   if (!timeCapSec) return taskSec;

@@ -5,6 +5,7 @@ import type { Language, LocalizedText } from '@/lib/text/language';
 import { formatDuration } from '@/lib/units/duration';
 import { formatLoad, type LoadUnit } from '@/lib/units/load';
 
+import { isWorkLine } from './line-type';
 import { getRxLoads, getScaledLoads } from './scaling';
 import type { LineDraft, PartDraft } from './schema';
 
@@ -12,7 +13,7 @@ const REST_LABEL: LocalizedText = { es: 'Descanso', en: 'Rest' };
 const MAX_EFFORT_LABEL: LocalizedText = { es: 'Máx.', en: 'Max' };
 
 export function isUnknownMovement(line: LineDraft): boolean {
-  return line.lineType !== 'rest' && !findMovement(line.movementId);
+  return isWorkLine(line) && !findMovement(line.movementId);
 }
 
 /** Returns the dictionary name of the line's movement, or the coach's words for an unknown movement. */

@@ -1,8 +1,8 @@
 import type { Language, LocalizedText } from '@/lib/text/language';
-import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
 import { formatDuration } from '@/lib/units/duration';
 
 import type { PartDraft, WorkoutFormat, WorkoutPart } from './schema';
+import { TABATA_DEFAULTS } from './timing-defaults';
 
 // Workout notation is localized here, not in locales/, because the API also writes titles with it.
 const FORMAT_NAMES: Record<WorkoutFormat, LocalizedText> = {

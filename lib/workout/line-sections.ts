@@ -1,6 +1,7 @@
 import type { Language } from '@/lib/text/language';
 
 import type { LineDraft, PartDraft } from './schema';
+import { DEFAULT_INTERVAL_SEC } from './timing-defaults';
 
 const TERMS = {
   es: {
@@ -32,7 +33,7 @@ export function formatSlotName(
   { format, settings }: PartDraft,
   language: Language,
 ): string {
-  const isMinute = format === 'emom' && (settings.workSec ?? 60) === 60;
+  const isMinute = format === 'emom' && (settings.workSec ?? DEFAULT_INTERVAL_SEC) === 60;
   return `${TERMS[language][isMinute ? 'minute' : 'interval']} ${intervalIndex + 1}`;
 }
 

@@ -1,6 +1,5 @@
-import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
-
 import { WORKOUT_LIMITS, type PartDraft, type PartSettings, type WorkoutFormat } from './schema';
+import { DEFAULT_SET_REST_SEC, TABATA_DEFAULTS } from './timing-defaults';
 
 export type SettingName = keyof PartSettings;
 
@@ -46,7 +45,7 @@ function convertTiming(settings: PartSettings, format: WorkoutFormat): PartSetti
     case 'intervals':
       return { rounds: settings.rounds ?? setCount, workSec: workSec ?? 40, restSec: restSec ?? 20 };
     case 'strength':
-      return { rounds: setCount, restSec: 120 };
+      return { rounds: setCount, restSec: DEFAULT_SET_REST_SEC };
     case 'free':
       return {};
   }

@@ -1,4 +1,5 @@
 import type { Level, ProfileValues } from '@/lib/profile/schema';
+import { clampValue } from '@/lib/utils/clamp-value';
 
 import type { LineDraft, PartDraft } from './schema';
 
@@ -12,7 +13,7 @@ const LOAD_STEP_KG = 2.5;
 export function scaleLoad(rxLoadKg: number, level: Level): number {
   if (level === 'advanced') return rxLoadKg;
   const roundedLoadKg = Math.round((rxLoadKg * LEVEL_FACTORS[level]) / LOAD_STEP_KG) * LOAD_STEP_KG;
-  return Math.min(rxLoadKg, Math.max(LOAD_STEP_KG, roundedLoadKg));
+  return clampValue(roundedLoadKg, LOAD_STEP_KG, rxLoadKg);
 }
 
 /** Returns the Rx load of `loadCategory`, or both loads of a pair (heavier first) when it is undefined. */

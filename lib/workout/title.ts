@@ -5,6 +5,7 @@ import { splitList } from '@/lib/text/split-list';
 
 import { formatLineName } from './format-line';
 import { getFormatName } from './format-part';
+import { isWorkLine } from './line-type';
 import { getMainPart } from './main-part';
 import { WORKOUT_LIMITS, type PartDraft, type WorkoutDraft } from './schema';
 
@@ -18,7 +19,7 @@ const GENERIC_WORDS = new Set(
 /** Returns the deterministic title of an unnamed workout: the main part's format and first movements. */
 export function deriveTitle(parts: readonly PartDraft[], language: Language): string {
   const { format, lines } = getMainPart(parts);
-  const workLines = lines.filter((line) => line.lineType !== 'rest');
+  const workLines = lines.filter(isWorkLine);
   const names = [...new Set(workLines.map((line) => formatLineName(line, language)))];
   const omittedCount = names.length - TITLE_MOVEMENT_COUNT;
   const movementList =

@@ -1,3 +1,4 @@
+import { clampValue } from '@/lib/utils/clamp-value';
 import { estimateTaskSec } from '@/lib/workout/estimate-duration';
 import { listMovements } from '@/lib/workout/list-movements';
 import type { PartTemplate } from '@/lib/workout/template';
@@ -24,7 +25,7 @@ function buildSets(
 
   const setSec = estimateTaskSec({ format: 'strength', settings: {}, lines });
   const fittingSetCount = Math.round((minutes * 60) / (setSec + TARGET_REST_SEC[kind]));
-  const rounds = Math.min(SET_COUNT_RANGE.max, Math.max(SET_COUNT_RANGE.min, fittingSetCount));
+  const rounds = clampValue(fittingSetCount, SET_COUNT_RANGE.min, SET_COUNT_RANGE.max);
   const restSec = Math.min(
     MAX_REST_SEC,
     Math.round(((minutes * 60) / rounds - setSec) / REST_STEP_SEC) * REST_STEP_SEC,

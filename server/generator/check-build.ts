@@ -2,6 +2,7 @@ import { hasEquipmentFor } from '@/lib/movements/equipment';
 import type { BuildRequest } from '@/lib/reading/parse-request';
 import { getWarmupMinutes } from '@/lib/warmup/duration';
 import { estimateDurationSec } from '@/lib/workout/estimate-duration';
+import { isWorkLine } from '@/lib/workout/line-type';
 import type { LineDraft, WorkoutDraft } from '@/lib/workout/schema';
 
 const DURATION_TOLERANCE = 0.1;
@@ -31,7 +32,7 @@ function isLineAcceptable(
  * `request.minutes` within 10%, warm-up included.
  */
 export function isBuildAcceptable({ parts }: WorkoutDraft, request: BuildRequest): boolean {
-  const workLines = parts.flatMap(({ lines }) => lines).filter(({ lineType }) => lineType !== 'rest');
+  const workLines = parts.flatMap(({ lines }) => lines).filter(isWorkLine);
   const totalMinutes = getWarmupMinutes({ parts, source: 'generated' }) + estimateDurationSec(parts) / 60;
   return (
     workLines.length > 0 &&

@@ -1,6 +1,5 @@
+import { DAY_MS } from '@/lib/units/duration';
 import { ApiError } from '@/server/api-error';
-
-const DAY_MS = 24 * 3600 * 1000;
 
 /** Returns a function that counts one call, and throws after `callLimit` calls in the current UTC day. */
 export function createDailyLimit(callLimit: number): () => void {

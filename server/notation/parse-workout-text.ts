@@ -1,4 +1,5 @@
 import type { Language } from '@/lib/text/language';
+import { isWorkLine } from '@/lib/workout/line-type';
 import { WORKOUT_LIMITS, type PartDraft, type WorkoutDraft } from '@/lib/workout/schema';
 import { resolveTitle } from '@/lib/workout/title';
 
@@ -42,7 +43,7 @@ export function parseWorkoutText(text: string, language: Language): ParsedWorkou
 
   const unparsedLines = lines.filter(isUnparsed).map((line) => limitLength(line.text));
   const hasUnknownMovement = parts.some((part) =>
-    part.lines.some((line) => line.lineType !== 'rest' && !line.movementId),
+    part.lines.some((line) => isWorkLine(line) && !line.movementId),
   );
   const draft: WorkoutDraft = {
     title: resolveTitle(title ?? findWrittenTitle(training, blocks), parts, language),

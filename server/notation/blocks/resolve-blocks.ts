@@ -1,4 +1,4 @@
-import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
+import { TABATA_DEFAULTS } from '@/lib/workout/timing-defaults';
 
 import { isProse } from '../statements/items';
 import { getSourceLine, hasQuantity, hasStructure, type Directive } from '../statements/statement';

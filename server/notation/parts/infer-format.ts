@@ -1,4 +1,5 @@
 import { findMovement } from '@/lib/movements/catalog';
+import { isWorkLine } from '@/lib/workout/line-type';
 import type { LineDraft, WorkoutFormat } from '@/lib/workout/schema';
 
 import type { Block } from '../blocks/block';
@@ -90,7 +91,7 @@ export function inferFormat(
   if (workSec && !hasOwnClock) return 'intervals';
   if (format) return format;
 
-  const lines = sourcedLines.map(({ line }) => line).filter((line) => line.lineType !== 'rest');
+  const lines = sourcedLines.map(({ line }) => line).filter(isWorkLine);
   const movements = lines.map((line) => findMovement(line.movementId));
 
   const isOneMovement = new Set(movements).size === 1;

@@ -1,3 +1,4 @@
+import { isWorkLine } from '@/lib/workout/line-type';
 import type { PartDraft } from '@/lib/workout/schema';
 
 import type { Block } from '../blocks/block';
@@ -24,7 +25,7 @@ export function isPlausibleWorkout(
   );
   if (hasTimedMovement && !sourceLines.some(({ isFlagged }) => isFlagged)) return true;
 
-  const lines = parts.flatMap((part) => part.lines).filter((line) => line.lineType !== 'rest');
+  const lines = parts.flatMap((part) => part.lines).filter(isWorkLine);
   const knownLines = lines.filter((line) => line.movementId);
 
   const items = blocks.flatMap(({ entries }) => entries).filter((entry) => entry.kind === 'item');

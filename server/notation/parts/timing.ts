@@ -1,6 +1,6 @@
-import { TABATA_DEFAULTS } from '@/lib/timer/interval-segments';
 import { estimateLineSec } from '@/lib/workout/estimate-duration';
 import type { LineDraft, PartSettings, WorkoutFormat } from '@/lib/workout/schema';
+import { DEFAULT_INTERVAL_SEC, TABATA_DEFAULTS } from '@/lib/workout/timing-defaults';
 
 import type { Block } from '../blocks/block';
 import { hasLineQuantity } from '../lines/quantities';
@@ -19,7 +19,6 @@ type TimingResolver = (block: Block, lines: LineDraft[]) => Timing;
 /** A Tabata with fewer rounds probably counts whole Tabatas. */
 const MIN_TABATA_ROUNDS = 5;
 const MIN_AMRAP_SEC = 20;
-const EMOM_INTERVAL_SEC = 60;
 /** A count that would make an EMOM longer than this counts its intervals rather than its cycles. */
 const MAX_CYCLES_SEC = 3600;
 /** Lines that together take longer than this cannot share a minute, and so alternate. */
@@ -83,7 +82,7 @@ const resolveAmrap: TimingResolver = ({ values, section, slotCount }, lines) => 
 
 const resolveEmom: TimingResolver = ({ values, section, boundary, slotCount, hints, notes }, lines) => {
   const { intervalSec, rounds: cycleCount, repScheme, timeCapSec } = values;
-  const workSec = intervalSec ?? EMOM_INTERVAL_SEC;
+  const workSec = intervalSec ?? DEFAULT_INTERVAL_SEC;
   const usedNames: Timing['usedNames'] = ['intervalSec', 'rounds', 'totalSec'];
   if (hints.has('deathBy')) {
     // The reps of the first interval are also the increment; the rest of the text only explains the rule.
