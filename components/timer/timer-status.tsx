@@ -3,42 +3,30 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { countBlockRounds } from '@/lib/timer/result-values';
-import { listUpcomingWork } from '@/lib/timer/upcoming-segments';
+import { getRoundCounter } from '@/lib/timer/round-counter';
 
 import { ClockText } from './clock-text';
 import { RoundRing, TotalTime } from './timer-clock';
 import type { TimerProps } from './timer-props';
 
-const MAX_COUNTED_SEGMENTS = 200;
-
 /** Returns the number inside the ring and the sentence that explains it. */
 function useRoundCounter({ step, state }: TimerProps): { count?: number; label?: string } {
   const { t } = useTranslation('session', { keyPrefix: 'status' });
-  const { format, lines } = step.part;
-  // Between sets, the athlete loads the bar for the next one.
-  const isBetweenSets = format === 'strength' && state.segment.phase === 'rest';
-  const segment = (isBetweenSets && listUpcomingWork(step.timeline, state, 1)[0]) || state.segment;
-  const { round, section } = segment;
-  const describeOrdinal = (unit: string, number: number, total: number) => ({
-    count: number,
-    label: total < Infinity ? t('ordinalOf', { unit, number, total }) : `${unit} ${number}`,
-  });
-
-  if (!round) return { label: section && t(section) };
-  if (step.isWarmup) return describeOrdinal(t('drill'), state.segmentIndex + 1, lines.length);
-  if (format === 'amrap') {
-    const count = countBlockRounds(state);
-    return { count, label: t('completedRounds', { count }) };
+  const counter = getRoundCounter(step, state);
+  switch (counter.type) {
+    case 'uncounted':
+      return { label: counter.section && t(counter.section) };
+    case 'completedRounds':
+      return { count: counter.count, label: t('completedRounds', { count: counter.count }) };
+    case 'ordinal': {
+      const { number, total } = counter;
+      const unit = t(counter.unit);
+      return {
+        count: number,
+        label: total < Infinity ? t('ordinalOf', { unit, number, total }) : `${unit} ${number}`,
+      };
+    }
   }
-  if (format === 'hyrox' || (format === 'forTime' && round.count === 1)) {
-    const number = state.completedSegments.length + (segment.phase === 'work' ? 1 : 0);
-    const remainingCount = listUpcomingWork(step.timeline, state, MAX_COUNTED_SEGMENTS).length;
-    const total = remainingCount < MAX_COUNTED_SEGMENTS ? number + remainingCount : Infinity;
-    return total > 1 ? describeOrdinal(t('segment'), number, total) : {};
-  }
-  const unitKey = format === 'strength' ? 'set' : format === 'free' ? 'lap' : 'round';
-  return describeOrdinal(t(unitKey), round.number, round.count);
 }
 
 /** The ring, the phase as a word, and the position in the workout. */

@@ -79,9 +79,3 @@ export function getResultValues(timeline: Timeline, finishedState: TimerState): 
     }
   }
 }
-
-/** Returns the rounds completed in the current block, which restart at each set of a repeated AMRAP. */
-export function countBlockRounds({ completedSegments, blockStartMs }: TimerState): number {
-  return completedSegments.filter(({ segment, startMs }) => segment.isRoundEnd && startMs >= blockStartMs)
-    .length;
-}

@@ -2,7 +2,8 @@ import { createTimer } from '@/__tests__/support/timer';
 import { buildLine } from '@/__tests__/support/workouts';
 import { getClockPositionMs, readClock } from '@/lib/timer/clock';
 import { hasUndoableEvent, isDoubleTap, listClockResetEvents } from '@/lib/timer/events';
-import { countBlockRounds, getResultValues } from '@/lib/timer/result-values';
+import { getResultValues } from '@/lib/timer/result-values';
+import { countBlockRounds } from '@/lib/timer/round-counter';
 import { canUndoFinish, getElapsedMs, getTimerState } from '@/lib/timer/timer-state';
 
 const AMRAP = { format: 'amrap', settings: { timeCapSec: 600 } };
