@@ -1,10 +1,9 @@
 import { buildPendingResult, buildResult, EMOM_PART, keyRecords } from '@/__tests__/support/results';
 import { buildWorkout } from '@/__tests__/support/workouts';
 
-import { getField } from './support/results';
 import { openStoredWorkout } from './support/review';
 import { pauseClock, startWorkout, tapButton } from './support/session';
-import { expect, getButton, openApp, readRecords, test } from './support/test';
+import { expect, getButton, getField, openApp, readRecords, test } from './support/test';
 
 /** Taps `button`, waits for its write, and taps the same point, whatever is there by then. Needs a paused clock. */
 async function doubleTap(page, button) {

@@ -1,11 +1,12 @@
 import { AMRAP_PART, buildResult, keyRecords, STRENGTH_PART } from '@/__tests__/support/results';
 import { buildWorkout } from '@/__tests__/support/workouts';
 
-import { getAttemptSummary, getField, getHistoryEntries, submitResult } from './support/results';
+import { getAttemptSummary, getHistoryEntries, submitResult } from './support/results';
 import {
   expect,
   expectNoSeriousViolations,
   getButton,
+  getField,
   openApp,
   readRecords,
   runDevCommand,

@@ -1,5 +1,5 @@
 import { tapButton } from './support/session';
-import { expect, getButton, openApp, test } from './support/test';
+import { expect, getButton, getField, openApp, test } from './support/test';
 
 test('Home keeps its scroll position until a new notice appears', async ({ page }) => {
   await openApp(page);
@@ -23,7 +23,7 @@ test('the Home tab opens on Home after a workout from the library', async ({ pag
   await openApp(page);
   for (const name of [/^Benchmarks/, /^Amanda/, 'Start session', 'Skip to workout', 'Start now', 'Finish'])
     await tapButton(page, name);
-  await page.getByRole('textbox', { name: 'Time', exact: true }).fill('830');
+  await getField(page, 'Time').fill('830');
   await tapButton(page, 'Save result');
   await tapButton(page, 'Done');
   await expect(page).toHaveURL(/history$/);

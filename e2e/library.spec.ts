@@ -3,6 +3,7 @@ import {
   expect,
   expectNoSeriousViolations,
   failStorageWrites,
+  getButton,
   getVisibleText,
   openApp,
   readRecords,
@@ -31,10 +32,10 @@ test('the workout of the day opens offline and is stored once', async ({ page, c
   await expect(card).toBeVisible();
   await context.setOffline(true);
   await card.click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
   await card.click();
   await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
   expect(await readRecords(page, 'workout')).toMatchObject([{ source: 'daily' }]);

@@ -1,9 +1,8 @@
 import { buildWorkout } from '../__tests__/support/workouts';
 import { DEFAULT_SETTINGS } from '../lib/settings/schema';
 
-import { getField } from './support/results';
 import { runClock, startWorkout, suspendPage, tapButton } from './support/session';
-import { expect, readRecords, runDevCommand, test } from './support/test';
+import { expect, getField, readRecords, runDevCommand, test } from './support/test';
 
 const listReminderTimes = async (page) =>
   (await runDevCommand(page, 'getScheduledReminders')).map(({ atMs }) =>

@@ -9,12 +9,13 @@ import {
 } from '@/__tests__/support/results';
 import { buildPart, buildWorkout } from '@/__tests__/support/workouts';
 
-import { getAttemptSummary, getField, getHistoryEntries, submitResult } from './support/results';
+import { getAttemptSummary, getHistoryEntries, submitResult } from './support/results';
 import {
   expect,
   expectNoSeriousViolations,
-  getButton,
   failStorageWrites,
+  getButton,
+  getField,
   getVisibleText,
   openApp,
   readRecords,

@@ -4,11 +4,12 @@ import { CLASS_DRAFT } from '@/__tests__/support/class-draft';
 import { buildLine, buildPart, buildWorkout } from '@/__tests__/support/workouts';
 
 import { pasteWorkout } from './support/reading';
-import { getButton, getLines, openLineEditor, openStoredWorkout, submitEditor } from './support/review';
+import { getLines, openLineEditor, openStoredWorkout, submitEditor } from './support/review';
 import {
   expect,
   expectNoSeriousViolations,
   failStorageWrites,
+  getButton,
   getVisibleText,
   openApp,
   readRecords,

@@ -1,5 +1,5 @@
 import { getReadingsUsed, recordParseRequests, routeToFakeApi } from './support/reading';
-import { expect, expectNoSeriousViolations, openApp, readRecords, test } from './support/test';
+import { expect, expectNoSeriousViolations, getButton, openApp, readRecords, test } from './support/test';
 
 async function chooseFile(page, buffer) {
   const chooserPromise = page.waitForEvent('filechooser');
@@ -61,7 +61,7 @@ async function dragPointer(page, from, to) {
 }
 
 async function readPhoto(page) {
-  await page.getByRole('button', { name: 'Read', exact: true }).click();
+  await getButton(page, 'Read').click();
   await expect(page.getByRole('button', { name: 'Start session' })).toBeVisible();
 }
 
@@ -133,7 +133,7 @@ test('only the dragged crop of a rotated photo is sent', async ({ page }) => {
 test('a failed reading keeps the photo, which manual editing attaches', async ({ page }) => {
   await routeToFakeApi(page, 'error');
   await openQuadrantPhoto(page, 400, 300);
-  await page.getByRole('button', { name: 'Read', exact: true }).click();
+  await getButton(page, 'Read').click();
   await expect(page.getByText("Couldn't read this workout")).toBeInViewport();
   expect(await listStoredImages(page)).toEqual([]);
   await page.getByRole('button', { name: 'Edit manually' }).click();

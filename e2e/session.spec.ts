@@ -1,6 +1,6 @@
 import { buildLine, buildPart, buildWorkout } from '../__tests__/support/workouts';
 
-import { getField, getHistoryEntries } from './support/results';
+import { getHistoryEntries } from './support/results';
 import { openStoredWorkout } from './support/review';
 import {
   getClock,
@@ -16,6 +16,7 @@ import {
   expectNoSeriousViolations,
   failStorageWrites,
   getButton,
+  getField,
   readRecords,
   runDevCommand,
   test,

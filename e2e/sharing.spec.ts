@@ -5,8 +5,16 @@ import { CLASS_DRAFT } from '@/__tests__/support/class-draft';
 import { buildWorkout } from '@/__tests__/support/workouts';
 import { workoutDraftSchema } from '@/lib/workout/schema';
 
-import { getButton, getLines, openStoredWorkout } from './support/review';
-import { expect, failStorageWrites, getVisibleText, openApp, readRecords, test } from './support/test';
+import { getLines, openStoredWorkout } from './support/review';
+import {
+  expect,
+  failStorageWrites,
+  getButton,
+  getVisibleText,
+  openApp,
+  readRecords,
+  test,
+} from './support/test';
 
 const FROZEN_PATH = `/w${new URL(frozenLink.link).hash}`;
 

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { buildLine, buildPart, buildWorkout } from '../__tests__/support/workouts';
 
-import { getField } from './support/results';
 import { getClock, runClock, startWorkout, takeCueTexts, tapButton } from './support/session';
-import { expect, getButton, readRecords, test } from './support/test';
+import { expect, getButton, getField, readRecords, test } from './support/test';
 
 const COUNTDOWN = ['3', '2', '1'];
 const FINAL_COUNTDOWN = ['10', '9', '8', '7', '6', '5', '4', ...COUNTDOWN, 'tiempo'];

@@ -1,8 +1,7 @@
 import { buildLine, buildPart, buildWorkout } from '@/__tests__/support/workouts';
 
-import { getField } from './support/results';
 import { runClock, startWorkout } from './support/session';
-import { expect, test } from './support/test';
+import { expect, getField, test } from './support/test';
 
 function startStrengthPart(page, lines) {
   const part = buildPart({ format: 'strength', settings: { rounds: 8, restSec: 10 }, lines });

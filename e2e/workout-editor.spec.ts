@@ -1,11 +1,12 @@
 import { CLASS_DRAFT } from '@/__tests__/support/class-draft';
 import { buildPart, buildWorkout } from '@/__tests__/support/workouts';
 
-import { getButton, getLines, openLineEditor, openStoredWorkout, submitEditor } from './support/review';
+import { getLines, openLineEditor, openStoredWorkout, submitEditor } from './support/review';
 import {
   expect,
   expectNoSeriousViolations,
   failStorageWrites,
+  getButton,
   openApp,
   readRecords,
   test,

@@ -15,6 +15,8 @@ import { useTimerState } from '@/hooks/use-timer-state';
 import { DEFAULT_PROFILE_VALUES } from '@/lib/profile/schema';
 import { advanceSession, createSession } from '@/lib/session/session';
 
+import { createEntries } from '../support/storage-fixture';
+
 jest.mock('expo-router', () => ({
   useIsFocused: () => true,
   useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
@@ -46,7 +48,7 @@ async function renderRunningSession(children) {
     createSession(workout, DEFAULT_PROFILE_VALUES, randomUUID),
     Date.now() - 15_000,
   );
-  const entries = new Map([['pizarron:session:0', JSON.stringify({ version: 1, data: session })]]);
+  const entries = createEntries({ 'session:0': session });
   const stopTicks = jest.fn();
   const cueAudio = {
     prepareAudio: jest.fn(),

@@ -25,6 +25,8 @@ import { createDatabase } from '@/storage/database';
 import { mealDayDefinition } from '@/storage/definitions/meal-day';
 import { resultDefinition } from '@/storage/definitions/result';
 
+import { createEntries } from '../support/storage-fixture';
+
 // The fixture is frozen: every later version of the app must import it.
 const FIXTURE_TEXT = readFileSync('__tests__/fixtures/backup-v1.json', 'utf8');
 const FIXTURE = JSON.parse(FIXTURE_TEXT);
@@ -43,9 +45,7 @@ const SKIPPED_PROFILE = { ...DEFAULT_PROFILE_VALUES, id: 'new-phone', createdAt:
 
 /** Returns a device that stores `records`, keyed by `<name>:<id>`. */
 function createDevice(records = {}) {
-  const entries = new Map(
-    Object.entries(records).map(([key, data]) => [`pizarron:${key}`, JSON.stringify({ version: 1, data })]),
-  );
+  const entries = createEntries(records);
   const fault = { remainingWriteCount: Infinity };
   const storage = createFaultyStorage(entries, fault);
   const database = createDatabase(storage);

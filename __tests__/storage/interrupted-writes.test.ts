@@ -16,6 +16,8 @@ import {
 } from '@/storage/session-writes';
 import { saveWorkout } from '@/storage/workout-repository';
 
+import { createEntries } from '../support/storage-fixture';
+
 const START_MS = Date.parse('2027-01-05T18:00:00Z');
 
 const finishPart = (session) => appendEvent(session, { type: 'finish', atMs: START_MS + 300_000 });
@@ -32,9 +34,7 @@ const freeResult = buildResult({ workoutId: freeSession.workout.id });
 
 /** Returns a device that stores `records`, keyed by `<name>:<id>`. */
 function createDevice(records, remainingWriteCount = Infinity) {
-  const entries = new Map(
-    Object.entries(records).map(([key, data]) => [`pizarron:${key}`, JSON.stringify({ version: 1, data })]),
-  );
+  const entries = createEntries(records);
   const fault = { remainingWriteCount };
   const storage = createFaultyStorage(entries, fault);
   const listRecordNames = () => [...entries.keys()].map((key) => key.split(':')[1]);

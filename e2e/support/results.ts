@@ -1,8 +1,4 @@
-import { expect, getButton } from './test';
-
-export function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { expect, fillFields, getButton } from './test';
 
 /** Locates the result and workout cards of the current screen, History or Home. */
 export function getHistoryEntries(page) {
@@ -16,6 +12,6 @@ export function getAttemptSummary(page) {
 /** Fills the result form's fields, given by label, and saves it. */
 export async function submitResult(page, valuesByLabel = {}) {
   await expect(getButton(page, 'Save result')).toBeVisible();
-  for (const [label, value] of Object.entries(valuesByLabel)) await getField(page, label).fill(value);
+  await fillFields(page, valuesByLabel);
   await getButton(page, 'Save result').click();
 }

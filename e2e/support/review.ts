@@ -1,4 +1,4 @@
-import { expect, openApp } from './test';
+import { expect, fillFields, getButton, openApp } from './test';
 
 /** Stores `workout` and opens it in Review. `options` are those of `openApp`. */
 export async function openStoredWorkout(page, workout, { records = {}, ...options } = {}) {
@@ -7,10 +7,6 @@ export async function openStoredWorkout(page, workout, { records = {}, ...option
     records: { [`workout:${workout.id}`]: workout, ...records },
   });
   await expect(page.getByTestId('workout-part').first()).toBeVisible();
-}
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export function getLines(page) {
@@ -26,8 +22,6 @@ export function openLineEditor(page, text) {
 
 /** Fills the editor's text fields, keyed by label, and taps Done. */
 export async function submitEditor(page, valuesByLabel = {}) {
-  for (const [name, value] of Object.entries(valuesByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(value);
-  }
+  await fillFields(page, valuesByLabel);
   await getButton(page, 'Done').click();
 }

@@ -79,6 +79,14 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getField(page, name) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export async function fillFields(page, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel)) await getField(page, label).fill(value);
+}
+
 /** Locates text on the visible screen; screens lower in a stack stay in the DOM. */
 export function getVisibleText(page, text, options) {
   return page.getByText(text, options).filter({ visible: true });
