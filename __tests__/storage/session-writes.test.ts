@@ -63,7 +63,7 @@ test('a double tap stores one event and leaves one step', async () => {
   });
 });
 
-test('a part that ended while the app was dead becomes a pending result with its true finish time', async () => {
+test('a part that ended while the app was not running becomes a pending result with its true finish time', async () => {
   await startFirstPart();
   await sendEvent('completeRound');
   jest.advanceTimersByTime(86_400_000);

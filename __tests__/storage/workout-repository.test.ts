@@ -20,7 +20,7 @@ async function readRecords(definition) {
   return [...(await createDatabase(storage).getCollection(definition).loadAll()).values()];
 }
 
-test('a reading survives a restart and later openings, and an unedited bundled workout does not pile up', async () => {
+test('a reading survives a restart and later openings, and unedited bundled copies do not accumulate', async () => {
   const workouts = [buildWorkout(), buildBundledWorkout('fran'), buildBundledWorkout('cindy')];
   for (const workout of workouts) expect(await openWorkingCopy(database, workout)).toBe(workout.id);
   expect(await readRecords(workingCopyDefinition)).toEqual([

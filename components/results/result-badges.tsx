@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/layout';
 import { Tag } from '@/components/ui/tag';
-import { hasMovements } from '@/lib/results/attempt-group';
+import { hasLines } from '@/lib/results/attempt-group';
 import type { Attempt } from '@/lib/results/records';
 
 /** The Rx status and, for a personal record, the amber badge. A free timer has neither. */
 export function ResultBadges({ attempt: { result, isPR } }: { attempt: Attempt }) {
   const { t } = useTranslation('results');
-  if (!hasMovements(result.partSnapshot)) return null;
+  if (!hasLines(result.partSnapshot)) return null;
   return (
     <Row>
       <Tag tone={result.rx ? 'accent' : 'neutral'} label={t(result.rx ? 'rx' : 'scaled')} />

@@ -13,7 +13,7 @@ import { useProfile } from '@/hooks/use-profile';
 import { useServices } from '@/hooks/use-services';
 import { useStorageWrite } from '@/hooks/use-storage-write';
 import { useToday } from '@/hooks/use-today';
-import { hasMovements } from '@/lib/results/attempt-group';
+import { hasLines } from '@/lib/results/attempt-group';
 import { createResultFormSchema, listScoreModes, type ResultFormOutput } from '@/lib/results/form';
 import { applyResultForm, getResultFormInput } from '@/lib/results/form-values';
 import { MAX_RESULT_NOTES_LENGTH, type Result } from '@/lib/results/schema';
@@ -112,7 +112,7 @@ export function ResultFormScreen({
         />
       )}
       <ScoreFields key={mode} control={control} mode={mode} part={part} unit={unit} />
-      {hasMovements(part) && (
+      {hasLines(part) && (
         <ChoiceField
           control={control}
           name="rx"

@@ -14,7 +14,7 @@ import {
   unwrapAngle,
 } from './vector';
 
-const MAXIMUM_STEP_HEIGHT = 10;
+const MAX_STEP_HEIGHT = 10;
 const STEP_HEIGHT_RATIO = 0.3;
 
 function interpolateStyle(from: LimbStyle, to: LimbStyle, progress: number): LimbStyle {
@@ -29,7 +29,7 @@ function interpolateStyle(from: LimbStyle, to: LimbStyle, progress: number): Lim
 /** A planted hand or foot that changes position steps there, so it never slides. */
 function interpolateWorldTarget(from: WorldTarget, to: WorldTarget, progress: number): WorldTarget {
   const stepLength = from.isPlanted && to.isPlanted ? getDistance(from.point, to.point) : 0;
-  const stepHeight = Math.min(MAXIMUM_STEP_HEIGHT, stepLength * STEP_HEIGHT_RATIO);
+  const stepHeight = Math.min(MAX_STEP_HEIGHT, stepLength * STEP_HEIGHT_RATIO);
   const sharedContact = from.contact === to.contact ? from.contact : 'held';
   return {
     ...interpolateStyle(from, to, progress),

@@ -7,7 +7,7 @@ export type Chain = { upperLength: number; lowerLength: number; bendSign: number
 /** Projected joints, with the distances of the middle and end joints from the picture plane. */
 export type ChainJoints = { root: Point; middle: Point; end: Point; middleDepth: number; endDepth: number };
 
-const MINIMUM_SPAN = 2;
+const MIN_SPAN = 2;
 
 /** Returns the remaining side of a right triangle, or 0 when `side` exceeds `hypotenuse`. */
 export function getProjectedLength(hypotenuse: number, side = 0): number {
@@ -36,7 +36,7 @@ export function solveChain(
 ): ChainJoints {
   const { upperLength, lowerLength, bendSign } = chain;
   const reach = getProjectedLength(upperLength + lowerLength, depth);
-  const projectedSpan = Math.max(MINIMUM_SPAN, Math.min(reach, getDistance(root, target)));
+  const projectedSpan = Math.max(MIN_SPAN, Math.min(reach, getDistance(root, target)));
   const span = Math.hypot(projectedSpan, depth);
 
   // The middle joint lies on a circle around the root-to-end axis; `swivel` selects the point.

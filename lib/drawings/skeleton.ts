@@ -15,7 +15,7 @@ import {
 /** `pose` has the hip and lean that satisfy its contacts. */
 export type Skeleton = Record<LimbName, LimbJoints> & { pose: Pose; view: View };
 
-const MAXIMUM_ITERATIONS = 30;
+const MAX_ITERATIONS = 30;
 const CONTACT_TOLERANCE = 0.01;
 
 /** Returns the displacement of the limb's root that satisfies its contact, if it needs one. */
@@ -55,7 +55,7 @@ function getPairCorrection(pose: Pose, view: View, ...names: LimbName[]): Point 
 /** Moves the torso by iterative relaxation, so a pose only needs an approximate hip and lean. */
 function satisfyContacts(initialPose: Pose, view: View): Pose {
   let pose = initialPose;
-  for (let iteration = 0; iteration < MAXIMUM_ITERATIONS; iteration++) {
+  for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
     const armCorrection = getPairCorrection(pose, view, 'nearArm', 'farArm');
     if (armCorrection) pose = displaceShoulder(pose, armCorrection);
     const legCorrection = getPairCorrection(pose, view, 'nearLeg', 'farLeg');

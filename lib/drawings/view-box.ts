@@ -5,7 +5,7 @@ import type { Skeleton } from './skeleton';
 import type { Prop, Shape } from './types';
 
 const PADDING_RATIO = 0.06;
-const MAXIMUM_GROUND_DISTANCE = 50;
+const MAX_GROUND_DISTANCE = 50;
 
 /** Returns the shapes that the view box must contain. */
 export function getFramedShapes(skeleton: Skeleton, props: readonly Prop[] = []): Shape[] {
@@ -21,7 +21,7 @@ export function shiftBounds(bounds: Bounds, offsetX: number): Bounds {
 
 /** Extends `bounds` down to the ground when that is near. */
 export function includeGround(bounds: Bounds): Bounds {
-  return bounds.bottom < MAXIMUM_GROUND_DISTANCE ? { ...bounds, bottom: 0 } : bounds;
+  return bounds.bottom < MAX_GROUND_DISTANCE ? { ...bounds, bottom: 0 } : bounds;
 }
 
 /** Returns the padded square that is centred on all of `contents`. */

@@ -68,7 +68,7 @@ const getPartSignature = memoizeByIdentity(({ format, settings, lines }: PartDra
 );
 
 /** False for a free timer of any format: nothing says what was trained. */
-export function hasMovements(part: PartDraft): boolean {
+export function hasLines(part: PartDraft): boolean {
   return part.lines.length > 0;
 }
 
@@ -77,7 +77,7 @@ export function hasMovements(part: PartDraft): boolean {
  * without movements matches nothing.
  */
 export function findMatchingResults(results: Iterable<Result>, workoutTitle: string, part: PartDraft) {
-  if (!hasMovements(part)) return [];
+  if (!hasLines(part)) return [];
   const titleKey = getTitleKey(workoutTitle, part);
   const signature = getPartSignature(part);
   const hasSameTitle = (result: Result) =>

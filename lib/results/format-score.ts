@@ -2,7 +2,7 @@ import type { Language } from '@/lib/text/language';
 import { formatDuration } from '@/lib/units/duration';
 import { convertFromKg, formatLoad, type LoadUnit } from '@/lib/units/load';
 
-import { hasMovements } from './attempt-group';
+import { hasLines } from './attempt-group';
 import { compareScores, getScore, splitAmrapScore, type Score, type ScoredValues } from './score';
 
 export type ScoreDisplayOptions = { language: Language; loadUnit: LoadUnit };
@@ -53,7 +53,7 @@ export function formatResult(attempt: ScoredValues, options: ScoreDisplayOptions
   const score = getScore(attempt);
   if (score) return formatScore(score, options);
   const { partSnapshot, timeSec } = attempt;
-  const isFree = partSnapshot.format === 'free' || !hasMovements(partSnapshot);
+  const isFree = partSnapshot.format === 'free' || !hasLines(partSnapshot);
   return isFree && timeSec ? formatDuration(timeSec) : TERMS[options.language].done;
 }
 

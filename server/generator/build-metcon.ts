@@ -38,8 +38,8 @@ export function buildMetcon(context: BlockContext): PartTemplate | undefined {
   const variants = shuffleItems(rules, random, getWeight).flatMap(({ listVariants }) =>
     shuffleItems(listVariants(context), random),
   );
-  const countMerits = (part: PartTemplate) =>
+  const getVariantScore = (part: PartTemplate) =>
     Number(part.format !== earlierParts.at(-1)?.format) +
     Number(listMovements([part]).some(({ equipment }) => equipment.length > 0));
-  return variants.sort((left, right) => countMerits(right) - countMerits(left))[0];
+  return variants.sort((left, right) => getVariantScore(right) - getVariantScore(left))[0];
 }

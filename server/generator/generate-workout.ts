@@ -14,7 +14,7 @@ import type { Random } from './random';
 import type { BlockContext } from './select-exercises';
 
 /** The shortest session in which one unused minute is well within the allowed 10%. */
-const TOLERANT_SESSION_MINUTES = 15;
+const MIN_MINUTES_WITH_TOLERANCE = 15;
 
 const BLOCK_BUILDERS: Record<BlockKind, (context: BlockContext) => PartTemplate | undefined> = {
   skill: buildSkill,
@@ -33,7 +33,7 @@ export function generateWorkout(request: BuildRequest, random: Random): WorkoutD
   const { equipment, profile, language } = request;
   const blocks = planSession(request.minutes, profile.goal);
   const templates = blocks.reduce<PartTemplate[]>((earlierParts, { kind, minutes, isMain }) => {
-    const toleranceMinutes = isMain && request.minutes >= TOLERANT_SESSION_MINUTES ? 1 : 0;
+    const toleranceMinutes = isMain && request.minutes >= MIN_MINUTES_WITH_TOLERANCE ? 1 : 0;
     const part = BLOCK_BUILDERS[kind]({
       minutes,
       toleranceMinutes,

@@ -35,7 +35,7 @@ function getWrittenSec({
   return repeatCount * (timeCapSec ?? rounds * (workSec + restSec)) + (repeatCount - 1) * repeatRestSec;
 }
 
-function listPartFaults(part) {
+function listPartViolations(part) {
   const { format, settings, lines } = part;
   const movements = lines.flatMap((line) => findMovement(line.movementId) ?? []);
   const stations = movements.filter(({ id }) => format !== 'hyrox' || id !== 'run');
@@ -57,7 +57,7 @@ function listPartFaults(part) {
   }).flatMap(([fault, isPresent]) => (isPresent ? { fault, part } : []));
 }
 
-function expectSoundSession(request, seed) {
+function expectValidSession(request, seed) {
   const draft = workoutDraftSchema.parse(generateWorkout(request, createRandom(seed)));
   const warmup = buildWarmup({ ...draft, source: 'generated' }, request.profile);
   const totalSec = [...warmup.map((drill) => drill.durationSec), ...draft.parts.map(getWrittenSec)].reduce(
@@ -68,18 +68,18 @@ function expectSoundSession(request, seed) {
   expect(request.equipment).toEqual(
     expect.arrayContaining(listMovements(draft.parts).flatMap(({ equipment }) => equipment)),
   );
-  expect(draft.parts.flatMap(listPartFaults)).toEqual([]);
+  expect(draft.parts.flatMap(listPartViolations)).toEqual([]);
   expect(isBuildAcceptable(draft, request)).toBe(true);
 }
 
-test.each(DURATIONS)('a session of %i minutes is sound for every profile', (minutes) => {
+test.each(DURATIONS)('a session of %i minutes is valid for every profile', (minutes) => {
   const profiles = SPORTS.flatMap((sport) =>
     LEVELS.flatMap((level) => GOALS.map((goal) => ({ sport, level, goal }))),
   );
   fc.assert(
     fc.property(fc.subarray([...SELECTABLE_EQUIPMENT]), fc.nat(), (equipment, seed) => {
       profiles.forEach((profile, index) =>
-        expectSoundSession(buildRequest({ minutes, equipment, ...profile }), seed + index),
+        expectValidSession(buildRequest({ minutes, equipment, ...profile }), seed + index),
       );
     }),
     { numRuns: 3, examples: [[['none'], 0]] },

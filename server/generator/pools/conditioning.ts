@@ -18,9 +18,9 @@ import {
   INTERMEDIATE,
   KNEES_ALLOWED,
   NOT_ADVANCED,
-  OCCASIONAL,
+  LOW_FREQUENCY,
   ONE_BELL_ALLOWED,
-  STAPLE,
+  HIGH_FREQUENCY,
   TRAINED,
 } from './exercise';
 
@@ -45,15 +45,15 @@ export const CONDITIONING_POOL = {
   footwork: [
     defineExercise('double-under', reps, [30, 40, 50, 60], TRAINED),
     defineExercise('single-under', reps, [40, 50, 60, 80, 100], BEGINNER),
-    defineExercise('shuttle-run', meters, [60, 80, 100], OCCASIONAL),
-    defineExercise('jumping-jack', reps, [20, 30, 40, 50], BEGINNER, OCCASIONAL),
+    defineExercise('shuttle-run', meters, [60, 80, 100], LOW_FREQUENCY),
+    defineExercise('jumping-jack', reps, [20, 30, 40, 50], BEGINNER, LOW_FREQUENCY),
   ],
   burpee: [
-    defineExercise('burpee', reps, [5, 6, 8, 10, 12, 15], STAPLE),
+    defineExercise('burpee', reps, [5, 6, 8, 10, 12, 15], HIGH_FREQUENCY),
     defineExercise('up-down', reps, [6, 8, 10, 12, 15], BEGINNER),
     defineExercise('burpee-broad-jump', meters, [10, 15, 20, 30, 40], HYROX),
     defineExercise('burpee-box-jump-over', reps, [5, 6, 8, 10, 12], BOX_HEIGHT, TRAINED, CROSSFIT),
-    defineExercise('devil-press', reps, [4, 5, 6, 8, 10], doubleKg(15, 10), TRAINED, OCCASIONAL),
+    defineExercise('devil-press', reps, [4, 5, 6, 8, 10], doubleKg(15, 10), TRAINED, LOW_FREQUENCY),
   ],
   squat: [
     defineExercise('air-squat', reps, [12, 15, 20, 25, 30, 40]),
@@ -112,11 +112,11 @@ export const CONDITIONING_POOL = {
   ],
   pull: [
     defineExercise('jumping-pull-up', reps, [6, 8, 10], BEGINNER),
-    defineExercise('pull-up', reps, [5, 6, 8, 10], INTERMEDIATE, STAPLE),
-    defineExercise('pull-up', reps, [8, 10, 12, 15, 20], ADVANCED, STAPLE),
+    defineExercise('pull-up', reps, [5, 6, 8, 10], INTERMEDIATE, HIGH_FREQUENCY),
+    defineExercise('pull-up', reps, [8, 10, 12, 15, 20], ADVANCED, HIGH_FREQUENCY),
     defineExercise('chest-to-bar-pull-up', reps, [6, 8, 10, 12, 15], ADVANCED, CROSSFIT),
     defineExercise('bar-muscle-up', reps, [3, 4, 5], ADVANCED, CROSSFIT),
-    defineExercise('dumbbell-row', reps, [12, 16], kg(22.5, 15), HALF_PER_SIDE, OCCASIONAL),
+    defineExercise('dumbbell-row', reps, [12, 16], kg(22.5, 15), HALF_PER_SIDE, LOW_FREQUENCY),
     defineExercise(
       'sumo-deadlift-high-pull',
       reps,
@@ -124,7 +124,7 @@ export const CONDITIONING_POOL = {
       kg(35, 25),
       TRAINED,
       CROSSFIT,
-      OCCASIONAL,
+      LOW_FREQUENCY,
     ),
     defineExercise('sled-pull', meters, [10, 15, 25, 50], kg(100, 75), HYROX),
   ],

@@ -28,8 +28,8 @@ export const TRAINED: ExerciseOptions = { levels: ['intermediate', 'advanced'] }
 export const ADVANCED: ExerciseOptions = { levels: ['advanced'] };
 export const CROSSFIT: ExerciseOptions = { sport: 'crossfit' };
 export const HYROX: ExerciseOptions = { sport: 'hyrox' };
-export const STAPLE: ExerciseOptions = { frequency: 4 };
-export const OCCASIONAL: ExerciseOptions = { frequency: 0.25 };
+export const HIGH_FREQUENCY: ExerciseOptions = { frequency: 4 };
+export const LOW_FREQUENCY: ExerciseOptions = { frequency: 0.25 };
 export const KNEES_ALLOWED: ExerciseOptions = {
   note: { es: 'Con rodillas si hace falta', en: 'From the knees if needed' },
 };

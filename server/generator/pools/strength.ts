@@ -8,9 +8,9 @@ import {
   HYROX,
   INTERMEDIATE,
   KNEES_ALLOWED,
-  OCCASIONAL,
+  LOW_FREQUENCY,
   ONE_BELL_ALLOWED,
-  STAPLE,
+  HIGH_FREQUENCY,
   TRAINED,
 } from './exercise';
 
@@ -24,8 +24,8 @@ export const HEAVY_BARBELL_POOL = {
   olympic: [
     defineExercise('power-clean', reps, [3], kg(80, 55), CROSSFIT),
     defineExercise('squat-clean', reps, [2], kg(85, 57.5), CROSSFIT),
-    defineExercise('clean-and-jerk', reps, [2], kg(80, 55), CROSSFIT, STAPLE),
-    defineExercise('power-snatch', reps, [3], kg(55, 37.5), CROSSFIT, STAPLE),
+    defineExercise('clean-and-jerk', reps, [2], kg(80, 55), CROSSFIT, HIGH_FREQUENCY),
+    defineExercise('power-snatch', reps, [3], kg(55, 37.5), CROSSFIT, HIGH_FREQUENCY),
     defineExercise('squat-snatch', reps, [2], kg(60, 42.5), ADVANCED, CROSSFIT),
   ],
   lower: [
@@ -58,38 +58,38 @@ export const MODERATE_BARBELL_POOL = {
 /** Strength work without a barbell. */
 export const SUPERSET_POOL = {
   knee: [
-    defineExercise('goblet-squat', reps, [12], kg(24, 16), STAPLE),
-    defineExercise('dumbbell-squat', reps, [10], doubleKg(22.5, 15), STAPLE),
-    defineExercise('dumbbell-lunge', reps, [12], doubleKg(22.5, 15), ALTERNATING, STAPLE),
+    defineExercise('goblet-squat', reps, [12], kg(24, 16), HIGH_FREQUENCY),
+    defineExercise('dumbbell-squat', reps, [10], doubleKg(22.5, 15), HIGH_FREQUENCY),
+    defineExercise('dumbbell-lunge', reps, [12], doubleKg(22.5, 15), ALTERNATING, HIGH_FREQUENCY),
     defineExercise('bulgarian-split-squat', reps, [16], HALF_PER_SIDE, TRAINED),
     defineExercise('box-step-up', reps, [12], ALTERNATING, BEGINNER),
     defineExercise('pistol', reps, [10], ALTERNATING, ADVANCED, CROSSFIT),
     defineExercise('cossack-squat', reps, [12], ALTERNATING, TRAINED),
     defineExercise('air-squat', reps, [12], SLOW_DESCENT, BEGINNER),
     defineExercise('reverse-lunge', reps, [12], SLOW_DESCENT),
-    defineExercise('wall-sit', seconds, [40], OCCASIONAL),
+    defineExercise('wall-sit', seconds, [40], LOW_FREQUENCY),
   ],
   hip: [
-    defineExercise('dumbbell-deadlift', reps, [12], doubleKg(22.5, 15), SLOW_DESCENT, STAPLE),
-    defineExercise('kettlebell-deadlift', reps, [12], kg(32, 24), SLOW_DESCENT, STAPLE),
+    defineExercise('dumbbell-deadlift', reps, [12], doubleKg(22.5, 15), SLOW_DESCENT, HIGH_FREQUENCY),
+    defineExercise('kettlebell-deadlift', reps, [12], kg(32, 24), SLOW_DESCENT, HIGH_FREQUENCY),
     defineExercise('glute-bridge', reps, [15], BEGINNER),
     defineExercise('glute-bridge', reps, [20], SINGLE_LEG, TRAINED),
   ],
   push: [
     defineExercise('dumbbell-push-press', reps, [8], doubleKg(22.5, 15)),
-    defineExercise('push-up', reps, [6], KNEES_ALLOWED, BEGINNER, STAPLE),
+    defineExercise('push-up', reps, [6], KNEES_ALLOWED, BEGINNER, HIGH_FREQUENCY),
     defineExercise('push-up', reps, [10], SLOW_DESCENT, TRAINED),
     defineExercise('pike-push-up', reps, [8], TRAINED),
     defineExercise('strict-handstand-push-up', reps, [6], ADVANCED, CROSSFIT),
-    defineExercise('shoulder-tap', reps, [16], BEGINNER, OCCASIONAL),
+    defineExercise('shoulder-tap', reps, [16], BEGINNER, LOW_FREQUENCY),
   ],
   pull: [
-    defineExercise('dumbbell-row', reps, [16], kg(22.5, 15), HALF_PER_SIDE, STAPLE),
+    defineExercise('dumbbell-row', reps, [16], kg(22.5, 15), HALF_PER_SIDE, HIGH_FREQUENCY),
     defineExercise('negative-pull-up', reps, [3], BEGINNER),
     defineExercise('strict-pull-up', reps, [4], INTERMEDIATE),
     defineExercise('strict-pull-up', reps, [8], ADVANCED),
     defineExercise('chin-up', reps, [5], TRAINED),
-    defineExercise('superman', reps, [12], OCCASIONAL),
+    defineExercise('superman', reps, [12], LOW_FREQUENCY),
   ],
   stability: [
     defineExercise('farmers-carry', meters, [40], doubleKg(32, 24), ONE_BELL_ALLOWED, HYROX),

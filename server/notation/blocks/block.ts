@@ -99,7 +99,7 @@ export const findLastItem = ({ entries }: Block) => entries.findLast((entry) => 
 export const isSlotEmpty = ({ entries, slotCount }: Block) =>
   slotCount > 0 && entries.at(-1)?.slotIndex !== slotCount - 1;
 
-export function hasMovement({ entries }: Block, { name }: Item): boolean {
+export function includesMovement({ entries }: Block, { name }: Item): boolean {
   return entries.some(
     (entry) => entry.kind === 'item' && name?.movement && entry.name?.movement === name.movement,
   );

@@ -1,14 +1,15 @@
 import { hasStructure, type Heading, type Marker, type Statement } from '../statements/statement';
 import { consumeTokens, flagTokens, getText, getValue, hasTag, includesTag } from '../tokenizer/token';
-import { hasMovement, isSlotEmpty, type Block, type Section } from './block';
+import { includesMovement, isSlotEmpty, type Block, type Section } from './block';
 import type { BlockList } from './block-list';
 
 const LABEL_SEPARATOR = ' · ';
 
 function hasContent({ entries, directives, captions, boundary, isClosed, values }: Block): boolean {
   const continuesPart = directives.length > 0 && (boundary === 'none' || boundary === 'transition');
-  const hasMovement = captions.some(({ name }) => name?.movement) && (isClosed || hasStructure(values));
-  return entries.length > 0 || continuesPart || hasMovement;
+  const hasMovementCaption =
+    captions.some(({ name }) => name?.movement) && (isClosed || hasStructure(values));
+  return entries.length > 0 || continuesPart || hasMovementCaption;
 }
 
 /** Consecutive headings, such as "A) Fuerza", describe one section. */
@@ -44,7 +45,7 @@ function isSetOfLift(statement: Statement | undefined, block: Block): boolean {
   return (
     statement?.kind === 'item' &&
     includesTag(statement.tokens, 'percent') &&
-    (!statement.name || hasMovement(block, statement))
+    (!statement.name || includesMovement(block, statement))
   );
 }
 

@@ -5,7 +5,14 @@ import { getSourceLine, hasQuantity, hasStructure, type Item, type Statement } f
 import { flagTokens, includesTag, isMeasure } from '../tokenizer/token';
 import { isPracticeWord } from '../tokenizer/token-classes';
 import { findImplement } from '../vocabulary/implements';
-import { findLastItem, hasMovement, hasOwnSets, isOnPrescriptionLine, type Block, type Entry } from './block';
+import {
+  findLastItem,
+  includesMovement,
+  hasOwnSets,
+  isOnPrescriptionLine,
+  type Block,
+  type Entry,
+} from './block';
 import type { BlockList } from './block-list';
 import { collectMeasures } from './collect-measures';
 import { collectName } from './collect-name';
@@ -16,7 +23,7 @@ function isMention(item: Item, block: Block): boolean {
   const isParenthetical =
     /^\([^()]*\)$/.test(getSourceLine(item)?.text ?? '') && !isOnPrescriptionLine(block, item);
   // A death by is followed by its explanation: "1 burpee, then 2 burpees".
-  if (hasMovement(block, item))
+  if (includesMovement(block, item))
     return block.hints.has('deathBy') || isParenthetical || (isInSentence && !hasOwnSets(item));
   const followsPart = block.isClosed && item.tokens[0] === item.name;
   return (isInSentence || followsPart) && !item.name?.movement && !hasOwnSets(item);
@@ -25,7 +32,7 @@ function isMention(item: Item, block: Block): boolean {
 /** Returns whether the item gives more sets of the block's only lift. */
 function continuesSets(item: Item, block: Block): boolean {
   const isOnlyLift =
-    block.entries.length === 1 && hasMovement(block, item) && findImplement(item.name?.movement);
+    block.entries.length === 1 && includesMovement(block, item) && findImplement(item.name?.movement);
   return Boolean(isOnlyLift) && !hasStructure(block.values) && includesTag(item.tokens, 'percent', 'sets');
 }
 

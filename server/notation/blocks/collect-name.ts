@@ -3,7 +3,7 @@ import { hasQuantity, hasStructure, type Item, type Statement } from '../stateme
 import { flagTokens, includesTag, isMeasure } from '../tokenizer/token';
 import {
   findLastItem,
-  hasMovement,
+  includesMovement,
   hasOwnSets,
   isOnPrescriptionLine,
   isSlotEmpty,
@@ -47,7 +47,7 @@ function isNextPartCaption(lastItem: Item, block: Block, next: Statement | undef
 function getNameRole(item: Item, block: Block, next: Statement | undefined): NameRole {
   const isKnown = item.name?.movement !== undefined;
   if (!isKnown && isProseName(item, block)) return 'text';
-  if (hasMovement(block, item) && item.tokens.some(isMeasure)) return 'footer';
+  if (includesMovement(block, item) && item.tokens.some(isMeasure)) return 'footer';
   const lastItem = findLastItem(block);
   if (!lastItem) return getFirstNameRole(item, block);
   if (isSlotEmpty(block)) return 'entry';
@@ -59,7 +59,7 @@ function getNameRole(item: Item, block: Block, next: Statement | undefined): Nam
   const continuesNameList = !hasQuantity(lastItem) || includesTag(lastItem.tokens, 'scheme');
   if (!isKnown && isInline && !continuesNameList) return 'text';
   if (continuesNameList || block.values.repScheme || block.values.workSec) return 'entry';
-  if (isKnown) return hasMovement(block, item) ? 'text' : 'entry';
+  if (isKnown) return includesMovement(block, item) ? 'text' : 'entry';
   // Unknown words on a line of their own between two movements may be a third one.
   return next?.kind === 'item' && next.name && hasQuantity(next) ? 'ambiguousText' : 'text';
 }
