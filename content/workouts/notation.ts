@@ -4,7 +4,7 @@ import type { LineTemplate, PartTemplate, WorkoutTemplate } from '@/lib/workout/
 
 import { PART_LABELS } from './part-labels';
 
-// Data constructors in whiteboard order, so that `amrap(12, [reps(10, 'wall-ball', kg(9, 6))])` reads as written.
+// The constructors take their arguments in whiteboard order: quantity, movement, load.
 
 /** One line, or several lines that share an interval. */
 type Slot = LineTemplate | LineTemplate[];
@@ -24,33 +24,36 @@ function createLineConstructor(measure: 'reps' | 'distanceM' | 'calories' | 'dur
   });
 }
 
-export const reps = createLineConstructor('reps');
-export const meters = createLineConstructor('distanceM');
-export const calories = createLineConstructor('calories');
-export const seconds = createLineConstructor('durationSec');
+export const prescribeReps = createLineConstructor('reps');
+export const prescribeMeters = createLineConstructor('distanceM');
+export const prescribeCalories = createLineConstructor('calories');
+export const prescribeSeconds = createLineConstructor('durationSec');
 
 /** A line whose count comes from the part's `repScheme`. */
-export const schemeReps = (movementId: string, fields?: LineTemplate): LineTemplate => ({
+export const prescribeSchemeReps = (movementId: string, fields?: LineTemplate): LineTemplate => ({
   movementId,
   ...fields,
 });
-export const maxEffort = (movementId: string, fields?: LineTemplate): LineTemplate => ({
+export const prescribeMaxEffort = (movementId: string, fields?: LineTemplate): LineTemplate => ({
   movementId,
   isMaxEffort: true,
   ...fields,
 });
-export const rest = (durationSec: number): LineTemplate => ({ lineType: 'rest', durationSec });
+export const prescribeRest = (durationSec: number): LineTemplate => ({ lineType: 'rest', durationSec });
 
-export const kg = (loadKg: number, alternateLoadKg: number): LineTemplate => ({ loadKg, alternateLoadKg });
+export const createKgLoad = (loadKg: number, alternateLoadKg: number): LineTemplate => ({
+  loadKg,
+  alternateLoadKg,
+});
 /** The load of each of two dumbbells or kettlebells. */
-export const doubleKg = (loadKg: number, alternateLoadKg: number): LineTemplate => ({
+export const createDoubleKgLoad = (loadKg: number, alternateLoadKg: number): LineTemplate => ({
   loadKg,
   alternateLoadKg,
   implementCount: 2,
 });
 
-export const lb = (...loadsLb: [number, number]): LineTemplate => ({ loadsLb });
-export const percent = (loadPercent: number): LineTemplate => ({ loadPercent });
+export const createLbLoad = (...loadsLb: [number, number]): LineTemplate => ({ loadsLb });
+export const createPercentLoad = (loadPercent: number): LineTemplate => ({ loadPercent });
 
 export const BUY_IN: LineTemplate = { lineType: 'buyIn' };
 export const CASH_OUT: LineTemplate = { lineType: 'cashOut' };
@@ -71,21 +74,21 @@ function createCappedConstructor(format: 'amrap' | 'forTime' | 'hyrox') {
   });
 }
 
-export const amrap = createCappedConstructor('amrap');
-export const forTime = createCappedConstructor('forTime');
-export const hyrox = createCappedConstructor('hyrox');
+export const createAmrap = createCappedConstructor('amrap');
+export const createForTime = createCappedConstructor('forTime');
+export const createHyrox = createCappedConstructor('hyrox');
 
-export function uncappedForTime(lines: LineTemplate[], settings: PartSettings = {}): PartTemplate {
+export function createUncappedForTime(lines: LineTemplate[], settings: PartSettings = {}): PartTemplate {
   return { format: 'forTime', settings, lines };
 }
 
 /** `rounds` counts intervals, which rotate through `slots`. */
-export function emom(rounds: number, slots: readonly Slot[], workSec = 60): PartTemplate {
+export function createEmom(rounds: number, slots: readonly Slot[], workSec = 60): PartTemplate {
   return { format: 'emom', settings: { rounds, workSec }, lines: assignIntervals(slots) };
 }
 
 /** `rounds` counts intervals, which rotate through `slots`. */
-export function intervals(
+export function createIntervals(
   rounds: number,
   [workSec, restSec]: readonly [number, number],
   slots: readonly Slot[],
@@ -93,11 +96,11 @@ export function intervals(
   return { format: 'intervals', settings: { rounds, workSec, restSec }, lines: assignIntervals(slots) };
 }
 
-export function tabata(rounds: number, slots: readonly Slot[]): PartTemplate {
-  return { ...intervals(rounds, [20, 10], slots), format: 'tabata' };
+export function createTabata(rounds: number, slots: readonly Slot[]): PartTemplate {
+  return { ...createIntervals(rounds, [20, 10], slots), format: 'tabata' };
 }
 
-export function strength(rounds: number, restSec: number, lines: LineTemplate[]): PartTemplate {
+export function createStrength(rounds: number, restSec: number, lines: LineTemplate[]): PartTemplate {
   return { format: 'strength', settings: { rounds, restSec }, lines };
 }
 

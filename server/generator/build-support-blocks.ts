@@ -1,4 +1,10 @@
-import { addNote, emom, intervals, seconds, tabata } from '@/content/workouts/notation';
+import {
+  addNote,
+  createEmom,
+  createIntervals,
+  createTabata,
+  prescribeSeconds,
+} from '@/content/workouts/notation';
 import type { LineTemplate, PartTemplate } from '@/lib/workout/template';
 
 import { COACH_NOTES } from './coach-notes';
@@ -23,7 +29,9 @@ const EASY_CARDIO_TIMINGS = [
 ] as const;
 
 function selectTimedLines(slots: Exercise[][], workSec: number, context: BlockContext): LineTemplate[] {
-  return selectExercises(slots, context).map(({ movement, fields }) => seconds(workSec, movement.id, fields));
+  return selectExercises(slots, context).map(({ movement, fields }) =>
+    prescribeSeconds(workSec, movement.id, fields),
+  );
 }
 
 export function buildSkill(context: BlockContext): PartTemplate {
@@ -33,7 +41,7 @@ export function buildSkill(context: BlockContext): PartTemplate {
     context,
   );
   return addNote(
-    emom(
+    createEmom(
       context.minutes,
       exercises.map(({ doses }) => doses),
     ),
@@ -48,7 +56,7 @@ export function buildCardio(context: BlockContext): PartTemplate | undefined {
   const variants = (isEasy ? EASY_CARDIO_TIMINGS : HARD_CARDIO_TIMINGS).flatMap(([workSec, restSec]) => {
     const rounds = (minutes * 60) / (workSec + restSec);
     if (!Number.isInteger(rounds)) return [];
-    const part = intervals(rounds, [workSec, restSec], selectTimedLines([slot], workSec, context));
+    const part = createIntervals(rounds, [workSec, restSec], selectTimedLines([slot], workSec, context));
     return addNote(part, isEasy ? COACH_NOTES.easyCardio : COACH_NOTES.hardCardio);
   });
   return shuffleItems(variants, random)[0];
@@ -56,15 +64,15 @@ export function buildCardio(context: BlockContext): PartTemplate | undefined {
 
 export function buildCore(context: BlockContext): PartTemplate {
   const slots = [CORE_POOL.dynamic, CORE_POOL.isometric];
-  if (context.minutes === TABATA_MINUTES) return tabata(8, selectTimedLines(slots, 20, context));
+  if (context.minutes === TABATA_MINUTES) return createTabata(8, selectTimedLines(slots, 20, context));
   const workSec = context.profile.level === 'beginner' ? 30 : 40;
-  return intervals(context.minutes, [workSec, 60 - workSec], selectTimedLines(slots, workSec, context));
+  return createIntervals(context.minutes, [workSec, 60 - workSec], selectTimedLines(slots, workSec, context));
 }
 
 export function buildCooldown(context: BlockContext): PartTemplate {
   const slots = Array.from({ length: context.minutes / 2 }, () => COOLDOWN_EXERCISES);
   return addNote(
-    intervals(context.minutes, [50, 10], selectTimedLines(slots, 50, context)),
+    createIntervals(context.minutes, [50, 10], selectTimedLines(slots, 50, context)),
     COACH_NOTES.cooldown,
   );
 }

@@ -1,13 +1,13 @@
 import {
   addNote,
-  amrap,
-  emom,
-  forTime,
-  hyrox,
-  intervals,
-  maxEffort,
-  rest,
-  schemeReps,
+  createAmrap,
+  createEmom,
+  createForTime,
+  createHyrox,
+  createIntervals,
+  prescribeMaxEffort,
+  prescribeRest,
+  prescribeSchemeReps,
 } from '@/content/workouts/notation';
 import { isBarbellLift } from '@/lib/movements/equipment';
 import type { Level } from '@/lib/profile/schema';
@@ -80,7 +80,7 @@ export function listAmraps(context: BlockContext): PartTemplate[] {
   if (minutes > MAX_AMRAP_MINUTES) return [];
   const stations = selectStations(getStationCount(context), context);
   return (minutes < 10 ? [28, 35] : [35, 42]).map((stationSec) =>
-    addNote(amrap(minutes, selectRoundDoses(stations, stationSec, profile.level)), COACH_NOTES.amrap),
+    addNote(createAmrap(minutes, selectRoundDoses(stations, stationSec, profile.level)), COACH_NOTES.amrap),
   );
 }
 
@@ -93,7 +93,7 @@ export function listRepeatedAmraps(context: BlockContext): PartTemplate[] {
       const isBalanced = workMinutes >= Math.max(4, 2 * restMinutes) && workMinutes <= 5 * restMinutes;
       if (!isBalanced || !fillsBlock(repeatCount * workMinutes + totalRestMinutes, context)) return [];
       return addNote(
-        amrap(workMinutes, lines.slice(0, workMinutes < 7 ? 3 : 4), {
+        createAmrap(workMinutes, lines.slice(0, workMinutes < 7 ? 3 : 4), {
           repeatCount,
           repeatRestSec: restMinutes * 60,
         }),
@@ -108,7 +108,9 @@ export function listRoundsForTime(context: BlockContext): PartTemplate[] {
   return [30, 35, 42, 50, 60, 70]
     .map((stationSec) => selectRoundDoses(stations, stationSec, context.profile.level))
     .flatMap((lines) =>
-      [3, 4, 5].map((rounds) => addNote(forTime(context.minutes, lines, { rounds }), COACH_NOTES.rounds)),
+      [3, 4, 5].map((rounds) =>
+        addNote(createForTime(context.minutes, lines, { rounds }), COACH_NOTES.rounds),
+      ),
     )
     .filter((part) => fillsCap(part, context));
 }
@@ -126,29 +128,32 @@ export function listRepSchemes(context: BlockContext): PartTemplate[] {
       );
     };
     const lines = selectStations(context.minutes < 10 ? 2 : 3, context, suitsScheme).map(
-      ({ movement, fields }) => schemeReps(movement.id, fields),
+      ({ movement, fields }) => prescribeSchemeReps(movement.id, fields),
     );
-    return addNote(forTime(context.minutes, lines, { repScheme }), COACH_NOTES.repScheme);
+    return addNote(createForTime(context.minutes, lines, { repScheme }), COACH_NOTES.repScheme);
   }).filter((part) => part.lines.length > 1 && fillsCap(part, context));
 }
 
 export function listEmoms(context: BlockContext): PartTemplate[] {
   const { level } = context.profile;
   return listMinuteCycles(context).map(({ slotCount, rounds }) => {
-    const restSlots = slotCount >= (level === 'beginner' ? 4 : 5) ? [rest(60)] : [];
+    const restSlots = slotCount >= (level === 'beginner' ? 4 : 5) ? [prescribeRest(60)] : [];
     const workSlots = selectStations(slotCount - restSlots.length, context).map((station) =>
       selectDose(station, EMOM_WORK_SEC, level),
     );
-    return addNote(emom(rounds, [...workSlots, ...restSlots]), COACH_NOTES.emom);
+    return addNote(createEmom(rounds, [...workSlots, ...restSlots]), COACH_NOTES.emom);
   });
 }
 
 export function listStationIntervals(context: BlockContext): PartTemplate[] {
   return listMinuteCycles(context).map(({ slotCount, rounds }) => {
     const slots = selectStations(slotCount, context, isSafeAtMaxEffort).map(({ movement, fields }) =>
-      maxEffort(movement.id, fields),
+      prescribeMaxEffort(movement.id, fields),
     );
-    return addNote(intervals(rounds, INTERVAL_TIMINGS[context.profile.level], slots), COACH_NOTES.intervals);
+    return addNote(
+      createIntervals(rounds, INTERVAL_TIMINGS[context.profile.level], slots),
+      COACH_NOTES.intervals,
+    );
   });
 }
 
@@ -157,7 +162,7 @@ export function listRaces(context: BlockContext): PartTemplate[] {
   return [40, 50, 60, 70, 80, 90, 100, 120]
     .map((stationSec) =>
       addNote(
-        hyrox(context.minutes, selectRoundDoses(stations, stationSec, context.profile.level)),
+        createHyrox(context.minutes, selectRoundDoses(stations, stationSec, context.profile.level)),
         COACH_NOTES.race,
       ),
     )

@@ -2,30 +2,33 @@ import type { WorkoutTemplate } from '@/lib/workout/template';
 
 import {
   ALTERNATING,
-  amrap,
   BOX_HEIGHT,
-  calories,
+  createAmrap,
+  createDoubleKgLoad,
+  createEmom,
+  createForTime,
+  createIntervals,
+  createKgLoad,
+  createPercentLoad,
+  createStrength,
   defineClass,
   defineWorkout,
-  doubleKg,
-  emom,
-  forTime,
   HALF_PER_SIDE,
-  intervals,
-  kg,
-  maxEffort,
-  meters,
-  percent,
-  reps,
-  schemeReps,
-  strength,
+  prescribeCalories,
+  prescribeMaxEffort,
+  prescribeMeters,
+  prescribeReps,
+  prescribeSchemeReps,
 } from '../notation';
 
 export const CROSSFIT_HINGE_WORKOUTS: readonly WorkoutTemplate[] = [
   defineClass(
     'Pípila',
-    strength(5, 180, [reps(3, 'deadlift', percent(82))]),
-    amrap(8, [reps(15, 'kettlebell-swing', kg(24, 16)), reps(10, 'box-jump', BOX_HEIGHT)]),
+    createStrength(5, 180, [prescribeReps(3, 'deadlift', createPercentLoad(82))]),
+    createAmrap(8, [
+      prescribeReps(15, 'kettlebell-swing', createKgLoad(24, 16)),
+      prescribeReps(10, 'box-jump', BOX_HEIGHT),
+    ]),
     {
       es: 'El swing sale de la cadera; baja del cajón con un paso.',
       en: 'Swing from your hips, and step down from the box.',
@@ -33,7 +36,11 @@ export const CROSSFIT_HINGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Machete',
-    forTime(12, [reps(8, 'power-clean', kg(60, 42.5)), reps(40, 'double-under')], { rounds: 5 }),
+    createForTime(
+      12,
+      [prescribeReps(8, 'power-clean', createKgLoad(60, 42.5)), prescribeReps(40, 'double-under')],
+      { rounds: 5 },
+    ),
     {
       es: 'Cleans de uno en uno, sin alejarte de la barra.',
       en: 'Cleans as singles, without stepping away from the bar.',
@@ -41,8 +48,11 @@ export const CROSSFIT_HINGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineClass(
     'Relámpago',
-    emom(10, [reps(2, 'power-snatch', percent(70))]),
-    amrap(9, [reps(9, 'hang-power-snatch', kg(35, 25)), reps(9, 'burpee-over-bar')]),
+    createEmom(10, [prescribeReps(2, 'power-snatch', createPercentLoad(70))]),
+    createAmrap(9, [
+      prescribeReps(9, 'hang-power-snatch', createKgLoad(35, 25)),
+      prescribeReps(9, 'burpee-over-bar'),
+    ]),
     {
       es: 'Usa agarre de gancho y lleva la barra pegada al cuerpo.',
       en: 'Use a hook grip and keep the bar close to your body.',
@@ -50,17 +60,19 @@ export const CROSSFIT_HINGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Toro Bravo',
-    forTime(10, [schemeReps('deadlift', kg(85, 60)), schemeReps('burpee-over-bar')], {
-      repScheme: [21, 15, 9],
-    }),
+    createForTime(
+      10,
+      [prescribeSchemeReps('deadlift', createKgLoad(85, 60)), prescribeSchemeReps('burpee-over-bar')],
+      { repScheme: [21, 15, 9] },
+    ),
     { es: 'Si la espalda se redondea, baja la carga.', en: 'If your back rounds, lower the load.' },
   ),
   defineWorkout(
     'Balero',
-    amrap(18, [
-      reps(20, 'dumbbell-snatch', { ...kg(22.5, 15), ...ALTERNATING }),
-      reps(12, 'toes-to-bar'),
-      meters(200, 'run'),
+    createAmrap(18, [
+      prescribeReps(20, 'dumbbell-snatch', { ...createKgLoad(22.5, 15), ...ALTERNATING }),
+      prescribeReps(12, 'toes-to-bar'),
+      prescribeMeters(200, 'run'),
     ]),
     {
       es: 'Las dos cabezas de la mancuerna tocan el piso en cada rep.',
@@ -69,8 +81,12 @@ export const CROSSFIT_HINGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineClass(
     'Jaguar',
-    strength(6, 120, [reps(2, 'clean-and-jerk', percent(75))]),
-    forTime(8, [reps(10, 'hang-power-clean', kg(50, 35)), calories([15, 12], 'bike')], { rounds: 3 }),
+    createStrength(6, 120, [prescribeReps(2, 'clean-and-jerk', createPercentLoad(75))]),
+    createForTime(
+      8,
+      [prescribeReps(10, 'hang-power-clean', createKgLoad(50, 35)), prescribeCalories([15, 12], 'bike')],
+      { rounds: 3 },
+    ),
     {
       es: 'Los 10 cleans van seguidos; vacía el tanque en la última bici.',
       en: 'Do the 10 cleans unbroken and empty the tank on the last bike.',
@@ -78,11 +94,11 @@ export const CROSSFIT_HINGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Cencerro',
-    emom(20, [
-      reps(16, 'kettlebell-swing', kg(24, 16)),
-      calories([12, 9], 'row'),
-      reps(12, 'kettlebell-clean', { ...kg(24, 16), ...HALF_PER_SIDE }),
-      meters(50, 'farmers-carry', doubleKg(24, 16)),
+    createEmom(20, [
+      prescribeReps(16, 'kettlebell-swing', createKgLoad(24, 16)),
+      prescribeCalories([12, 9], 'row'),
+      prescribeReps(12, 'kettlebell-clean', { ...createKgLoad(24, 16), ...HALF_PER_SIDE }),
+      prescribeMeters(50, 'farmers-carry', createDoubleKgLoad(24, 16)),
     ]),
     {
       es: 'Sacude las manos en cada pausa: hoy manda el agarre.',
@@ -91,10 +107,10 @@ export const CROSSFIT_HINGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Diablito',
-    amrap(12, [
-      reps(6, 'devil-press', doubleKg(15, 10)),
-      reps(12, 'dumbbell-deadlift', doubleKg(15, 10)),
-      reps(18, 'sit-up'),
+    createAmrap(12, [
+      prescribeReps(6, 'devil-press', createDoubleKgLoad(15, 10)),
+      prescribeReps(12, 'dumbbell-deadlift', createDoubleKgLoad(15, 10)),
+      prescribeReps(18, 'sit-up'),
     ]),
     {
       es: 'Un devil press cada 6 o 7 segundos, sin pausas largas.',
@@ -103,10 +119,14 @@ export const CROSSFIT_HINGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Leñador',
-    intervals(
+    createIntervals(
       15,
       [45, 15],
-      [maxEffort('ball-slam', kg(15, 10)), maxEffort('shuttle-run'), maxEffort('sandbag-clean', kg(30, 20))],
+      [
+        prescribeMaxEffort('ball-slam', createKgLoad(15, 10)),
+        prescribeMaxEffort('shuttle-run'),
+        prescribeMaxEffort('sandbag-clean', createKgLoad(30, 20)),
+      ],
     ),
     {
       es: 'Cada tramo de 10 m cuenta como una rep. Levanta con la espalda larga.',
@@ -115,13 +135,13 @@ export const CROSSFIT_HINGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Arriero',
-    forTime(20, [
-      meters(800, 'run'),
-      reps(30, 'deadlift', kg(60, 42.5)),
-      meters(600, 'run'),
-      reps(20, 'hang-power-clean', kg(60, 42.5)),
-      meters(400, 'run'),
-      reps(10, 'clean-and-jerk', kg(60, 42.5)),
+    createForTime(20, [
+      prescribeMeters(800, 'run'),
+      prescribeReps(30, 'deadlift', createKgLoad(60, 42.5)),
+      prescribeMeters(600, 'run'),
+      prescribeReps(20, 'hang-power-clean', createKgLoad(60, 42.5)),
+      prescribeMeters(400, 'run'),
+      prescribeReps(10, 'clean-and-jerk', createKgLoad(60, 42.5)),
     ]),
     {
       es: 'Una sola barra: elige la carga pensando en los cleans.',

@@ -2,30 +2,34 @@ import type { WorkoutTemplate } from '@/lib/workout/template';
 
 import {
   ALTERNATING,
-  amrap,
   BOX_HEIGHT,
-  calories,
+  createAmrap,
+  createDoubleKgLoad,
+  createEmom,
+  createForTime,
+  createIntervals,
+  createKgLoad,
+  createStrength,
+  createTabata,
   defineClass,
   defineWorkout,
-  doubleKg,
-  emom,
-  forTime,
   HALF_PER_SIDE,
-  intervals,
-  kg,
-  maxEffort,
-  meters,
-  reps,
-  schemeReps,
-  seconds,
-  strength,
-  tabata,
+  prescribeCalories,
+  prescribeMaxEffort,
+  prescribeMeters,
+  prescribeReps,
+  prescribeSchemeReps,
+  prescribeSeconds,
 } from '../notation';
 
 export const CROSSFIT_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   defineWorkout(
     'Tepozteco',
-    amrap(20, [reps(30, 'box-step-up', BOX_HEIGHT), meters(200, 'run'), reps(15, 'sit-up')]),
+    createAmrap(20, [
+      prescribeReps(30, 'box-step-up', BOX_HEIGHT),
+      prescribeMeters(200, 'run'),
+      prescribeReps(15, 'sit-up'),
+    ]),
     {
       es: 'Paso de subida al cerro: constante y sin detenerte.',
       en: 'A hill-climbing pace: steady, with no stops.',
@@ -33,7 +37,7 @@ export const CROSSFIT_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Zapateado',
-    forTime(13, [schemeReps('walking-lunge'), schemeReps('double-under')], {
+    createForTime(13, [prescribeSchemeReps('walking-lunge'), prescribeSchemeReps('double-under')], {
       repScheme: [50, 40, 30, 20, 10],
     }),
     {
@@ -43,8 +47,14 @@ export const CROSSFIT_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineClass(
     'Huarache',
-    strength(4, 120, [reps(12, 'back-rack-lunge', { ...kg(50, 35), ...ALTERNATING })]),
-    amrap(10, [reps(16, 'jumping-lunge'), reps(10, 'toes-to-bar'), calories([10, 8], 'bike')]),
+    createStrength(4, 120, [
+      prescribeReps(12, 'back-rack-lunge', { ...createKgLoad(50, 35), ...ALTERNATING }),
+    ]),
+    createAmrap(10, [
+      prescribeReps(16, 'jumping-lunge'),
+      prescribeReps(10, 'toes-to-bar'),
+      prescribeCalories([10, 8], 'bike'),
+    ]),
     {
       es: 'Cae suave. Si pierdes el equilibrio, cambia a desplantes hacia atrás.',
       en: 'Land softly. If you lose your balance, switch to reverse lunges.',
@@ -52,12 +62,12 @@ export const CROSSFIT_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Peregrino',
-    forTime(
+    createForTime(
       25,
       [
-        meters(400, 'run'),
-        reps(24, 'dumbbell-lunge', { ...doubleKg(15, 10), ...ALTERNATING }),
-        meters(100, 'farmers-carry', doubleKg(24, 16)),
+        prescribeMeters(400, 'run'),
+        prescribeReps(24, 'dumbbell-lunge', { ...createDoubleKgLoad(15, 10), ...ALTERNATING }),
+        prescribeMeters(100, 'farmers-carry', createDoubleKgLoad(24, 16)),
       ],
       { rounds: 4 },
     ),
@@ -68,14 +78,14 @@ export const CROSSFIT_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Chapulín',
-    intervals(
+    createIntervals(
       16,
       [40, 20],
       [
-        maxEffort('jumping-lunge'),
-        maxEffort('row'),
-        maxEffort('box-step-over', BOX_HEIGHT),
-        maxEffort('sit-up'),
+        prescribeMaxEffort('jumping-lunge'),
+        prescribeMaxEffort('row'),
+        prescribeMaxEffort('box-step-over', BOX_HEIGHT),
+        prescribeMaxEffort('sit-up'),
       ],
     ),
     {
@@ -85,9 +95,12 @@ export const CROSSFIT_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Charro',
-    forTime(
+    createForTime(
       14,
-      [reps(14, 'front-rack-lunge', { ...kg(42.5, 30), ...ALTERNATING }), reps(10, 'burpee-over-bar')],
+      [
+        prescribeReps(14, 'front-rack-lunge', { ...createKgLoad(42.5, 30), ...ALTERNATING }),
+        prescribeReps(10, 'burpee-over-bar'),
+      ],
       { rounds: 5 },
     ),
     {
@@ -97,19 +110,19 @@ export const CROSSFIT_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineClass(
     'Zancos',
-    strength(4, 90, [
-      reps(16, 'bulgarian-split-squat', { ...doubleKg(15, 10), ...HALF_PER_SIDE }),
-      seconds(40, 'side-plank', HALF_PER_SIDE),
+    createStrength(4, 90, [
+      prescribeReps(16, 'bulgarian-split-squat', { ...createDoubleKgLoad(15, 10), ...HALF_PER_SIDE }),
+      prescribeSeconds(40, 'side-plank', HALF_PER_SIDE),
     ]),
-    tabata(16, [maxEffort('reverse-lunge'), maxEffort('up-down')]),
+    createTabata(16, [prescribeMaxEffort('reverse-lunge'), prescribeMaxEffort('up-down')]),
     { es: 'Extiende la cadera por completo en cada rep.', en: 'Extend your hips fully on every rep.' },
   ),
   defineWorkout(
     'Abanderado',
-    amrap(12, [
-      reps(12, 'overhead-lunge', { ...kg(35, 25), ...ALTERNATING }),
-      reps(9, 'knees-to-elbow'),
-      reps(36, 'double-under'),
+    createAmrap(12, [
+      prescribeReps(12, 'overhead-lunge', { ...createKgLoad(35, 25), ...ALTERNATING }),
+      prescribeReps(9, 'knees-to-elbow'),
+      prescribeReps(36, 'double-under'),
     ]),
     {
       es: 'Brazos bloqueados y costillas abajo con la barra arriba.',
@@ -118,14 +131,14 @@ export const CROSSFIT_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Pirámide',
-    forTime(19, [
-      reps(20, 'box-step-over', doubleKg(15, 10)),
-      meters(400, 'run'),
-      reps(60, 'walking-lunge'),
-      calories([40, 32], 'bike'),
-      reps(60, 'walking-lunge'),
-      meters(400, 'run'),
-      reps(20, 'box-step-over', doubleKg(15, 10)),
+    createForTime(19, [
+      prescribeReps(20, 'box-step-over', createDoubleKgLoad(15, 10)),
+      prescribeMeters(400, 'run'),
+      prescribeReps(60, 'walking-lunge'),
+      prescribeCalories([40, 32], 'bike'),
+      prescribeReps(60, 'walking-lunge'),
+      prescribeMeters(400, 'run'),
+      prescribeReps(20, 'box-step-over', createDoubleKgLoad(15, 10)),
     ]),
     {
       es: 'La bici es la cima: intenta bajar tan rápido como subiste.',
@@ -134,11 +147,11 @@ export const CROSSFIT_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Danzón',
-    emom(24, [
-      reps(14, 'dumbbell-lunge', { ...doubleKg(22.5, 15), ...ALTERNATING }),
-      calories([12, 9], 'ski-erg'),
-      reps(14, 'box-step-up', BOX_HEIGHT),
-      seconds(30, 'hollow-hold'),
+    createEmom(24, [
+      prescribeReps(14, 'dumbbell-lunge', { ...createDoubleKgLoad(22.5, 15), ...ALTERNATING }),
+      prescribeCalories([12, 9], 'ski-erg'),
+      prescribeReps(14, 'box-step-up', BOX_HEIGHT),
+      prescribeSeconds(30, 'hollow-hold'),
     ]),
     {
       es: 'Sin prisa y con buena postura; termina cada minuto con aire.',

@@ -1,31 +1,35 @@
 import type { WorkoutTemplate } from '@/lib/workout/template';
 
 import {
-  amrap,
   BOX_HEIGHT,
   BUY_IN,
-  calories,
   CASH_OUT,
+  createAmrap,
+  createDoubleKgLoad,
+  createEmom,
+  createForTime,
+  createKgLoad,
+  createPercentLoad,
+  createStrength,
+  createTabata,
   defineClass,
   defineWorkout,
-  doubleKg,
-  emom,
-  forTime,
-  kg,
-  maxEffort,
-  meters,
-  percent,
-  reps,
-  schemeReps,
-  strength,
-  tabata,
+  prescribeCalories,
+  prescribeMaxEffort,
+  prescribeMeters,
+  prescribeReps,
+  prescribeSchemeReps,
 } from '../notation';
 
 export const CROSSFIT_PUSH_WORKOUTS: readonly WorkoutTemplate[] = [
   defineClass(
     'Atlante',
-    strength(5, 150, [reps(5, 'strict-press', percent(75))]),
-    amrap(10, [reps(10, 'push-up'), reps(10, 'box-jump', BOX_HEIGHT), reps(10, 'sit-up')]),
+    createStrength(5, 150, [prescribeReps(5, 'strict-press', createPercentLoad(75))]),
+    createAmrap(10, [
+      prescribeReps(10, 'push-up'),
+      prescribeReps(10, 'box-jump', BOX_HEIGHT),
+      prescribeReps(10, 'sit-up'),
+    ]),
     {
       es: 'Parte las lagartijas antes de que se vuelvan lentas.',
       en: 'Break the push-ups before they turn slow.',
@@ -33,7 +37,9 @@ export const CROSSFIT_PUSH_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Cohete',
-    forTime(13, [reps(10, 'push-jerk', kg(52.5, 35)), meters(200, 'run')], { rounds: 5 }),
+    createForTime(13, [prescribeReps(10, 'push-jerk', createKgLoad(52.5, 35)), prescribeMeters(200, 'run')], {
+      rounds: 5,
+    }),
     {
       es: 'La fuerza sale de las piernas: los 10 jerks van seguidos.',
       en: 'The power comes from your legs: do all 10 jerks unbroken.',
@@ -41,7 +47,11 @@ export const CROSSFIT_PUSH_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Maroma',
-    emom(18, [reps(7, 'handstand-push-up'), calories([12, 9], 'bike'), reps(2, 'wall-walk')]),
+    createEmom(18, [
+      prescribeReps(7, 'handstand-push-up'),
+      prescribeCalories([12, 9], 'bike'),
+      prescribeReps(2, 'wall-walk'),
+    ]),
     {
       es: 'Si el cuello carga peso, cambia a pike push-ups.',
       en: 'If your neck takes the load, switch to pike push-ups.',
@@ -49,14 +59,14 @@ export const CROSSFIT_PUSH_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Iguana',
-    forTime(16, [
-      reps(30, 'hand-release-push-up'),
-      meters(400, 'run'),
-      reps(25, 'hand-release-push-up'),
-      meters(400, 'run'),
-      reps(20, 'hand-release-push-up'),
-      meters(400, 'run'),
-      reps(15, 'hand-release-push-up'),
+    createForTime(16, [
+      prescribeReps(30, 'hand-release-push-up'),
+      prescribeMeters(400, 'run'),
+      prescribeReps(25, 'hand-release-push-up'),
+      prescribeMeters(400, 'run'),
+      prescribeReps(20, 'hand-release-push-up'),
+      prescribeMeters(400, 'run'),
+      prescribeReps(15, 'hand-release-push-up'),
     ]),
     {
       es: 'El cuerpo sube en una sola pieza, sin ondular.',
@@ -65,10 +75,14 @@ export const CROSSFIT_PUSH_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Matraca',
-    amrap(3, [reps(10, 'dumbbell-push-press', doubleKg(22.5, 15)), reps(30, 'double-under')], {
-      repeatCount: 4,
-      repeatRestSec: 60,
-    }),
+    createAmrap(
+      3,
+      [
+        prescribeReps(10, 'dumbbell-push-press', createDoubleKgLoad(22.5, 15)),
+        prescribeReps(30, 'double-under'),
+      ],
+      { repeatCount: 4, repeatRestSec: 60 },
+    ),
     {
       es: 'Busca al menos dos rondas y media en cada bloque.',
       en: 'Aim for at least two and a half rounds in each block.',
@@ -76,15 +90,22 @@ export const CROSSFIT_PUSH_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineClass(
     'Campanario',
-    emom(7, [reps(2, 'split-jerk', percent(80))], 120),
-    forTime(8, [schemeReps('push-press', kg(42.5, 30)), schemeReps('bar-facing-burpee')], {
-      repScheme: [15, 12, 9],
-    }),
+    createEmom(7, [prescribeReps(2, 'split-jerk', createPercentLoad(80))], 120),
+    createForTime(
+      8,
+      [prescribeSchemeReps('push-press', createKgLoad(42.5, 30)), prescribeSchemeReps('bar-facing-burpee')],
+      { repScheme: [15, 12, 9] },
+    ),
     { es: 'Baja la barra directo al siguiente impulso.', en: 'Lower the bar straight into the next dip.' },
   ),
   defineWorkout(
     'Luchador',
-    amrap(16, [reps(8, 'ring-dip'), reps(12, 'toes-to-bar'), reps(12, 'push-up'), calories([15, 12], 'row')]),
+    createAmrap(16, [
+      prescribeReps(8, 'ring-dip'),
+      prescribeReps(12, 'toes-to-bar'),
+      prescribeReps(12, 'push-up'),
+      prescribeCalories([15, 12], 'row'),
+    ]),
     {
       es: 'Usa una liga en los fondos si no controlas la bajada.',
       en: 'Use a band on the dips if you cannot control the descent.',
@@ -92,8 +113,8 @@ export const CROSSFIT_PUSH_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineClass(
     'Tortillero',
-    strength(5, 150, [reps(5, 'bench-press', percent(75))]),
-    tabata(16, [maxEffort('push-up'), maxEffort('bike')]),
+    createStrength(5, 150, [prescribeReps(5, 'bench-press', createPercentLoad(75))]),
+    createTabata(16, [prescribeMaxEffort('push-up'), prescribeMaxEffort('bike')]),
     {
       es: 'En la bici cuentan las calorías. Apoya las rodillas antes de perder la forma.',
       en: 'The bike counts calories. Drop to your knees before you lose form.',
@@ -101,7 +122,9 @@ export const CROSSFIT_PUSH_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Murciélago',
-    amrap(11, [reps(1, 'wall-walk'), reps(1, 'burpee-box-jump', BOX_HEIGHT)], { repIncrement: 1 }),
+    createAmrap(11, [prescribeReps(1, 'wall-walk'), prescribeReps(1, 'burpee-box-jump', BOX_HEIGHT)], {
+      repIncrement: 1,
+    }),
     {
       es: 'Baja de la pared con el mismo control con el que subes.',
       en: 'Come down the wall with the same control you go up with.',
@@ -109,14 +132,14 @@ export const CROSSFIT_PUSH_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Mariachi',
-    forTime(
+    createForTime(
       20,
       [
-        meters(800, 'run', BUY_IN),
-        reps(15, 'shoulder-to-overhead', kg(42.5, 30)),
-        reps(20, 'sit-up'),
-        reps(15, 'push-up'),
-        meters(800, 'run', CASH_OUT),
+        prescribeMeters(800, 'run', BUY_IN),
+        prescribeReps(15, 'shoulder-to-overhead', createKgLoad(42.5, 30)),
+        prescribeReps(20, 'sit-up'),
+        prescribeReps(15, 'push-up'),
+        prescribeMeters(800, 'run', CASH_OUT),
       ],
       { rounds: 3 },
     ),

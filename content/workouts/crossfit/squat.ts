@@ -2,30 +2,34 @@ import type { WorkoutTemplate } from '@/lib/workout/template';
 
 import {
   ALTERNATING,
-  amrap,
   BOX_HEIGHT,
-  calories,
+  createAmrap,
+  createDoubleKgLoad,
+  createEmom,
+  createForTime,
+  createKgLoad,
+  createPercentLoad,
+  createStrength,
+  createTabata,
   defineClass,
   defineWorkout,
-  doubleKg,
-  emom,
-  forTime,
-  kg,
-  maxEffort,
-  meters,
-  percent,
-  reps,
-  schemeReps,
-  seconds,
-  strength,
-  tabata,
+  prescribeCalories,
+  prescribeMaxEffort,
+  prescribeMeters,
+  prescribeReps,
+  prescribeSchemeReps,
+  prescribeSeconds,
 } from '../notation';
 
 export const CROSSFIT_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   defineClass(
     'Molcajete',
-    strength(5, 150, [reps(5, 'back-squat', percent(75))]),
-    amrap(9, [reps(12, 'wall-ball', kg(9, 6)), reps(6, 'burpee'), reps(30, 'double-under')]),
+    createStrength(5, 150, [prescribeReps(5, 'back-squat', createPercentLoad(75))]),
+    createAmrap(9, [
+      prescribeReps(12, 'wall-ball', createKgLoad(9, 6)),
+      prescribeReps(6, 'burpee'),
+      prescribeReps(30, 'double-under'),
+    ]),
     {
       es: 'Los wall balls van sin soltar el balón; respira en los burpees.',
       en: 'Keep the wall balls unbroken and breathe on the burpees.',
@@ -33,9 +37,11 @@ export const CROSSFIT_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Chile de Árbol',
-    forTime(9, [schemeReps('thruster', kg(42.5, 30)), schemeReps('bar-facing-burpee')], {
-      repScheme: [15, 12, 9],
-    }),
+    createForTime(
+      9,
+      [prescribeSchemeReps('thruster', createKgLoad(42.5, 30)), prescribeSchemeReps('bar-facing-burpee')],
+      { repScheme: [15, 12, 9] },
+    ),
     {
       es: 'Corto y picoso: máximo dos series por ronda de thrusters.',
       en: 'Short and hot: two sets of thrusters per round at most.',
@@ -43,7 +49,15 @@ export const CROSSFIT_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Tlayuda',
-    forTime(22, [meters(400, 'run'), reps(15, 'front-squat', kg(50, 35)), reps(20, 'sit-up')], { rounds: 4 }),
+    createForTime(
+      22,
+      [
+        prescribeMeters(400, 'run'),
+        prescribeReps(15, 'front-squat', createKgLoad(50, 35)),
+        prescribeReps(20, 'sit-up'),
+      ],
+      { rounds: 4 },
+    ),
     {
       es: 'La barra sale del piso. Afloja los últimos 50 m para tomarla sin pausa.',
       en: 'The bar starts on the floor. Ease off for the last 50 m so you can pick it up at once.',
@@ -51,11 +65,11 @@ export const CROSSFIT_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Comal',
-    emom(20, [
-      reps(15, 'goblet-squat', kg(24, 16)),
-      calories([12, 9], 'bike'),
-      reps(12, 'push-up'),
-      seconds(40, 'plank'),
+    createEmom(20, [
+      prescribeReps(15, 'goblet-squat', createKgLoad(24, 16)),
+      prescribeCalories([12, 9], 'bike'),
+      prescribeReps(12, 'push-up'),
+      prescribeSeconds(40, 'plank'),
     ]),
     {
       es: 'Cada minuto debe dejarte al menos 10 segundos para cambiar de estación.',
@@ -64,10 +78,16 @@ export const CROSSFIT_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineClass(
     'Quetzal',
-    emom(8, [reps(2, 'squat-snatch', percent(70))], 90),
-    forTime(10, [reps(12, 'overhead-squat', kg(42.5, 30)), reps(50, 'double-under'), reps(12, 'v-up')], {
-      rounds: 3,
-    }),
+    createEmom(8, [prescribeReps(2, 'squat-snatch', createPercentLoad(70))], 90),
+    createForTime(
+      10,
+      [
+        prescribeReps(12, 'overhead-squat', createKgLoad(42.5, 30)),
+        prescribeReps(50, 'double-under'),
+        prescribeReps(12, 'v-up'),
+      ],
+      { rounds: 3 },
+    ),
     {
       es: 'Empuja la barra hacia el techo durante toda la sentadilla.',
       en: 'Press the bar toward the ceiling through the whole squat.',
@@ -75,12 +95,12 @@ export const CROSSFIT_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Piñata',
-    forTime(16, [
-      reps(60, 'wall-ball', kg(9, 6)),
-      reps(50, 'sit-up'),
-      calories([40, 32], 'row'),
-      reps(30, 'dumbbell-squat', doubleKg(22.5, 15)),
-      reps(20, 'burpee'),
+    createForTime(16, [
+      prescribeReps(60, 'wall-ball', createKgLoad(9, 6)),
+      prescribeReps(50, 'sit-up'),
+      prescribeCalories([40, 32], 'row'),
+      prescribeReps(30, 'dumbbell-squat', createDoubleKgLoad(22.5, 15)),
+      prescribeReps(20, 'burpee'),
     ]),
     {
       es: 'Series cortas con pausas cortas desde el primer wall ball.',
@@ -89,10 +109,14 @@ export const CROSSFIT_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Trompo',
-    amrap(4, [reps(8, 'dumbbell-thruster', doubleKg(15, 10)), reps(8, 'box-jump-over', BOX_HEIGHT)], {
-      repeatCount: 3,
-      repeatRestSec: 120,
-    }),
+    createAmrap(
+      4,
+      [
+        prescribeReps(8, 'dumbbell-thruster', createDoubleKgLoad(15, 10)),
+        prescribeReps(8, 'box-jump-over', BOX_HEIGHT),
+      ],
+      { repeatCount: 3, repeatRestSec: 120 },
+    ),
     {
       es: 'Empieza de cero en cada bloque y no pierdas más de media ronda.',
       en: 'Start over in each block and drop no more than half a round.',
@@ -100,13 +124,21 @@ export const CROSSFIT_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineClass(
     'Obsidiana',
-    strength(5, 150, [reps(3, 'front-squat', percent(82))]),
-    amrap(8, [reps(2, 'squat-clean', kg(60, 42.5)), reps(2, 'burpee-over-bar')], { repIncrement: 2 }),
+    createStrength(5, 150, [prescribeReps(3, 'front-squat', createPercentLoad(82))]),
+    createAmrap(
+      8,
+      [prescribeReps(2, 'squat-clean', createKgLoad(60, 42.5)), prescribeReps(2, 'burpee-over-bar')],
+      { repIncrement: 2 },
+    ),
     { es: 'Cleans de uno en uno, con los codos rápidos.', en: 'Cleans as singles, with fast elbows.' },
   ),
   defineWorkout(
     'Palomitas',
-    tabata(24, [maxEffort('air-squat'), maxEffort('mountain-climber'), maxEffort('wall-ball', kg(9, 6))]),
+    createTabata(24, [
+      prescribeMaxEffort('air-squat'),
+      prescribeMaxEffort('mountain-climber'),
+      prescribeMaxEffort('wall-ball', createKgLoad(9, 6)),
+    ]),
     {
       es: 'Ocho intervalos de cada movimiento. Fija tu número en el primero y defiéndelo.',
       en: 'Eight intervals of each movement. Set your number in the first and defend it.',
@@ -114,11 +146,11 @@ export const CROSSFIT_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Garza',
-    amrap(16, [
-      reps(10, 'pistol', ALTERNATING),
-      reps(10, 'toes-to-bar'),
-      reps(15, 'goblet-squat', kg(24, 16)),
-      meters(200, 'run'),
+    createAmrap(16, [
+      prescribeReps(10, 'pistol', ALTERNATING),
+      prescribeReps(10, 'toes-to-bar'),
+      prescribeReps(15, 'goblet-squat', createKgLoad(24, 16)),
+      prescribeMeters(200, 'run'),
     ]),
     {
       es: 'Si el talón se despega en el pistol, hazlo a un cajón.',

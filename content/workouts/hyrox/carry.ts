@@ -1,44 +1,55 @@
 import type { WorkoutTemplate } from '@/lib/workout/template';
 
 import {
-  amrap,
-  calories,
+  createAmrap,
+  createDoubleKgLoad,
+  createEmom,
+  createForTime,
+  createHyrox,
+  createKgLoad,
+  createPercentLoad,
+  createStrength,
   defineClass,
   defineWorkout,
-  doubleKg,
-  emom,
-  forTime,
-  hyrox,
-  kg,
-  meters,
-  percent,
-  reps,
-  strength,
+  prescribeCalories,
+  prescribeMeters,
+  prescribeReps,
 } from '../notation';
 
 export const HYROX_CARRY_WORKOUTS: readonly WorkoutTemplate[] = [
   defineWorkout(
     'Vocho',
-    hyrox(28, [
-      meters(1000, 'run'),
-      meters(50, 'sled-push', kg(152, 102)),
-      meters(1000, 'run'),
-      meters(50, 'sled-push', kg(152, 102)),
-      meters(1000, 'run'),
+    createHyrox(28, [
+      prescribeMeters(1000, 'run'),
+      prescribeMeters(50, 'sled-push', createKgLoad(152, 102)),
+      prescribeMeters(1000, 'run'),
+      prescribeMeters(50, 'sled-push', createKgLoad(152, 102)),
+      prescribeMeters(1000, 'run'),
     ]),
     {
       es: 'Cadera baja y pasos cortos. Recupera tu ritmo en los primeros 200 m.',
       en: 'Hips low and short steps. Find your pace again within the first 200 m.',
     },
   ),
-  defineWorkout('Aguador', amrap(25, [meters(200, 'farmers-carry', doubleKg(24, 16)), meters(600, 'run')]), {
-    es: 'Intenta hacer los 200 m sin bajar las pesas.',
-    en: 'Try to cover the 200 m without putting the weights down.',
-  }),
+  defineWorkout(
+    'Aguador',
+    createAmrap(25, [
+      prescribeMeters(200, 'farmers-carry', createDoubleKgLoad(24, 16)),
+      prescribeMeters(600, 'run'),
+    ]),
+    {
+      es: 'Intenta hacer los 200 m sin bajar las pesas.',
+      en: 'Try to cover the 200 m without putting the weights down.',
+    },
+  ),
   defineClass(
     'Yunta',
-    strength(4, 150, [reps(5, 'deadlift', percent(75))]),
-    emom(6, [[meters(15, 'sled-push', kg(175, 125)), meters(150, 'run')]], 150),
+    createStrength(4, 150, [prescribeReps(5, 'deadlift', createPercentLoad(75))]),
+    createEmom(
+      6,
+      [[prescribeMeters(15, 'sled-push', createKgLoad(175, 125)), prescribeMeters(150, 'run')]],
+      150,
+    ),
     {
       es: 'Más pesado que en Open: que el trineo no se detenga.',
       en: 'Heavier than in the Open division: keep the sled moving.',
@@ -46,13 +57,13 @@ export const HYROX_CARRY_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Mudanza',
-    forTime(
+    createForTime(
       27,
       [
-        meters(25, 'sled-push', kg(152, 102)),
-        meters(100, 'farmers-carry', doubleKg(24, 16)),
-        meters(100, 'sandbag-carry', kg(30, 20)),
-        meters(250, 'row'),
+        prescribeMeters(25, 'sled-push', createKgLoad(152, 102)),
+        prescribeMeters(100, 'farmers-carry', createDoubleKgLoad(24, 16)),
+        prescribeMeters(100, 'sandbag-carry', createKgLoad(30, 20)),
+        prescribeMeters(250, 'row'),
       ],
       { rounds: 4 },
     ),
@@ -60,11 +71,11 @@ export const HYROX_CARRY_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Tameme',
-    emom(24, [
-      meters(50, 'farmers-carry', doubleKg(32, 24)),
-      reps(15, 'kettlebell-swing', kg(24, 16)),
-      meters(50, 'front-rack-carry', doubleKg(16, 12)),
-      calories([12, 9], 'bike'),
+    createEmom(24, [
+      prescribeMeters(50, 'farmers-carry', createDoubleKgLoad(32, 24)),
+      prescribeReps(15, 'kettlebell-swing', createKgLoad(24, 16)),
+      prescribeMeters(50, 'front-rack-carry', createDoubleKgLoad(16, 12)),
+      prescribeCalories([12, 9], 'bike'),
     ]),
     {
       es: 'Abdomen firme y mirada al frente en cada acarreo.',
@@ -73,15 +84,15 @@ export const HYROX_CARRY_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Locomotora',
-    hyrox(36, [
-      meters(800, 'run'),
-      meters(500, 'ski-erg'),
-      meters(800, 'run'),
-      meters(50, 'sled-push', kg(152, 102)),
-      meters(800, 'run'),
-      meters(500, 'row'),
-      meters(800, 'run'),
-      meters(200, 'farmers-carry', doubleKg(24, 16)),
+    createHyrox(36, [
+      prescribeMeters(800, 'run'),
+      prescribeMeters(500, 'ski-erg'),
+      prescribeMeters(800, 'run'),
+      prescribeMeters(50, 'sled-push', createKgLoad(152, 102)),
+      prescribeMeters(800, 'run'),
+      prescribeMeters(500, 'row'),
+      prescribeMeters(800, 'run'),
+      prescribeMeters(200, 'farmers-carry', createDoubleKgLoad(24, 16)),
     ]),
     {
       es: 'A ritmo de carrera. Fíjate cuánto pierdes en el tramo después del trineo.',

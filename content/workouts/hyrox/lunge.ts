@@ -2,31 +2,31 @@ import type { WorkoutTemplate } from '@/lib/workout/template';
 
 import {
   ALTERNATING,
-  amrap,
   BOX_HEIGHT,
+  createAmrap,
+  createDoubleKgLoad,
+  createEmom,
+  createForTime,
+  createHyrox,
+  createIntervals,
+  createKgLoad,
+  createStrength,
   defineClass,
   defineWorkout,
-  doubleKg,
-  emom,
-  forTime,
-  hyrox,
-  intervals,
-  kg,
-  maxEffort,
-  meters,
-  reps,
-  strength,
+  prescribeMaxEffort,
+  prescribeMeters,
+  prescribeReps,
 } from '../notation';
 
 export const HYROX_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   defineWorkout(
     'Costal',
-    hyrox(28, [
-      meters(1000, 'run'),
-      meters(50, 'sandbag-lunge', kg(20, 10)),
-      meters(1000, 'run'),
-      meters(50, 'sandbag-lunge', kg(20, 10)),
-      meters(1000, 'run'),
+    createHyrox(28, [
+      prescribeMeters(1000, 'run'),
+      prescribeMeters(50, 'sandbag-lunge', createKgLoad(20, 10)),
+      prescribeMeters(1000, 'run'),
+      prescribeMeters(50, 'sandbag-lunge', createKgLoad(20, 10)),
+      prescribeMeters(1000, 'run'),
     ]),
     {
       es: 'El sandbag no toca el piso hasta terminar cada tramo.',
@@ -35,10 +35,10 @@ export const HYROX_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Ajusco',
-    amrap(28, [
-      meters(400, 'run'),
-      reps(30, 'box-step-up', BOX_HEIGHT),
-      meters(20, 'sandbag-lunge', kg(20, 10)),
+    createAmrap(28, [
+      prescribeMeters(400, 'run'),
+      prescribeReps(30, 'box-step-up', BOX_HEIGHT),
+      prescribeMeters(20, 'sandbag-lunge', createKgLoad(20, 10)),
     ]),
     {
       es: 'Esfuerzo de 7 sobre 10, parejo de principio a fin.',
@@ -47,8 +47,10 @@ export const HYROX_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineClass(
     'Vereda',
-    strength(4, 120, [reps(12, 'dumbbell-lunge', { ...doubleKg(22.5, 15), ...ALTERNATING })]),
-    emom(5, [[reps(20, 'walking-lunge'), meters(250, 'run')]], 180),
+    createStrength(4, 120, [
+      prescribeReps(12, 'dumbbell-lunge', { ...createDoubleKgLoad(22.5, 15), ...ALTERNATING }),
+    ]),
+    createEmom(5, [[prescribeReps(20, 'walking-lunge'), prescribeMeters(250, 'run')]], 180),
     {
       es: 'Sal a correr justo después del último desplante.',
       en: 'Start running right after the last lunge.',
@@ -56,12 +58,12 @@ export const HYROX_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Mandado',
-    forTime(
+    createForTime(
       27,
       [
-        meters(100, 'farmers-carry', doubleKg(24, 16)),
-        meters(400, 'run'),
-        meters(30, 'sandbag-lunge', kg(20, 10)),
+        prescribeMeters(100, 'farmers-carry', createDoubleKgLoad(24, 16)),
+        prescribeMeters(400, 'run'),
+        prescribeMeters(30, 'sandbag-lunge', createKgLoad(20, 10)),
       ],
       { rounds: 4 },
     ),
@@ -72,14 +74,14 @@ export const HYROX_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Escalinata',
-    intervals(
+    createIntervals(
       20,
       [45, 15],
       [
-        maxEffort('box-step-over', BOX_HEIGHT),
-        maxEffort('bike'),
-        maxEffort('reverse-lunge'),
-        maxEffort('sit-up'),
+        prescribeMaxEffort('box-step-over', BOX_HEIGHT),
+        prescribeMaxEffort('bike'),
+        prescribeMaxEffort('reverse-lunge'),
+        prescribeMaxEffort('sit-up'),
       ],
     ),
     {
@@ -89,15 +91,15 @@ export const HYROX_LUNGE_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Barranca',
-    forTime(22, [
-      meters(40, 'sandbag-lunge', kg(30, 20)),
-      meters(800, 'run'),
-      meters(30, 'sandbag-lunge', kg(30, 20)),
-      meters(600, 'run'),
-      meters(20, 'sandbag-lunge', kg(30, 20)),
-      meters(400, 'run'),
-      meters(10, 'sandbag-lunge', kg(30, 20)),
-      meters(200, 'run'),
+    createForTime(22, [
+      prescribeMeters(40, 'sandbag-lunge', createKgLoad(30, 20)),
+      prescribeMeters(800, 'run'),
+      prescribeMeters(30, 'sandbag-lunge', createKgLoad(30, 20)),
+      prescribeMeters(600, 'run'),
+      prescribeMeters(20, 'sandbag-lunge', createKgLoad(30, 20)),
+      prescribeMeters(400, 'run'),
+      prescribeMeters(10, 'sandbag-lunge', createKgLoad(30, 20)),
+      prescribeMeters(200, 'run'),
     ]),
     {
       es: 'Carga de Pro. Corre cada tramo más rápido que el anterior.',

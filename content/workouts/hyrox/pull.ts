@@ -1,48 +1,59 @@
 import type { WorkoutTemplate } from '@/lib/workout/template';
 
 import {
-  amrap,
-  calories,
+  createAmrap,
+  createEmom,
+  createForTime,
+  createHyrox,
+  createIntervals,
+  createKgLoad,
+  createStrength,
   defineClass,
   defineWorkout,
-  emom,
-  forTime,
   HALF_PER_SIDE,
-  hyrox,
-  intervals,
-  kg,
-  maxEffort,
-  meters,
-  reps,
-  rest,
-  seconds,
-  strength,
+  prescribeCalories,
+  prescribeMaxEffort,
+  prescribeMeters,
+  prescribeReps,
+  prescribeRest,
+  prescribeSeconds,
 } from '../notation';
 
 export const HYROX_PULL_WORKOUTS: readonly WorkoutTemplate[] = [
   defineWorkout(
     'Atarraya',
-    hyrox(30, [
-      meters(1000, 'run'),
-      meters(1000, 'ski-erg'),
-      meters(1000, 'run'),
-      meters(50, 'sled-pull', kg(103, 78)),
-      meters(500, 'run'),
-      meters(25, 'sled-pull', kg(103, 78)),
+    createHyrox(30, [
+      prescribeMeters(1000, 'run'),
+      prescribeMeters(1000, 'ski-erg'),
+      prescribeMeters(1000, 'run'),
+      prescribeMeters(50, 'sled-pull', createKgLoad(103, 78)),
+      prescribeMeters(500, 'run'),
+      prescribeMeters(25, 'sled-pull', createKgLoad(103, 78)),
     ]),
     {
       es: 'Jala el trineo caminando hacia atrás, con los brazos largos.',
       en: 'Pull the sled by walking backward, with long arms.',
     },
   ),
-  defineWorkout('Ancla', emom(6, [[meters(25, 'sled-pull', kg(103, 78)), meters(200, 'run')]], 240), {
-    es: 'Mantén la cuerda tensa y fuera de tus pies.',
-    en: 'Keep the rope taut and clear of your feet.',
-  }),
+  defineWorkout(
+    'Ancla',
+    createEmom(
+      6,
+      [[prescribeMeters(25, 'sled-pull', createKgLoad(103, 78)), prescribeMeters(200, 'run')]],
+      240,
+    ),
+    {
+      es: 'Mantén la cuerda tensa y fuera de tus pies.',
+      en: 'Keep the rope taut and clear of your feet.',
+    },
+  ),
   defineClass(
     'Panga',
-    strength(4, 90, [reps(8, 'bent-over-row', kg(50, 35)), reps(5, 'strict-pull-up')]),
-    intervals(5, [120, 60], [maxEffort('row')]),
+    createStrength(4, 90, [
+      prescribeReps(8, 'bent-over-row', createKgLoad(50, 35)),
+      prescribeReps(5, 'strict-pull-up'),
+    ]),
+    createIntervals(5, [120, 60], [prescribeMaxEffort('row')]),
     {
       es: 'Rema un poco más rápido que en carrera y suma las calorías.',
       en: 'Row a little faster than race pace and add up the calories.',
@@ -50,11 +61,11 @@ export const HYROX_PULL_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Nevado',
-    amrap(24, [
-      meters(400, 'ski-erg'),
-      reps(15, 'ring-row'),
-      meters(300, 'run'),
-      reps(16, 'dumbbell-row', { ...kg(22.5, 15), ...HALF_PER_SIDE }),
+    createAmrap(24, [
+      prescribeMeters(400, 'ski-erg'),
+      prescribeReps(15, 'ring-row'),
+      prescribeMeters(300, 'run'),
+      prescribeReps(16, 'dumbbell-row', { ...createKgLoad(22.5, 15), ...HALF_PER_SIDE }),
     ]),
     {
       es: 'En el SkiErg deja caer tu peso; los brazos solo terminan el jalón.',
@@ -63,9 +74,14 @@ export const HYROX_PULL_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Lazo',
-    forTime(
+    createForTime(
       25,
-      [meters(500, 'row'), meters(25, 'sled-pull', kg(103, 78)), reps(8, 'pull-up'), meters(400, 'run')],
+      [
+        prescribeMeters(500, 'row'),
+        prescribeMeters(25, 'sled-pull', createKgLoad(103, 78)),
+        prescribeReps(8, 'pull-up'),
+        prescribeMeters(400, 'run'),
+      ],
       { rounds: 3 },
     ),
     {
@@ -75,12 +91,12 @@ export const HYROX_PULL_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Cenote',
-    emom(25, [
-      meters(10, 'sled-pull', kg(125, 90)),
-      calories([12, 9], 'ski-erg'),
-      seconds(30, 'dead-hang'),
-      calories([12, 9], 'row'),
-      rest(60),
+    createEmom(25, [
+      prescribeMeters(10, 'sled-pull', createKgLoad(125, 90)),
+      prescribeCalories([12, 9], 'ski-erg'),
+      prescribeSeconds(30, 'dead-hang'),
+      prescribeCalories([12, 9], 'row'),
+      prescribeRest(60),
     ]),
     {
       es: 'Trineo corto y pesado: arráncalo con la cadera.',

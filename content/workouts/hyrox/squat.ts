@@ -1,33 +1,33 @@
 import type { WorkoutTemplate } from '@/lib/workout/template';
 
 import {
-  amrap,
-  calories,
+  createAmrap,
+  createDoubleKgLoad,
+  createEmom,
+  createForTime,
+  createHyrox,
+  createIntervals,
+  createKgLoad,
+  createPercentLoad,
+  createStrength,
   defineClass,
   defineWorkout,
-  doubleKg,
-  emom,
-  forTime,
-  hyrox,
-  intervals,
-  kg,
-  maxEffort,
-  meters,
-  percent,
-  reps,
-  strength,
+  prescribeCalories,
+  prescribeMaxEffort,
+  prescribeMeters,
+  prescribeReps,
 } from '../notation';
 
 export const HYROX_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   defineWorkout(
     'Juego de Pelota',
-    hyrox(26, [
-      meters(800, 'run'),
-      reps(40, 'wall-ball', kg(6, 4)),
-      meters(800, 'run'),
-      reps(35, 'wall-ball', kg(6, 4)),
-      meters(800, 'run'),
-      reps(25, 'wall-ball', kg(6, 4)),
+    createHyrox(26, [
+      prescribeMeters(800, 'run'),
+      prescribeReps(40, 'wall-ball', createKgLoad(6, 4)),
+      prescribeMeters(800, 'run'),
+      prescribeReps(35, 'wall-ball', createKgLoad(6, 4)),
+      prescribeMeters(800, 'run'),
+      prescribeReps(25, 'wall-ball', createKgLoad(6, 4)),
     ]),
     {
       es: 'Son los 100 wall balls de la carrera: ensaya cómo los vas a partir.',
@@ -36,8 +36,8 @@ export const HYROX_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineClass(
     'Metate',
-    strength(4, 150, [reps(6, 'back-squat', percent(72))]),
-    amrap(12, [reps(20, 'wall-ball', kg(6, 4)), meters(200, 'run')]),
+    createStrength(4, 150, [prescribeReps(6, 'back-squat', createPercentLoad(72))]),
+    createAmrap(12, [prescribeReps(20, 'wall-ball', createKgLoad(6, 4)), prescribeMeters(200, 'run')]),
     {
       es: 'Aprende a correr con las piernas pesadas: pasos cortos y rápidos.',
       en: 'Learn to run on heavy legs: short, quick steps.',
@@ -45,11 +45,11 @@ export const HYROX_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Frontón',
-    emom(24, [
-      reps(15, 'wall-ball', kg(9, 6)),
-      calories([12, 9], 'ski-erg'),
-      reps(15, 'goblet-squat', kg(24, 16)),
-      meters(100, 'shuttle-run'),
+    createEmom(24, [
+      prescribeReps(15, 'wall-ball', createKgLoad(9, 6)),
+      prescribeCalories([12, 9], 'ski-erg'),
+      prescribeReps(15, 'goblet-squat', createKgLoad(24, 16)),
+      prescribeMeters(100, 'shuttle-run'),
     ]),
     {
       es: 'El balón pesa más que el de Open para que el de la carrera se sienta ligero.',
@@ -58,13 +58,13 @@ export const HYROX_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Cazuela',
-    forTime(
+    createForTime(
       28,
       [
-        meters(500, 'row'),
-        reps(20, 'dumbbell-thruster', doubleKg(15, 10)),
-        reps(30, 'air-squat'),
-        meters(200, 'run'),
+        prescribeMeters(500, 'row'),
+        prescribeReps(20, 'dumbbell-thruster', createDoubleKgLoad(15, 10)),
+        prescribeReps(30, 'air-squat'),
+        prescribeMeters(200, 'run'),
       ],
       { rounds: 4 },
     ),
@@ -75,14 +75,26 @@ export const HYROX_SQUAT_WORKOUTS: readonly WorkoutTemplate[] = [
   ),
   defineWorkout(
     'Géiser',
-    intervals(18, [60, 30], [maxEffort('wall-ball', kg(6, 4)), maxEffort('bike'), maxEffort('jump-squat')]),
+    createIntervals(
+      18,
+      [60, 30],
+      [
+        prescribeMaxEffort('wall-ball', createKgLoad(6, 4)),
+        prescribeMaxEffort('bike'),
+        prescribeMaxEffort('jump-squat'),
+      ],
+    ),
     {
       es: 'Descansa los brazos mientras el balón está en el aire.',
       en: 'Rest your arms while the ball is in the air.',
     },
   ),
-  defineWorkout('Último Jalón', forTime(14, [meters(1000, 'run'), reps(100, 'wall-ball', kg(6, 4))]), {
-    es: 'El cierre de la carrera. Ninguna pausa dura más de tres respiraciones.',
-    en: 'The end of the race. No break lasts more than three breaths.',
-  }),
+  defineWorkout(
+    'Último Jalón',
+    createForTime(14, [prescribeMeters(1000, 'run'), prescribeReps(100, 'wall-ball', createKgLoad(6, 4))]),
+    {
+      es: 'El cierre de la carrera. Ninguna pausa dura más de tres respiraciones.',
+      en: 'The end of the race. No break lasts more than three breaths.',
+    },
+  ),
 ];

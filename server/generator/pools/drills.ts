@@ -1,4 +1,10 @@
-import { ALTERNATING, HALF_PER_SIDE, meters, reps, seconds } from '@/content/workouts/notation';
+import {
+  ALTERNATING,
+  HALF_PER_SIDE,
+  prescribeMeters,
+  prescribeReps,
+  prescribeSeconds,
+} from '@/content/workouts/notation';
 
 import {
   ADVANCED,
@@ -12,46 +18,46 @@ import {
 
 export const SKILL_POOL = {
   upper: [
-    defineExercise('kip-swing', reps, [8], BEGINNER, CROSSFIT),
-    defineExercise('scapular-pull-up', reps, [6], BEGINNER),
-    defineExercise('bear-crawl', meters, [10], NOT_ADVANCED),
-    defineExercise('chest-to-bar-pull-up', reps, [3], INTERMEDIATE, CROSSFIT),
-    defineExercise('hip-to-bar', reps, [3], TRAINED, CROSSFIT),
-    defineExercise('handstand-hold', seconds, [20], INTERMEDIATE, CROSSFIT),
-    defineExercise('negative-handstand-push-up', reps, [2], INTERMEDIATE, CROSSFIT),
-    defineExercise('bar-muscle-up', reps, [3], ADVANCED, CROSSFIT),
-    defineExercise('handstand-walk', meters, [10], ADVANCED, CROSSFIT),
-    defineExercise('handstand-shoulder-tap', reps, [10], ADVANCED, CROSSFIT),
+    defineExercise('kip-swing', prescribeReps, [8], BEGINNER, CROSSFIT),
+    defineExercise('scapular-pull-up', prescribeReps, [6], BEGINNER),
+    defineExercise('bear-crawl', prescribeMeters, [10], NOT_ADVANCED),
+    defineExercise('chest-to-bar-pull-up', prescribeReps, [3], INTERMEDIATE, CROSSFIT),
+    defineExercise('hip-to-bar', prescribeReps, [3], TRAINED, CROSSFIT),
+    defineExercise('handstand-hold', prescribeSeconds, [20], INTERMEDIATE, CROSSFIT),
+    defineExercise('negative-handstand-push-up', prescribeReps, [2], INTERMEDIATE, CROSSFIT),
+    defineExercise('bar-muscle-up', prescribeReps, [3], ADVANCED, CROSSFIT),
+    defineExercise('handstand-walk', prescribeMeters, [10], ADVANCED, CROSSFIT),
+    defineExercise('handstand-shoulder-tap', prescribeReps, [10], ADVANCED, CROSSFIT),
   ],
   lower: [
-    defineExercise('single-under', reps, [40], BEGINNER),
-    defineExercise('penguin-jump', reps, [10], BEGINNER),
-    defineExercise('squat-hold', seconds, [20], BEGINNER),
-    defineExercise('double-under', seconds, [30], TRAINED),
-    defineExercise('box-pistol', reps, [6], ALTERNATING, INTERMEDIATE),
-    defineExercise('cossack-squat', reps, [8], ALTERNATING, TRAINED),
-    defineExercise('pistol', reps, [8], ALTERNATING, ADVANCED),
+    defineExercise('single-under', prescribeReps, [40], BEGINNER),
+    defineExercise('penguin-jump', prescribeReps, [10], BEGINNER),
+    defineExercise('squat-hold', prescribeSeconds, [20], BEGINNER),
+    defineExercise('double-under', prescribeSeconds, [30], TRAINED),
+    defineExercise('box-pistol', prescribeReps, [6], ALTERNATING, INTERMEDIATE),
+    defineExercise('cossack-squat', prescribeReps, [8], ALTERNATING, TRAINED),
+    defineExercise('pistol', prescribeReps, [8], ALTERNATING, ADVANCED),
   ],
   running: [
-    defineExercise('a-skip', seconds, [30]),
-    defineExercise('high-knee', seconds, [20]),
-    defineExercise('butt-kick', seconds, [30]),
-    defineExercise('pogo-jump', seconds, [20]),
+    defineExercise('a-skip', prescribeSeconds, [30]),
+    defineExercise('high-knee', prescribeSeconds, [20]),
+    defineExercise('butt-kick', prescribeSeconds, [30]),
+    defineExercise('pogo-jump', prescribeSeconds, [20]),
   ],
 };
 
 export const CORE_POOL = {
   dynamic: [
-    defineExercise('dead-bug', seconds, [30], NOT_ADVANCED),
-    defineExercise('bird-dog', seconds, [30], BEGINNER),
-    defineExercise('russian-twist', seconds, [30]),
-    defineExercise('leg-raise', seconds, [30], TRAINED),
-    defineExercise('v-up', seconds, [30], ADVANCED),
+    defineExercise('dead-bug', prescribeSeconds, [30], NOT_ADVANCED),
+    defineExercise('bird-dog', prescribeSeconds, [30], BEGINNER),
+    defineExercise('russian-twist', prescribeSeconds, [30]),
+    defineExercise('leg-raise', prescribeSeconds, [30], TRAINED),
+    defineExercise('v-up', prescribeSeconds, [30], ADVANCED),
   ],
   isometric: [
-    defineExercise('plank', seconds, [30]),
-    defineExercise('side-plank', seconds, [30], HALF_PER_SIDE),
-    defineExercise('hollow-hold', seconds, [30], TRAINED),
+    defineExercise('plank', prescribeSeconds, [30]),
+    defineExercise('side-plank', prescribeSeconds, [30], HALF_PER_SIDE),
+    defineExercise('hollow-hold', prescribeSeconds, [30], TRAINED),
   ],
 };
 
@@ -62,4 +68,4 @@ export const COOLDOWN_EXERCISES = [
   'lat-stretch',
   'lunge-with-rotation',
   'ankle-rock',
-].map((movementId) => defineExercise(movementId, seconds, [50]));
+].map((movementId) => defineExercise(movementId, prescribeSeconds, [50]));

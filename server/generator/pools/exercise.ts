@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 
-import type { reps } from '@/content/workouts/notation';
+import type { prescribeReps } from '@/content/workouts/notation';
 import { findMovement } from '@/lib/movements/catalog';
 import type { Movement } from '@/lib/movements/types';
 import { LEVELS, type Level } from '@/lib/profile/schema';
@@ -39,8 +39,8 @@ export const ONE_BELL_ALLOWED: ExerciseOptions = {
 
 export function defineExercise(
   movementId: string,
-  createLine: typeof reps,
-  quantities: readonly Parameters<typeof reps>[0][],
+  createLine: typeof prescribeReps,
+  quantities: readonly Parameters<typeof prescribeReps>[0][],
   ...options: ExerciseOptions[]
 ): Exercise {
   const movement = findMovement(movementId);
