@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { createSession } from '@/lib/session/session';
 import type { Workout } from '@/lib/workout/schema';
 import { createId } from '@/services/create-id';
-import { workoutDefinition } from '@/storage/definitions/workout';
 import { startSessionIfIdle } from '@/storage/session-writes';
+import { saveWorkout } from '@/storage/workout-repository';
 
 import { useLanguage } from './use-language';
 import { useProfile } from './use-profile';
@@ -19,7 +19,7 @@ export function useStartSession(): (workout: Workout) => Promise<void> {
   const { profile } = useProfile();
   const language = useLanguage();
   return async (workout) => {
-    await database.getCollection(workoutDefinition).save(workout.id, workout);
+    await saveWorkout(database, workout);
     const hasStarted = await startSessionIfIdle(
       database,
       createSession(workout, { ...profile, language }, createId),

@@ -27,11 +27,6 @@ export function ReviewFooter({ editor }: EditorProps) {
     showToast('success', t('savedMessage'));
   }
 
-  async function saveAndStart() {
-    await editor.saveChanges();
-    await startSession(workout);
-  }
-
   return (
     <>
       {timingProblem && (
@@ -57,7 +52,7 @@ export function ReviewFooter({ editor }: EditorProps) {
           icon="play-arrow"
           label={t('start')}
           disabled={isBlank || timingProblem !== undefined}
-          onPress={() => runWrite(saveAndStart)}
+          onPress={() => runWrite(() => startSession(workout))}
         />
       </Row>
     </>
