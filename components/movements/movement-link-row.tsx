@@ -1,12 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { MovementThumbnail } from '@/components/drawings/movement-thumbnail';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { spacing } from '@/constants/theme';
+import { ListRow } from '@/components/ui/row-group';
 import { useLanguage } from '@/hooks/use-language';
 import { findMovement, getMovementName } from '@/lib/movements/catalog';
 
@@ -21,29 +17,13 @@ export function MovementLinkRow({ movementId, pathname, description, children }:
   const movement = findMovement(movementId);
   if (!movement) return null;
   return (
-    <Touchable onPress={() => router.navigate({ pathname, params: { id: movementId } })} style={styles.row}>
-      <MovementThumbnail movementId={movementId} />
-      <View style={styles.text}>
-        <Text variant="label">{getMovementName(movement, language)}</Text>
-        {children}
-        {description ? (
-          <Text variant="footnote" color="secondary">
-            {description}
-          </Text>
-        ) : null}
-      </View>
-      <Icon name="chevron-right" size={24} />
-    </Touchable>
+    <ListRow
+      title={getMovementName(movement, language)}
+      description={description}
+      leading={<MovementThumbnail movementId={movementId} />}
+      onPress={() => router.navigate({ pathname, params: { id: movementId } })}
+    >
+      {children}
+    </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.sm,
-    paddingLeft: spacing.md,
-  },
-  text: { flex: 1 },
-});

@@ -24,19 +24,33 @@ type ListRowProps = {
   description?: string;
   icon?: IconName;
   color?: ColorName;
+  /** Replaces `icon`. */
+  leading?: ReactNode;
+  /** Appears between `title` and `description`. */
+  children?: ReactNode;
   /** Replaces the chevron that a row with `onPress` shows. */
   trailing?: ReactNode;
   onPress?: () => void;
 };
 
-export function ListRow({ title, description, icon, color, trailing, onPress }: ListRowProps) {
+export function ListRow({
+  title,
+  description,
+  icon,
+  color,
+  leading,
+  children,
+  trailing,
+  onPress,
+}: ListRowProps) {
   const content = (
     <>
-      {icon && <Icon name={icon} color={color ?? 'accent'} />}
+      {leading ?? (icon && <Icon name={icon} color={color ?? 'accent'} />)}
       <View style={styles.text}>
         <Text variant="label" color={color}>
           {title}
         </Text>
+        {children}
         {description ? (
           <Text variant="footnote" color="secondary">
             {description}
